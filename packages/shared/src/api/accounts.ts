@@ -1,0 +1,19 @@
+import type { Client } from './client'
+import type { Session } from './protocol'
+
+export interface Credentials {
+  email: string
+  password: string
+}
+
+export const register = (
+  client: Client,
+  data: Credentials & { displayName: string },
+): Promise<Session> =>
+  client.request({ method: 'POST', url: '/auth/register', data })
+
+export const logIn = (client: Client, data: Credentials): Promise<Session> =>
+  client.request({ method: 'POST', url: '/auth/login', data })
+
+export const logOut = (client: Client): Promise<object> =>
+  client.request({ method: 'POST', url: '/auth/logout' })

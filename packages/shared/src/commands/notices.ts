@@ -1,0 +1,114 @@
+import * as z from 'zod'
+import type { Books } from '../ledger/books'
+import type { Notice, NoticeRead } from '../ledger/rows'
+import { demand } from './access'
+import { defineCommand, subjectIn, type Context } from './define'
+import * as field from './fields'
+import { Refusal } from './refusal'
+
+export const pinnedNotice = (books: Books): Notice | undefined =>
+  Object.values(books.notices).find((notice) => notice.pinned)
+
+const findNotice = (books: Books, id: string): Notice => {
+  const notice = books.notices[id]
+  if (!notice) throw new Refusal('entry_not_found')
+  return notice
+}
+
+const readBy = ({ actor, now }: Context, noticeId: string): NoticeRead => ({
+  id: actor.id,
+  noticeId,
+  readAt: now,
+})
+
+/** One notice is pinned at a time, so pinning takes the last one down. */
+const withOthersDown = (books: Books, notice: Notice): Notice[] => {
+  const other = pinnedNotice(books)
+  const isDisplaced = notice.pinned && other && other.id !== notice.id
+  return isDisplaced ? [{ ...other, pinned: false }, notice] : [notice]
+}
+
+const pinAsBefore = (id: string, before: Books) => {
+  const earlier = pinnedNotice(before)
+  const input = earlier
+    ? { id: earlier.id, pinned: true }
+    : { id, pinned: false }
+  return [{ name: 'notices.setPinned', input }]
+}
+
+export const postNotice = defineCommand({
+  summary: 'Pin a new notice',
+  method: 'POST',
+  path: '/notices',
+  input: z.object({ id: field.uuid, text: field.filledNote }),
+  offline: true,
+  decide: (context, { id, text }) => {
+    const { books, actor, now } = context
+    demand(context, 'manager')
+    if (books.notices[id]) throw new Refusal('duplicate_id')
+    const after = {
+      id,
+      text,
+      pinned: true,
+      createdBy: actor.id,
+      createdAt: now,
+    }
+    return {
+      subject: subjectIn(books, 'notices', id),
+      rows: {
+        notices: withOthersDown(books, after),
+        noticeReads: [readBy(context, id)],
+      },
+      audit: { action: 'create', before: null, after },
+    }
+  },
+  undo: ({ id }, before) => pinAsBefore(id, before),
+  writes: ({ id }) => [id],
+})
+
+export const setNoticePinned = defineCommand({
+  summary: 'Take a notice down, or pin it again',
+  method: 'PATCH',
+  path: '/notices/:id',
+  input: z.object({ id: field.reference, pinned: z.boolean() }),
+  offline: true,
+  decide: (context, { id, pinned }) => {
+    const { books } = context
+    demand(context, 'manager')
+    const before = findNotice(books, id)
+    const after = { ...before, pinned }
+    return {
+      subject: subjectIn(books, 'notices', id),
+      rows: {
+        notices: withOthersDown(books, after),
+        noticeReads: pinned ? [readBy(context, id)] : [],
+      },
+      audit: { action: 'update', before, after },
+    }
+  },
+  undo: ({ id }, before) => pinAsBefore(id, before),
+  uses: ({ id }) => [id],
+})
+
+export const readNotice = defineCommand({
+  summary: 'Mark the pinned notice as read',
+  method: 'POST',
+  path: '/notices/:id/read',
+  input: z.object({ id: field.reference }),
+  offline: true,
+  decide: (context, { id }) => {
+    const { books, actor } = context
+    const subject = subjectIn(books, 'noticeReads', id)
+    const isNews =
+      findNotice(books, id).pinned &&
+      books.noticeReads[actor.id]?.noticeId !== id
+    if (!isNews) return { subject, rows: {}, audit: null }
+    const after = readBy(context, id)
+    return {
+      subject,
+      rows: { noticeReads: [after] },
+      audit: { action: 'create', before: null, after },
+    }
+  },
+  uses: ({ id }) => [id],
+})

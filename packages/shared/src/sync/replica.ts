@@ -1,0 +1,70 @@
+import type { Client } from '../api/client'
+import { readChanges, readMonth, readSnapshot } from '../api/houses'
+import type { Change } from '../api/protocol'
+import { applyRows, withLedger, type Books } from '../ledger/books'
+import type { MonthId } from '../ledger/dates'
+import { unpackBooks, unpackLedger } from '../ledger/packing'
+import type { Cache } from './cache'
+
+export interface ReplicaListener {
+  /** These changes, in order, are now part of the confirmed books. */
+  onChanges(changes: Change[]): void
+  /** The books were loaded afresh. `lost` is a history that the server no longer has. */
+  onReload(lost: Books | null): void
+}
+
+/** A house as the server has confirmed it, moved only by its next change. */
+export class Replica {
+  books: Books | null = null
+
+  constructor(
+    private readonly client: Client,
+    private readonly cache: Cache,
+    private readonly houseId: string,
+    private readonly listener: ReplicaListener,
+  ) {}
+
+  /** Applies those of `changes` that follow on. False if any lay beyond a gap. */
+  offer(changes: Change[]): boolean {
+    const applied: Change[] = []
+    for (const change of changes) {
+      const { seq, mark, previous, rows } = change
+      if (this.books?.seq !== seq - 1 || this.books.mark !== previous) continue
+      this.books = { ...applyRows(this.books, rows), seq, mark }
+      applied.push(change)
+    }
+    if (applied.length) this.listener.onChanges(applied)
+    return changes.every(({ seq }) => seq <= (this.books?.seq ?? 0))
+  }
+
+  /** Asks for everything that it lacks. */
+  async catchUp(): Promise<void> {
+    while (this.books) {
+      const page = await readChanges(this.client, this.houseId, this.books)
+      if (page.diverged) break
+      if (this.offer(page.changes) && !page.more) return
+    }
+    const snapshot = await readSnapshot(this.client, this.houseId)
+    if (this.books) await this.cache.clear()
+    const lost = this.books
+    this.books = unpackBooks(snapshot)
+    this.listener.onReload(lost)
+  }
+
+  /** A closed month never changes, so it can join books of any `seq`. */
+  async loadClosed(monthId: MonthId): Promise<void> {
+    const month = this.books?.months[monthId]
+    if (month?.status !== 'closed' || this.books?.ledgers[monthId]) return
+    let ledger = await this.cache.loadClosed(month)
+    if (!ledger) {
+      const reply = await readMonth(this.client, this.houseId, monthId)
+      if (reply.month.closedAt !== month.closedAt) return
+      ledger = unpackLedger(monthId, reply.ledger)
+    }
+    if (this.books?.months[monthId]?.closedAt !== month.closedAt) return
+    this.books = withLedger(this.books, monthId, ledger)
+    this.cache
+      .saveClosed(month, ledger, this.books.house.currentMonthId)
+      .catch(() => {})
+  }
+}
