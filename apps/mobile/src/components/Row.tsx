@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import { MARGIN, pressedStyle, RADIUS } from '../theme/metrics'
+import { makeStyles } from '../theme/useTheme'
+import { Icon } from './Icon'
+import { Separator } from './Separator'
+import { Text } from './Text'
+
+interface Props {
+  title: string
+  subtitle?: string
+  left?: ReactNode
+  right?: ReactNode
+  onPress?: () => void
+  label?: string
+  chevron?: boolean
+  /** For a row of a FlatList, which has no Card to draw its surface. */
+  position?: { first: boolean; last: boolean }
+}
+
+export const Row = ({
+  title,
+  subtitle,
+  left,
+  right,
+  onPress,
+  label,
+  chevron,
+  position,
+}: Props) => {
+  const styles = useStyles()
+  const content = (
+    <>
+      {left}
+      <View style={styles.words}>
+        <Text>{title}</Text>
+        {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+      </View>
+      {typeof right === 'string' ? (
+        <Text tone="muted" style={styles.value}>
+          {right}
+        </Text>
+      ) : (
+        right
+      )}
+      {chevron && <Icon name="chevron-right" size={18} tone="muted" />}
+    </>
+  )
+  const row = onPress ? (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.row, pressed && pressedStyle]}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View aria-label={label} style={styles.row}>
+      {content}
+    </View>
+  )
+
+  if (!position) return row
+  return (
+    <View
+      style={[
+        styles.surface,
+        position.first && styles.first,
+        position.last && styles.last,
+      ]}
+    >
+      {!position.first && <Separator />}
+      {row}
+    </View>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: MARGIN,
+    paddingVertical: 10,
+  },
+  words: { flex: 1, minWidth: 0 },
+  value: { maxWidth: '50%', textAlign: 'right' },
+  surface: { backgroundColor: colors.card },
+  first: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  last: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
+}))

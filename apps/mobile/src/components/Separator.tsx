@@ -1,0 +1,13 @@
+import { StyleSheet, View } from 'react-native'
+import { MARGIN } from '../theme/metrics'
+import { makeStyles } from '../theme/useTheme'
+
+export const Separator = () => <View style={useStyles().line} />
+
+const useStyles = makeStyles((colors) => ({
+  line: {
+    height: StyleSheet.hairlineWidth,
+    marginStart: MARGIN,
+    backgroundColor: colors.separator,
+  },
+}))

@@ -1,0 +1,162 @@
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet'
+import { useCallback, useState, type ReactNode } from 'react'
+import { Pressable, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { scrim } from '../theme/colors'
+import { MARGIN, MAX_WIDTH } from '../theme/metrics'
+import { makeStyles } from '../theme/useTheme'
+import { Button } from './Button'
+import { IconButton } from './IconButton'
+import { SheetContext } from './sheetContext'
+import { Text } from './Text'
+import { useSheet } from './useSheet'
+
+interface Props {
+  title: string
+  closeLabel: string
+  /** Called once. The parent answers by unmounting the sheet. */
+  onClose: () => void
+  footer?: ReactNode
+  children: ReactNode
+  /** With `discard`, turns off drag-to-close and asks before closing. */
+  dirty?: boolean
+  discard?: { question: string; keep: string; discard: string }
+}
+
+export const Sheet = ({
+  title,
+  closeLabel,
+  onClose,
+  footer,
+  children,
+  dirty,
+  discard,
+}: Props) => {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const { width, height } = useWindowDimensions()
+  const guarded = !!dirty && !!discard
+  const { modal, asking, keepEditing, close, requestClose } = useSheet(
+    onClose,
+    guarded,
+  )
+  const [footerHeight, setFooterHeight] = useState(0)
+  const topInset = insets.top + 8
+
+  const renderBackdrop = useCallback(
+    ({ style }: BottomSheetBackdropProps) => (
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={requestClose}
+        style={[style, styles.backdrop]}
+      />
+    ),
+    [requestClose, styles],
+  )
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      stackBehavior="push"
+      topInset={topInset}
+      maxDynamicContentSize={height - topInset}
+      enablePanDownToClose={!guarded}
+      keyboardBehavior="interactive"
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+      onDismiss={close}
+    >
+      <SheetContext value>
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          onAccessibilityEscape={requestClose}
+          style={styles.dialog}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            stickyHeaderIndices={[0]}
+          >
+            <View>
+              <View style={styles.header}>
+                <Text variant="title" role="heading" style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton
+                  icon="x"
+                  label={closeLabel}
+                  onPress={requestClose}
+                />
+              </View>
+            </View>
+            <View style={styles.body}>{children}</View>
+            {/* The sheet sizes to its scroll content, so the footer needs room here. */}
+            <View style={{ height: footerHeight }} />
+          </BottomSheetScrollView>
+          <View
+            onLayout={({ nativeEvent }) =>
+              setFooterHeight(nativeEvent.layout.height)
+            }
+            style={[
+              styles.footer,
+              { paddingBottom: Math.max(insets.bottom, MARGIN) },
+            ]}
+          >
+            {asking && discard ? (
+              <>
+                <Text strong role="alert" aria-live="polite">
+                  {discard.question}
+                </Text>
+                <Button label={discard.keep} onPress={keepEditing} />
+                <Button kind="danger" label={discard.discard} onPress={close} />
+              </>
+            ) : (
+              footer
+            )}
+          </View>
+        </View>
+      </SheetContext>
+    </BottomSheetModal>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  backdrop: { backgroundColor: scrim },
+  background: {
+    backgroundColor: colors.ground,
+    borderRadius: 20,
+    borderWidth: 1,
+    borderColor: colors.separator,
+  },
+  handle: { backgroundColor: colors.muted },
+  dialog: { flex: 1, marginHorizontal: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: MARGIN,
+    paddingEnd: 6,
+    backgroundColor: colors.ground,
+  },
+  title: { flex: 1 },
+  body: { paddingHorizontal: MARGIN, paddingVertical: 8, gap: MARGIN },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    gap: 8,
+    paddingTop: 8,
+    paddingHorizontal: MARGIN,
+    backgroundColor: colors.ground,
+  },
+}))

@@ -1,0 +1,65 @@
+import { Pressable, View } from 'react-native'
+import { tick } from '../platform/haptics'
+import { MARGIN, pressedStyle } from '../theme/metrics'
+import { makeStyles } from '../theme/useTheme'
+import { Text } from './Text'
+
+interface Props {
+  label: string
+  hint?: string
+  value: boolean
+  onChange: (value: boolean) => void
+}
+
+/** The whole row is the switch, so the track is drawn, not a second control. */
+export const Toggle = ({ label, hint, value, onChange }: Props) => {
+  const styles = useStyles()
+  const handlePress = () => {
+    tick()
+    onChange(!value)
+  }
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
+      onPress={handlePress}
+      style={({ pressed }) => [styles.row, pressed && pressedStyle]}
+    >
+      <View style={styles.words}>
+        <Text>{label}</Text>
+        {!!hint && <Text variant="caption">{hint}</Text>}
+      </View>
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={[styles.thumb, value && styles.thumbOn]} />
+      </View>
+    </Pressable>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: MARGIN,
+    paddingVertical: 10,
+  },
+  words: { flex: 1 },
+  track: {
+    width: 50,
+    padding: 4,
+    borderRadius: 15,
+    backgroundColor: colors.separator,
+  },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    backgroundColor: colors.muted,
+  },
+  thumbOn: { backgroundColor: colors.onAccent },
+}))
