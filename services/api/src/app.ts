@@ -1,0 +1,79 @@
+import compress from '@fastify/compress'
+import swagger from '@fastify/swagger'
+import websocket from '@fastify/websocket'
+import Fastify from 'fastify'
+import {
+  jsonSchemaTransform,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod'
+import { Refusal } from '@mess/shared/commands/refusal'
+import { LIMITS } from '@mess/shared/ledger/limits'
+import { acceptJsonBodies } from './http/body'
+import { requireSession } from './http/caller'
+import { setHeaders } from './http/headers'
+import { answerFailure } from './http/problems'
+import type { Api } from './routes/api'
+import { signInRoutes, signOutRoute } from './routes/auth'
+import { commandRoutes } from './routes/commands'
+import { houseRoutes } from './routes/houses'
+import { metaRoutes, type Config } from './routes/meta'
+import { reportRoutes } from './routes/reports'
+import { socketRoute } from './routes/socket'
+import { webRoutes } from './routes/web'
+import type { Services } from './services/services'
+import { VERSION } from './version'
+
+export interface AppOptions {
+  config(): Config
+  webRoot?: string
+}
+
+export const buildApp = async (
+  services: Services,
+  { config, webRoot }: AppOptions,
+): Promise<Api> => {
+  const app = Fastify({
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 60_000,
+    return503OnClosing: false,
+    routerOptions: { maxParamLength: 500 },
+    frameworkErrors: answerFailure,
+  }).withTypeProvider<ZodTypeProvider>()
+  app.setValidatorCompiler(validatorCompiler)
+  app.setErrorHandler(answerFailure)
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found')
+  })
+  acceptJsonBodies(app)
+
+  await app.register(websocket, { options: { maxPayload: LIMITS.socketBytes } })
+  await setHeaders(app)
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+  })
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Shared House Meal Manager', version: VERSION },
+      components: {
+        securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+      },
+    },
+    transform: jsonSchemaTransform,
+  })
+
+  metaRoutes(app, config)
+  signInRoutes(app, services)
+  socketRoute(app, services)
+  await app.register(async (scope: Api) => {
+    requireSession(scope, services.db)
+    signOutRoute(scope, services)
+    houseRoutes(scope, services)
+    reportRoutes(scope, services)
+    commandRoutes(scope, services)
+  })
+  if (webRoot) await webRoutes(app, webRoot)
+  return app
+}

@@ -1,0 +1,90 @@
+#!/usr/bin/env node
+import { existsSync } from 'node:fs'
+import { fileURLToPath } from 'node:url'
+import { parseArgs } from 'node:util'
+import QRCode from 'qrcode'
+import { startServer, type RunningServer, type ServerOptions } from './server'
+import {
+  DEFAULT_DATA_DIR,
+  DEFAULT_PORT,
+  readSettings,
+  type Flags,
+} from './settings'
+import { StartupError, messageOf } from './startupError'
+import { VERSION } from './version'
+
+const HELP = `Usage: meal-manager [--lan] [--demo]
+
+Serves the Meal Manager app and its API on one port.
+
+Options:
+  --lan       Open it to phones on the same Wi-Fi, and print a QR code
+  --demo      Run a sample house in memory; nothing is saved
+  --help      Show this
+  --version   Show the version
+
+Environment:
+  PORT        Port to listen on (${DEFAULT_PORT})
+  HOST        Address to listen on (127.0.0.1)
+  DATA_DIR    Folder of the database (${DEFAULT_DATA_DIR})
+  PUBLIC_URL  Address that join links point to`
+
+const readFlags = (): Flags & { help?: boolean; version?: boolean } => {
+  try {
+    return parseArgs({
+      options: {
+        lan: { type: 'boolean' },
+        demo: { type: 'boolean' },
+        help: { type: 'boolean', short: 'h' },
+        version: { type: 'boolean', short: 'v' },
+      },
+    }).values
+  } catch (error) {
+    throw new StartupError(`${messageOf(error)}. See --help.`)
+  }
+}
+
+const announce = async (
+  { url, publicUrl }: RunningServer,
+  { dataDir, lan }: ServerOptions,
+): Promise<void> => {
+  console.log(`Meal Manager is running at ${url}`)
+  console.log(
+    dataDir
+      ? `Data is kept in ${dataDir}`
+      : 'This is the demo: nothing is saved.',
+  )
+  if (!lan) return
+  if (!publicUrl)
+    return console.log(
+      'This computer is on no network, so phones cannot reach it.',
+    )
+  console.log(`On a phone on the same Wi-Fi, open ${publicUrl} or scan this:`)
+  console.log(
+    await QRCode.toString(publicUrl, { type: 'terminal', small: true }),
+  )
+}
+
+const fail = (error: unknown): void => {
+  console.error(error instanceof StartupError ? error.message : error)
+  process.exitCode = 1
+}
+
+const main = async (): Promise<void> => {
+  const flags = readFlags()
+  if (flags.help) return console.log(HELP)
+  if (flags.version) return console.log(VERSION)
+
+  const options = readSettings(process.env, flags)
+  const web = fileURLToPath(new URL('./web', import.meta.url))
+  const server = await startServer({
+    ...options,
+    webRoot: existsSync(web) ? web : undefined,
+  })
+  for (const signal of ['SIGINT', 'SIGTERM'] as const) {
+    process.on(signal, () => void server.close().catch(fail))
+  }
+  await announce(server, options)
+}
+
+main().catch(fail)

@@ -1,0 +1,11 @@
+import { Migrator, type Migration } from 'kysely'
+import { first } from './migrations/001-first'
+import type { Db } from './schema'
+
+const MIGRATIONS: Record<string, Migration> = { '001-first': first }
+
+export const migrate = async (db: Db): Promise<void> => {
+  const provider = { getMigrations: async () => MIGRATIONS }
+  const { error } = await new Migrator({ db, provider }).migrateToLatest()
+  if (error) throw error
+}

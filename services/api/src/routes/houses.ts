@@ -1,0 +1,35 @@
+import { joinInput, newHouseInput } from '@mess/shared/commands/founding'
+import { housesOfUser } from '../db/directory'
+import { authorOf, callerOf, writeHeaders } from '../http/caller'
+import { acceptInvitation, createHouse } from '../services/founding'
+import type { Services } from '../services/services'
+import type { Api } from './api'
+
+export const houseRoutes = (api: Api, services: Services): void => {
+  api.get('/houses', { schema: { summary: 'List my houses' } }, (request) =>
+    housesOfUser(services.db, callerOf(request).user.id),
+  )
+  api.post(
+    '/houses',
+    {
+      schema: {
+        summary: 'Create a house',
+        headers: writeHeaders,
+        body: newHouseInput,
+      },
+    },
+    (request) => createHouse(services, authorOf(request), request.body),
+  )
+  api.post(
+    '/houses/join',
+    {
+      schema: {
+        summary: 'Join a house by its House ID or its link',
+        headers: writeHeaders,
+        body: joinInput,
+      },
+    },
+    (request) =>
+      acceptInvitation(services, authorOf(request), request.body, request.ip),
+  )
+}

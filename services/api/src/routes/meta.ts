@@ -1,0 +1,23 @@
+import type { Api } from './api'
+
+export interface Config {
+  demo: boolean
+  /** Where other people's phones reach this server, for join links. */
+  publicUrl: string | null
+}
+
+export const metaRoutes = (api: Api, config: () => Config): void => {
+  api.get(
+    '/health',
+    { schema: { summary: 'Whether the server is ready' } },
+    async () => ({ status: 'ok' }),
+  )
+  api.get(
+    '/config',
+    { schema: { summary: 'What the app needs to know of this server' } },
+    async () => config(),
+  )
+  api.get('/openapi.json', { schema: { hide: true } }, async () =>
+    api.swagger(),
+  )
+}

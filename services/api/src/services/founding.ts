@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto'
+import type * as z from 'zod'
+import type { Reply } from '@mess/shared/api/protocol'
+import {
+  foundHouse,
+  joinHouse,
+  type joinInput,
+  type NewHouse,
+  type Newcomer,
+} from '@mess/shared/commands/founding'
+import { Refusal } from '@mess/shared/commands/refusal'
+import { cleanCode } from '@mess/shared/input/invite'
+import { emptyBooks } from '@mess/shared/ledger/books'
+import type { House } from '@mess/shared/ledger/rows'
+import { houseWithCode, houseWithToken } from '../db/directory'
+import type { Db } from '../db/schema'
+import { commit, earlierReply, type Author, type Intent } from './commit'
+import { newInvite } from './invites'
+import { derivedUuid } from './secrets'
+import type { Services } from './services'
+
+type Invitation = z.output<typeof joinInput>
+
+const newcomerOf = ({ user }: Author): Newcomer => ({
+  id: randomUUID(),
+  userId: user.id,
+  displayName: user.displayName,
+})
+
+export const createHouse = (
+  services: Services,
+  author: Author,
+  input: NewHouse,
+): Promise<Reply> => {
+  // A retry then waits on the same lock as the first try, and makes no second house.
+  const houseId = derivedUuid(author.user.id, author.key)
+  return commit(services, {
+    ...author,
+    name: 'house.create',
+    houseId,
+    request: input,
+    decide: async (db, _head, now) => {
+      const outcome = foundHouse(
+        houseId,
+        input,
+        newcomerOf(author),
+        await newInvite(db),
+        now,
+      )
+      return { books: emptyBooks(outcome.rows.house?.[0] as House), outcome }
+    },
+  })
+}
+
+const invitedTo = (
+  db: Db,
+  { code = '', joinToken }: Invitation,
+): Promise<string | undefined> =>
+  joinToken ? houseWithToken(db, joinToken) : houseWithCode(db, cleanCode(code))
+
+export const acceptInvitation = async (
+  services: Services,
+  author: Author,
+  invitation: Invitation,
+  address: string,
+): Promise<Reply> => {
+  if (!invitation.code && !invitation.joinToken)
+    throw new Refusal('invitation_required', { field: 'code' })
+  const intent: Intent = { ...author, name: 'house.join', request: invitation }
+  // A retry gets its reply even if the invite has been replaced since.
+  const earlier = await earlierReply(services.db, intent)
+  if (earlier) return earlier
+
+  const houseId = await services.joinLimit.attempt(
+    { account: author.user.id, address },
+    () => invitedTo(services.db, invitation),
+  )
+  return commit(services, {
+    ...intent,
+    houseId,
+    decide: async (db, head, now) => {
+      const stillStands = (await invitedTo(db, invitation)) === houseId
+      if (!head || !stillStands) throw new Refusal('house_not_found')
+      const books = await services.cache.at(db, houseId, head)
+      return { books, outcome: joinHouse(books, newcomerOf(author), now) }
+    },
+  })
+}

@@ -1,0 +1,61 @@
+import type { Session, User } from '@mess/shared/api/protocol'
+import { Refusal } from '@mess/shared/commands/refusal'
+import { toInstant } from '@mess/shared/ledger/dates'
+import type { Db, UserRecord } from '../db/schema'
+import {
+  deleteExpiredSessions,
+  deleteSession,
+  extendSession,
+  insertSession,
+  userOfSession,
+} from '../db/users'
+import type { Services } from './services'
+import { randomToken, sha256 } from './secrets'
+
+const DAY_MS = 86_400_000
+/** A session ends once it has gone unused for this long. */
+const IDLE_MS = 90 * DAY_MS
+
+export interface Caller {
+  user: User
+  tokenHash: string
+}
+
+export const userOf = (record: UserRecord): User => ({
+  id: record.id,
+  displayName: record.display_name,
+  email: record.email,
+  authProvider: record.auth_provider,
+  createdAt: record.created_at,
+})
+
+export const startSession = async (db: Db, user: User): Promise<Session> => {
+  const token = randomToken(32)
+  const now = Date.now()
+  await deleteExpiredSessions(db, user.id, toInstant(now))
+  await insertSession(db, {
+    token_hash: sha256(token),
+    user_id: user.id,
+    expires_at: toInstant(now + IDLE_MS),
+  })
+  return { token, user }
+}
+
+export const authenticate = async (db: Db, token: string): Promise<Caller> => {
+  const tokenHash = sha256(token)
+  const now = Date.now()
+  const found = await userOfSession(db, tokenHash, toInstant(now))
+  if (!found) throw new Refusal('unauthenticated')
+  if (found.expires_at < toInstant(now + IDLE_MS - DAY_MS)) {
+    await extendSession(db, tokenHash, toInstant(now + IDLE_MS))
+  }
+  return { user: userOf(found), tokenHash }
+}
+
+export const endSession = async (
+  { db, rooms }: Services,
+  { tokenHash }: Caller,
+): Promise<void> => {
+  await deleteSession(db, tokenHash)
+  rooms.endSession(tokenHash)
+}

@@ -1,0 +1,51 @@
+import { resolve } from 'node:path'
+import envPaths from 'env-paths'
+import type { ServerOptions } from './server'
+import { StartupError } from './startupError'
+
+export const DEFAULT_PORT = 4780
+export const DEFAULT_DATA_DIR: string = envPaths('meal-manager', {
+  suffix: '',
+}).data
+
+export interface Flags {
+  lan?: boolean
+  demo?: boolean
+}
+
+const portOf = (text: string | undefined): number => {
+  if (!text) return DEFAULT_PORT
+  if (/^\d{1,5}$/.test(text) && Number(text) <= 65_535) return Number(text)
+  throw new StartupError(
+    `PORT must be a number from 0 to 65535, not "${text}".`,
+  )
+}
+
+const publicUrlOf = (text: string | undefined): string | undefined => {
+  if (!text) return undefined
+  const url = URL.canParse(text) ? new URL(text) : null
+  if (url && /^https?:$/.test(url.protocol) && url.pathname === '/')
+    return url.origin
+  throw new StartupError(
+    'PUBLIC_URL must be an address with no path, such as https://mess.example.com.',
+  )
+}
+
+export const readSettings = (
+  env: NodeJS.ProcessEnv,
+  { lan = false, demo = false }: Flags,
+): ServerOptions => {
+  if (env.DATABASE_URL && !demo) {
+    throw new StartupError(
+      'DATABASE_URL is set, but PostgreSQL is not supported yet. Unset it to keep the data in DATA_DIR.',
+    )
+  }
+  return {
+    port: portOf(env.PORT),
+    host: lan ? '0.0.0.0' : env.HOST || '127.0.0.1',
+    dataDir: demo ? null : resolve(env.DATA_DIR || DEFAULT_DATA_DIR),
+    publicUrl: publicUrlOf(env.PUBLIC_URL),
+    lan,
+    demo,
+  }
+}
