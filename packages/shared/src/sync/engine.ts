@@ -27,6 +27,16 @@ export interface SyncState {
   dropped: Dropped | null
 }
 
+export const IDLE_STATE: SyncState = {
+  houseId: null,
+  status: 'loading',
+  books: null,
+  online: true,
+  pending: [],
+  notSaved: [],
+  dropped: null,
+}
+
 export interface SyncOptions {
   server: string
   session: Session
@@ -40,15 +50,7 @@ const sameItems = <Item>(a: readonly Item[], b: readonly Item[]): boolean =>
 
 /** Everything that one signed-in user's phone does to stay in step with one server. */
 export class SyncEngine {
-  state: SyncState = {
-    houseId: null,
-    status: 'loading',
-    books: null,
-    online: true,
-    pending: [],
-    notSaved: [],
-    dropped: null,
-  }
+  state = IDLE_STATE
 
   private readonly around: Surroundings
   private readonly clock: ServerClock

@@ -1,0 +1,50 @@
+import type { ComponentProps, ReactElement } from 'react'
+import {
+  useController,
+  type Control,
+  type FieldValues,
+  type Path,
+} from 'react-hook-form'
+import { useProblemText } from '../hooks/useProblemText'
+import { Field } from './Field'
+
+interface Rule {
+  safeParse(value: string): { error?: { issues: { message: string }[] } }
+}
+
+interface FormFieldProps<Values extends FieldValues> extends ComponentProps<
+  typeof Field
+> {
+  control: Control<Values>
+  name: Path<Values>
+  /** The shared schema for this input, or a check that returns the cause. */
+  rule: Rule | ((text: string) => string | undefined)
+}
+
+/** A text field of a form, checked by the same rule as on the server. */
+export const FormField = <Values extends FieldValues>({
+  control,
+  name,
+  rule,
+  ...rest
+}: FormFieldProps<Values>): ReactElement => {
+  const problemText = useProblemText()
+  const validate = (text: string): string | undefined =>
+    typeof rule === 'function'
+      ? rule(text)
+      : rule.safeParse(text).error?.issues[0]?.message
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name, rules: { validate } })
+  return (
+    <Field
+      {...rest}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error?.message && problemText(error.message)}
+    />
+  )
+}

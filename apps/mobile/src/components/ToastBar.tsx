@@ -1,0 +1,71 @@
+import { useEffect, type ReactElement } from 'react'
+import { Pressable, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useAppDispatch, useAppSelector } from '../store/store'
+import { toastSet } from '../store/ui'
+import { makeStyles } from '../theme/useTheme'
+import { Text } from './Text'
+
+const SHOWN_MS = 6000
+/** Above the tab bar, and beside the floating add button. */
+const TAB_BAR_ROOM = 72
+
+export const ToastBar = (): ReactElement | null => {
+  const styles = useStyles()
+  const dispatch = useAppDispatch()
+  const { bottom } = useSafeAreaInsets()
+  const toast = useAppSelector((state) => state.ui.toast)
+
+  useEffect(() => {
+    if (!toast) return
+    const timer = setTimeout(() => dispatch(toastSet(null)), SHOWN_MS)
+    return () => clearTimeout(timer)
+  }, [toast, dispatch])
+
+  if (!toast) return null
+  const handleAction = (): void => {
+    dispatch(toastSet(null))
+    toast.action?.onPress()
+  }
+  return (
+    <View role="alert" style={[styles.bar, { bottom: bottom + TAB_BAR_ROOM }]}>
+      <Text tone="card" style={styles.text}>
+        {toast.text}
+      </Text>
+      {toast.action && (
+        <Pressable
+          role="button"
+          onPress={handleAction}
+          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+        >
+          <Text tone="card" strong>
+            {toast.action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    position: 'absolute',
+    left: 16,
+    right: 76,
+    maxWidth: 480,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: 14,
+    backgroundColor: colors.text,
+  },
+  text: {
+    flex: 1,
+    fontSize: 14,
+    lineHeight: 18,
+    paddingVertical: 6,
+    paddingHorizontal: 14,
+  },
+  action: { minHeight: 48, justifyContent: 'center', paddingHorizontal: 14 },
+  pressed: { opacity: 0.7 },
+}))

@@ -1,0 +1,74 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { BalancesScreen } from '../screens/BalancesScreen'
+import { NotSavedScreen } from '../screens/NotSavedScreen'
+import { PeopleScreen } from '../screens/PeopleScreen'
+import { SettingsScreen } from '../screens/SettingsScreen'
+import { useColors, useScheme } from '../theme/useTheme'
+import type { HouseRoutes } from './routes'
+import { SyncBadge } from './SyncBadge'
+import { Tabs } from './Tabs'
+
+const Stack = createNativeStackNavigator<HouseRoutes>()
+
+const SCREENS = [
+  ['Balances', BalancesScreen],
+  ['People', PeopleScreen],
+  ['NotSaved', NotSavedScreen],
+  ['Settings', SettingsScreen],
+] as const
+
+const useNavigationTheme = (): Theme => {
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme
+  const { accentText, ground, card, text, separator } = useColors()
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary: accentText,
+      background: ground,
+      card,
+      text,
+      border: separator,
+    },
+  }
+}
+
+export const HouseStack = (): ReactElement => {
+  const { t } = useTranslation()
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerTitleStyle: { fontSize: 17, fontWeight: '600' },
+          headerBackButtonDisplayMode: 'minimal',
+          headerRight: () => <SyncBadge />,
+        }}
+      >
+        <Stack.Screen
+          name="Tabs"
+          component={Tabs}
+          options={{ headerShown: false, title: t('dashboard.tabs.Dashboard') }}
+        />
+        {SCREENS.map(([name, component]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title: t(`dashboard.titles.${name}`) }}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

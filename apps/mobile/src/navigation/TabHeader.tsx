@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Avatar } from '../components/Avatar'
+import { IconButton } from '../components/IconButton'
+import { Text } from '../components/Text'
+import { useFormat } from '../hooks/useFormat'
+import { useHouse } from '../hooks/useHouse'
+import { useNotSavedCount } from '../hooks/useNotSavedCount'
+import { openHouse } from '../store/connection'
+import { makeStyles } from '../theme/useTheme'
+import { useHouseNavigation } from './routes'
+import { SyncBadge } from './SyncBadge'
+
+interface TabHeaderProps {
+  /** The house's name where there is none. */
+  title?: string
+}
+
+export const TabHeader = ({ title }: TabHeaderProps): ReactElement => {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const format = useFormat()
+  const navigation = useHouseNavigation()
+  const { house, monthId } = useHouse()
+  const { top } = useSafeAreaInsets()
+  const notSaved = useNotSavedCount()
+  return (
+    <View style={[styles.header, { paddingTop: top }]}>
+      <Pressable
+        role="button"
+        aria-label={t('houses.switchHouse')}
+        onPress={() => openHouse(null)}
+        style={({ pressed }) => [styles.house, pressed && styles.pressed]}
+      >
+        <Avatar name={house.name} size={28} />
+      </Pressable>
+      <View style={styles.titles}>
+        <Text variant="title" role="heading" numberOfLines={1}>
+          {title ?? house.name}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {format.month(monthId)}
+        </Text>
+      </View>
+      <SyncBadge />
+      <IconButton
+        icon="bell"
+        label={t('dashboard.attention')}
+        badge={notSaved}
+        onPress={() => navigation.navigate('NotSaved')}
+      />
+    </View>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 8,
+    backgroundColor: colors.card,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.separator,
+  },
+  house: {
+    width: 44,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  titles: { flex: 1, marginLeft: 4 },
+  pressed: { opacity: 0.7 },
+}))

@@ -1,0 +1,64 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Icon } from '../components/Icon'
+import { BazarScreen } from '../screens/BazarScreen'
+import { DashboardScreen } from '../screens/DashboardScreen'
+import { MealGridScreen } from '../screens/MealGridScreen'
+import { MoneyScreen } from '../screens/MoneyScreen'
+import { useColors } from '../theme/useTheme'
+import type { TabRoutes } from './routes'
+import { TabHeader } from './TabHeader'
+
+const Tab = createBottomTabNavigator<TabRoutes>()
+
+const TAB_BAR_HEIGHT = 56
+
+const TABS = [
+  ['Dashboard', DashboardScreen, 'home'],
+  ['Meals', MealGridScreen, 'grid'],
+  ['Bazar', BazarScreen, 'shopping-bag'],
+  ['Money', MoneyScreen, 'credit-card'],
+] as const
+
+export const Tabs = (): ReactElement => {
+  const { t } = useTranslation()
+  const { muted } = useColors()
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        tabBarInactiveTintColor: muted,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarLabelStyle: { fontSize: 11, fontWeight: '600' },
+      }}
+    >
+      {TABS.map(([name, component, icon]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`dashboard.tabs.${name}`),
+            tabBarAccessibilityLabel: t(`dashboard.tabs.${name}`),
+            header: () => (
+              <TabHeader
+                title={
+                  name === 'Dashboard' ? undefined : t(`dashboard.tabs.${name}`)
+                }
+              />
+            ),
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={icon}
+                size={22}
+                tone={focused ? 'accentText' : 'muted'}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  )
+}

@@ -1,0 +1,23 @@
+import {
+  useNavigation,
+  type NavigatorScreenParams,
+} from '@react-navigation/native'
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
+
+export type TabRoutes = {
+  Dashboard: undefined
+  Meals: undefined
+  Bazar: undefined
+  Money: undefined
+}
+
+export type HouseRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined
+  Balances: undefined
+  People: undefined
+  NotSaved: undefined
+  Settings: undefined
+}
+
+export const useHouseNavigation = (): NativeStackNavigationProp<HouseRoutes> =>
+  useNavigation()

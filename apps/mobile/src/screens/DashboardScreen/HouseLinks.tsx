@@ -1,0 +1,64 @@
+import { activeMembers } from '@mess/shared/ledger/roster'
+import { setStringAsync } from 'expo-clipboard'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Card } from '../../components/Card'
+import { Icon } from '../../components/Icon'
+import { Row } from '../../components/Row'
+import { Section } from '../../components/Section'
+import { Text } from '../../components/Text'
+import { useHouse } from '../../hooks/useHouse'
+import { useHouseNavigation } from '../../navigation/routes'
+import { useAppDispatch } from '../../store/store'
+import { toastSet } from '../../store/ui'
+
+const ICONS = {
+  Balances: 'bar-chart-2',
+  People: 'users',
+  Settings: 'settings',
+} as const
+
+export const HouseLinks = (): ReactElement => {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const navigation = useHouseNavigation()
+  const { books, house } = useHouse()
+  const handleCopy = async (): Promise<void> => {
+    if (await setStringAsync(house.code))
+      dispatch(toastSet({ text: t('dashboard.copied') }))
+  }
+  const link = (name: keyof typeof ICONS, subtitle?: string): ReactElement => (
+    <Row
+      title={t(`dashboard.titles.${name}`)}
+      subtitle={subtitle}
+      left={<Icon name={ICONS[name]} tone="accentText" />}
+      chevron
+      onPress={() => navigation.navigate(name)}
+    />
+  )
+  return (
+    <Section title={t('dashboard.house')}>
+      <Card>
+        {link('Balances', t('dashboard.balancesHint'))}
+        {link(
+          'People',
+          t('dashboard.members', {
+            count: activeMembers(books.members).length,
+          }),
+        )}
+        <Row
+          title={t('dashboard.houseId')}
+          label={`${t('dashboard.copyId')} ${house.code}`}
+          left={<Icon name="copy" tone="accentText" />}
+          right={
+            <Text strong testID="house-id">
+              {house.code}
+            </Text>
+          }
+          onPress={handleCopy}
+        />
+        {link('Settings')}
+      </Card>
+    </Section>
+  )
+}

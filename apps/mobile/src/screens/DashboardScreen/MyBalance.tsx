@@ -1,0 +1,53 @@
+import type { MemberFigures } from '@mess/shared/ledger/figures'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import { Card } from '../../components/Card'
+import { Text } from '../../components/Text'
+import { useFormat } from '../../hooks/useFormat'
+import { useStyles } from './styles'
+
+interface MyBalanceProps {
+  mine: MemberFigures
+  onPress(): void
+}
+
+export const MyBalance = ({ mine, onPress }: MyBalanceProps): ReactElement => {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const { money, count } = useFormat()
+  const standing = mine.balance < 0 ? 'owes' : 'credit'
+  const tone = mine.balance ? standing : 'text'
+  const otherCosts = mine.utilityShare + mine.specialShare
+  return (
+    <Pressable
+      role="button"
+      testID="my-balance"
+      onPress={onPress}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      <Card padded style={styles.balance}>
+        <Text variant="heading" tone="muted">
+          {t('dashboard.myBalance')}
+        </Text>
+        <View style={styles.balanceLine}>
+          <Text variant="hero" tone={tone}>
+            {money(Math.abs(mine.balance))}
+          </Text>
+          <Text strong tone={tone}>
+            {t(mine.balance ? `common.${standing}` : 'common.square')}
+          </Text>
+        </View>
+        <Text variant="caption" tone="muted">
+          {t('dashboard.working', {
+            deposits: money(mine.deposits),
+            cost: money(mine.mealCost),
+            meals: count(mine.meals),
+          })}
+          {otherCosts > 0 &&
+            t('dashboard.otherCosts', { amount: money(otherCosts) })}
+        </Text>
+      </Card>
+    </Pressable>
+  )
+}

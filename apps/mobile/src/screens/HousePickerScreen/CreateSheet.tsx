@@ -1,0 +1,130 @@
+import { createHouse } from '@mess/shared/api/houses'
+import * as field from '@mess/shared/commands/fields'
+import { parseAmount } from '@mess/shared/input/amount'
+import { dayInZone, monthOf, shiftMonth } from '@mess/shared/ledger/dates'
+import { PRICING_MODES, type PricingMode } from '@mess/shared/ledger/rows'
+import { getCalendars } from 'expo-localization'
+import { useState, type ReactElement } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { Chips } from '../../components/Chips'
+import { FormField } from '../../components/FormField'
+import { Text } from '../../components/Text'
+import { Toggle } from '../../components/Toggle'
+import { useFormat } from '../../hooks/useFormat'
+import { problemIn, useProblemText } from '../../hooks/useProblemText'
+import { newId } from '../../platform/ids'
+import { connection, openHouse } from '../../store/connection'
+import { FormSheet } from './FormSheet'
+
+const CURRENCIES = ['৳', '₹', 'Rs', '$', '€', '£', 'RM', '₦', '₱', '¥']
+const MONTHS_OFFERED = 12
+
+interface CreateSheetProps {
+  onClose(): void
+}
+
+export const CreateSheet = ({ onClose }: CreateSheetProps): ReactElement => {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const problemText = useProblemText()
+  const [{ key, timeZone, thisMonth }] = useState(() => {
+    const zone = getCalendars()[0]?.timeZone ?? 'UTC'
+    return {
+      key: newId(),
+      timeZone: zone,
+      thisMonth: monthOf(dayInZone(connection().engine.now(), zone)),
+    }
+  })
+  const { control, handleSubmit, setValue, setError, formState } = useForm({
+    defaultValues: {
+      name: '',
+      rate: '',
+      currency: '৳',
+      pricingMode: 'fixed' as PricingMode,
+      firstMonth: thisMonth,
+      noManager: false,
+    },
+  })
+  const [currency, pricingMode, firstMonth, noManager] = useWatch({
+    control,
+    name: ['currency', 'pricingMode', 'firstMonth', 'noManager'],
+  })
+  const months = Array.from({ length: MONTHS_OFFERED }, (_, back) =>
+    shiftMonth(thisMonth, -back),
+  )
+
+  const submit = handleSubmit(async ({ rate, ...house }) => {
+    const fixedRate =
+      pricingMode === 'fixed' ? parseAmount(rate, { currency }).value : null
+    try {
+      const { id } = await createHouse(connection().client, key, {
+        ...house,
+        fixedRate,
+        timeZone,
+      })
+      await openHouse(id)
+    } catch (error) {
+      setError('root', { message: problemText(problemIn(error)) })
+    }
+  })
+
+  return (
+    <FormSheet
+      title={t('houses.create')}
+      submitLabel={t('houses.confirmCreate')}
+      dirty={formState.isDirty}
+      failure={formState.errors.root?.message}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        name="name"
+        rule={field.name}
+        label={t('houses.name')}
+        autoFocus
+      />
+      <Chips
+        label={t('houses.pricing')}
+        options={PRICING_MODES.map((value) => ({
+          value,
+          label: t(`houses.${value}`),
+        }))}
+        value={pricingMode}
+        onChange={(value) => setValue('pricingMode', value)}
+      />
+      {pricingMode === 'fixed' ? (
+        <FormField
+          control={control}
+          name="rate"
+          rule={(text) => parseAmount(text, { currency }).error}
+          label={t('houses.rate')}
+          inputMode="decimal"
+        />
+      ) : (
+        <Text tone="muted">{t('houses.calculatedHint')}</Text>
+      )}
+      <Chips
+        scroll
+        label={t('houses.currency')}
+        options={CURRENCIES.map((value) => ({ value, label: value }))}
+        value={currency}
+        onChange={(value) => setValue('currency', value)}
+      />
+      <Chips
+        scroll
+        label={t('houses.firstMonth')}
+        options={months.map((value) => ({ value, label: format.month(value) }))}
+        value={firstMonth}
+        onChange={(value) => setValue('firstMonth', value)}
+      />
+      <Toggle
+        label={t('houses.noManager')}
+        hint={t('houses.noManagerHint')}
+        value={noManager}
+        onChange={(value) => setValue('noManager', value)}
+      />
+    </FormSheet>
+  )
+}

@@ -1,0 +1,36 @@
+import { listHouses } from '@mess/shared/api/houses'
+import type { HouseSummary } from '@mess/shared/api/protocol'
+import type { Problem } from '@mess/shared/commands/refusal'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { useCallback, useEffect, useState } from 'react'
+import { problemIn } from '../../hooks/useProblemText'
+import { connection } from '../../store/connection'
+
+interface Houses {
+  houses: HouseSummary[] | null
+  problem: Problem | null
+  reload(): Promise<void>
+}
+
+/** The user's houses: the stored list at once, then the server's. */
+export const useHouses = (): Houses => {
+  const [houses, setHouses] = useState<HouseSummary[] | null>(null)
+  const [problem, setProblem] = useState<Problem | null>(null)
+
+  const reload = useCallback(async (): Promise<void> => {
+    try {
+      const { client, listKey } = connection()
+      const stored = await AsyncStorage.getItem(listKey)
+      if (stored) setHouses(JSON.parse(stored) as HouseSummary[])
+      const fresh = await listHouses(client)
+      setHouses(fresh)
+      setProblem(null)
+      await AsyncStorage.setItem(listKey, JSON.stringify(fresh))
+    } catch (error) {
+      setProblem(problemIn(error))
+    }
+  }, [])
+
+  useEffect(() => void reload(), [reload])
+  return { houses, problem, reload }
+}

@@ -1,0 +1,27 @@
+import auth from './en/auth.json'
+import balances from './en/balances.json'
+import bazar from './en/bazar.json'
+import common from './en/common.json'
+import dashboard from './en/dashboard.json'
+import errors from './en/errors.json'
+import houses from './en/houses.json'
+import meals from './en/meals.json'
+import money from './en/money.json'
+import people from './en/people.json'
+import settings from './en/settings.json'
+import sync from './en/sync.json'
+
+export const english = {
+  auth,
+  balances,
+  bazar,
+  common,
+  dashboard,
+  errors,
+  houses,
+  meals,
+  money,
+  people,
+  settings,
+  sync,
+}
