@@ -2,7 +2,9 @@ import type { AddressInfo } from 'node:net'
 import { lanUrl, localUrl } from './addresses'
 import { buildApp } from './app'
 import { openStore } from './db/open'
+import { seedDemo } from './demo/seed'
 import type { Api } from './routes/api'
+import { demoRoute } from './routes/demo'
 import { createServices } from './services/services'
 import { StartupError, codeOf, messageOf } from './startupError'
 
@@ -69,6 +71,7 @@ export const startServer = async (
       webRoot,
       config: () => ({ demo, publicUrl }),
     })
+    if (demo) demoRoute(app, services, await seedDemo(services))
     const port = await listen(app, options)
     if (options.lan) publicUrl ??= lanUrl(port)
 
