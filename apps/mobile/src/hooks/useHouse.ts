@@ -16,9 +16,10 @@ export interface HouseView {
   names: ById<string>
   /** Today in the house's time zone. */
   today: Day
-  /** The open month. */
+  /** The month on show: the open one, unless another was chosen in History. */
   monthId: MonthId
-  /** The day that a new entry starts on: today, or the open month's nearest day. */
+  isClosed: boolean
+  /** The day that a new entry starts on: today, or that month's nearest day. */
   entryDay: Day
 }
 
@@ -54,7 +55,10 @@ export const useHouse = (): HouseView => {
     return () => clearInterval(timer)
   }, [engine, house, today])
 
-  const monthId = house.currentMonthId
+  const viewed = useAppSelector((state) => state.ui.monthId)
+  const monthId =
+    viewed && books.ledgers[viewed] ? viewed : house.currentMonthId
+  const isClosed = monthId < house.currentMonthId
   const entryDay = nearestDayIn(monthId, today)
   return {
     books,
@@ -63,6 +67,7 @@ export const useHouse = (): HouseView => {
     names: distinctNames(books.members),
     today,
     monthId,
+    isClosed,
     entryDay,
   }
 }

@@ -16,6 +16,8 @@ export type HouseRoutes = {
   Balances: undefined
   People: undefined
   NotSaved: undefined
+  History: undefined
+  MonthSwitch: undefined
   Settings: undefined
 }
 

@@ -11,7 +11,7 @@ import { canChooseServer, defaultServer } from '../platform/server'
 import { accountChanged } from './account'
 import { store } from './store'
 import { synced } from './sync'
-import { themeChosen, toastSet, type ThemeChoice } from './ui'
+import { monthViewed, themeChosen, toastSet, type ThemeChoice } from './ui'
 
 interface Connection {
   client: Client
@@ -39,6 +39,7 @@ const disconnect = async (hasExpired: boolean): Promise<void> => {
   store.dispatch(accountChanged({ session: null, houseId: null, hasExpired }))
   store.dispatch(synced(IDLE_STATE))
   store.dispatch(toastSet(null))
+  store.dispatch(monthViewed(null))
   await Promise.all([
     secrets.removeItem(SESSION_KEY),
     ended.engine.stop({ forget: true }),
@@ -92,6 +93,7 @@ export const signOut = async (): Promise<void> => {
 
 export const openHouse = async (houseId: string | null): Promise<void> => {
   const { engine, houseKey } = connection()
+  store.dispatch(monthViewed(null))
   store.dispatch(accountChanged({ houseId }))
   await engine.open(houseId)
   await AsyncStorage.setItem(houseKey, houseId ?? '').catch(() => {})

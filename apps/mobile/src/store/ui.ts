@@ -1,3 +1,4 @@
+import type { MonthId } from '@mess/shared/ledger/dates'
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 export type ThemeChoice = 'system' | 'light' | 'dark'
@@ -10,9 +11,11 @@ export interface Toast {
 interface UiState {
   theme: ThemeChoice
   toast: Toast | null
+  /** The month on show, where it is not the open one. */
+  monthId: MonthId | null
 }
 
-const initialState: UiState = { theme: 'system', toast: null }
+const initialState: UiState = { theme: 'system', toast: null, monthId: null }
 
 export const ui = createSlice({
   name: 'ui',
@@ -21,10 +24,13 @@ export const ui = createSlice({
     themeChosen: (state, { payload }: PayloadAction<ThemeChoice>) => {
       state.theme = payload
     },
+    monthViewed: (state, { payload }: PayloadAction<MonthId | null>) => {
+      state.monthId = payload
+    },
     toastSet: (state, { payload }: PayloadAction<Toast | null>) => {
       state.toast = payload
     },
   },
 })
 
-export const { themeChosen, toastSet } = ui.actions
+export const { monthViewed, themeChosen, toastSet } = ui.actions
