@@ -1,0 +1,99 @@
+import { byDate, liveEntries, type ById } from '@mess/shared/ledger/books'
+import { lookalikeIds } from '@mess/shared/ledger/lookalikes'
+import type { Hundredths } from '@mess/shared/ledger/money'
+import type { Deposit, Receipt } from '@mess/shared/ledger/rows'
+import { useMemo, type ComponentProps } from 'react'
+import { FlatList, View, type ListRenderItem } from 'react-native'
+import { useFormat } from '../hooks/useFormat'
+import { useHouse } from '../hooks/useHouse'
+import { usePendingIds } from '../hooks/usePendingIds'
+import { FAB_CLEARANCE, MARGIN, MAX_WIDTH } from '../theme/metrics'
+import { makeStyles } from '../theme/useTheme'
+import { EmptyState } from './EmptyState'
+import { EntryRow } from './EntryRow'
+import { Fab } from './Fab'
+import { Stat } from './Stat'
+
+interface Props<Item> {
+  entries: ById<Item>
+  total: { label: string; amount: Hundredths; hint?: string }
+  describe: (entry: Item) => {
+    memberId: string
+    amount: Hundredths
+    details: (string | false | null)[]
+  }
+  empty: ComponentProps<typeof EmptyState>
+  addLabel: string
+  /** Called without an entry to add one. */
+  onOpen: (entry?: Item) => void
+}
+
+/** A tab's body: the month's total, its entries newest first, and the add button. */
+export const EntryList = <Item extends Receipt | Deposit>({
+  entries,
+  total,
+  describe,
+  empty,
+  addLabel,
+  onOpen,
+}: Props<Item>) => {
+  const styles = useStyles()
+  const format = useFormat()
+  const { names } = useHouse()
+  const pending = usePendingIds()
+  const rows = useMemo(
+    () => liveEntries(entries).sort((a, b) => byDate(b, a)),
+    [entries],
+  )
+  const lookalikes = useMemo(() => lookalikeIds(rows), [rows])
+
+  const renderItem: ListRenderItem<Item> = ({ item, index }) => {
+    const { memberId, amount, details } = describe(item)
+    return (
+      <EntryRow
+        name={names[memberId] ?? ''}
+        date={item.date}
+        amount={amount}
+        detail={details.filter(Boolean).join(' · ')}
+        pending={pending.has(item.id)}
+        lookalike={lookalikes.has(item.id)}
+        position={{ first: index === 0, last: index === rows.length - 1 }}
+        onPress={() => onOpen(item)}
+      />
+    )
+  }
+
+  return (
+    <View style={styles.ground}>
+      <FlatList
+        data={rows}
+        renderItem={renderItem}
+        initialNumToRender={14}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.total}>
+            <Stat
+              label={total.label}
+              value={format.money(total.amount)}
+              hint={total.hint}
+            />
+          </View>
+        }
+        ListEmptyComponent={<EmptyState {...empty} />}
+      />
+      <Fab label={addLabel} onPress={onOpen} />
+    </View>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  ground: { flex: 1, backgroundColor: colors.ground },
+  content: {
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    alignSelf: 'center',
+    padding: MARGIN,
+    paddingBottom: FAB_CLEARANCE,
+  },
+  total: { flexDirection: 'row', marginBottom: MARGIN },
+}))

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import type { EntryActions } from '../hooks/useEntryForm'
+import { useProblemText } from '../hooks/useProblemText'
+import { Banner } from './Banner'
+import { Button } from './Button'
+import { Sheet } from './Sheet'
+import { Text } from './Text'
+
+interface Props {
+  title: string
+  actions: EntryActions
+  onClose: () => void
+  children: ReactNode
+}
+
+/** The sheet around an entry's fields. Refusals sit by Save, where they are always in view. */
+export const EntrySheet = ({ title, actions, onClose, children }: Props) => {
+  const { t } = useTranslation()
+  const problemText = useProblemText()
+  const { dirty, problem, doubting, save, saveAnyway, keepEditing, remove } =
+    actions
+
+  // "Keep editing" takes Save's place, so a double tap cannot answer yes.
+  const question = (
+    <>
+      <Text strong role="alert" aria-live="polite">
+        {t('money.entry.lookalikeQuestion')}
+      </Text>
+      <Button
+        kind="secondary"
+        label={t('money.entry.saveAnyway')}
+        onPress={saveAnyway}
+      />
+      <Button label={t('common.keepEditing')} onPress={keepEditing} />
+    </>
+  )
+  const buttons = (
+    <>
+      {problem && <Banner icon="alert-circle" text={problemText(problem)} />}
+      <View style={styles.buttons}>
+        {remove && (
+          <Button
+            kind="danger"
+            icon="trash-2"
+            label={t('common.delete')}
+            onPress={remove}
+          />
+        )}
+        <View style={styles.save}>
+          <Button label={t('common.save')} onPress={save} />
+        </View>
+      </View>
+    </>
+  )
+
+  return (
+    <Sheet
+      title={title}
+      closeLabel={t('common.close')}
+      onClose={onClose}
+      dirty={dirty}
+      discard={{
+        question: t('common.discardQuestion'),
+        keep: t('common.keepEditing'),
+        discard: t('common.discard'),
+      }}
+      footer={doubting ? question : buttons}
+    >
+      {children}
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  save: { flexGrow: 1 },
+})

@@ -1,0 +1,84 @@
+import * as field from '@mess/shared/commands/fields'
+import { useController, type UseFormReturn } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AmountField } from '../../components/AmountField'
+import { Button } from '../../components/Button'
+import { issueOf, SchemaField } from '../../components/SchemaField'
+import { Section } from '../../components/Section'
+import { useHouse } from '../../hooks/useHouse'
+import { itemsOf, type ReceiptValues } from './helpers'
+import { ItemRows } from './ItemRows'
+
+interface Props {
+  form: UseFormReturn<ReceiptValues>
+}
+
+const ADD_ROW = ['itemName', 'itemPrice'] as const
+
+const checkName = (name: string, { itemPrice }: ReceiptValues) =>
+  (name + itemPrice).trim() ? issueOf(field.name, name) : undefined
+
+export const ItemsEditor = ({ form }: Props) => {
+  const { t } = useTranslation()
+  const { currency } = useHouse().house
+  const { control } = form
+  const { value: items, onChange: setItems } = useController({
+    control,
+    name: 'items',
+  }).field
+
+  const handleAdd = async () => {
+    if (!(await form.trigger(ADD_ROW, { shouldFocus: true }))) return
+    setItems(itemsOf(form.getValues(), currency))
+    for (const name of ADD_ROW) form.setValue(name, '', { shouldDirty: true })
+    form.setFocus('itemName')
+  }
+  const handleRemove = (index: number) =>
+    setItems(items.filter((_, at) => at !== index))
+  const clearErrors = () => form.clearErrors(ADD_ROW)
+
+  return (
+    <Section title={t('bazar.optionalItems')}>
+      {items.length > 0 && <ItemRows items={items} onRemove={handleRemove} />}
+      <View style={styles.addRow}>
+        <View style={styles.name}>
+          <SchemaField
+            control={control}
+            name="itemName"
+            label={t('bazar.itemName')}
+            placeholder={t('bazar.itemExample')}
+            check={checkName}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onChangeText={clearErrors}
+            onSubmitEditing={() => form.setFocus('itemPrice')}
+          />
+        </View>
+        <View style={styles.price}>
+          <AmountField
+            optional
+            control={control}
+            name="itemPrice"
+            label={t('bazar.itemPrice')}
+            submitBehavior="submit"
+            onChangeText={clearErrors}
+            onSubmitEditing={() => void handleAdd()}
+          />
+        </View>
+      </View>
+      <Button
+        kind="plain"
+        icon="plus"
+        label={t('bazar.addItem')}
+        onPress={handleAdd}
+      />
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  addRow: { flexDirection: 'row', gap: 8 },
+  name: { flex: 3 },
+  price: { flex: 2 },
+})

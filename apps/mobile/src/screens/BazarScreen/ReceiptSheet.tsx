@@ -1,0 +1,35 @@
+import { receiptNeed } from '@mess/shared/commands/access'
+import type { Receipt } from '@mess/shared/ledger/rows'
+import { useTranslation } from 'react-i18next'
+import { LockedEntrySheet } from '../../components/LockedEntrySheet'
+import { useHouse } from '../../hooks/useHouse'
+import { useMissingPermission } from '../../hooks/useMissingPermission'
+import { ReceiptDetails } from './ReceiptDetails'
+import { ReceiptForm } from './ReceiptForm'
+
+interface Props {
+  /** Left out to add one. */
+  receipt?: Receipt
+  onClose: () => void
+}
+
+export const ReceiptSheet = ({ receipt, onClose }: Props) => {
+  const { t } = useTranslation()
+  const { me } = useHouse()
+  const missing = useMissingPermission(receiptNeed(me, receipt))
+  if (!missing) return <ReceiptForm receipt={receipt} onClose={onClose} />
+  return (
+    <LockedEntrySheet
+      title={t(receipt ? 'bazar.receipt' : 'bazar.add')}
+      reason={t(
+        missing === 'manager' ? 'bazar.needsManager' : 'bazar.needsPermission',
+        {
+          permission: t(`common.permissions.${missing}`),
+        },
+      )}
+      onClose={onClose}
+    >
+      {receipt && <ReceiptDetails receipt={receipt} />}
+    </LockedEntrySheet>
+  )
+}

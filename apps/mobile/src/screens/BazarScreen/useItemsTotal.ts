@@ -1,0 +1,43 @@
+import { amountText, parseAmount } from '@mess/shared/input/amount'
+import { useEffect, useRef } from 'react'
+import { useWatch, type UseFormReturn } from 'react-hook-form'
+import { useHouse } from '../../hooks/useHouse'
+import { itemsOf, priceOfItems, type ReceiptValues } from './helpers'
+
+/** Fills the total from the items' prices until someone types over it. */
+export const useItemsTotal = ({
+  control,
+  setValue,
+  clearErrors,
+}: UseFormReturn<ReceiptValues>) => {
+  const { currency } = useHouse().house
+  const [total, items, itemName, itemPrice] = useWatch({
+    control,
+    name: ['total', 'items', 'itemName', 'itemPrice'],
+  })
+  const itemsPrice = priceOfItems(
+    itemsOf({ items, itemName, itemPrice }, currency),
+  )
+  const amount = parseAmount(total, { currency }).value
+  const differs = amount !== undefined && amount !== itemsPrice
+  const typedOver = useRef(differs)
+  const lastPrice = useRef(itemsPrice)
+
+  useEffect(() => {
+    if (lastPrice.current === itemsPrice) return
+    lastPrice.current = itemsPrice
+    if (typedOver.current) return
+    setValue('total', itemsPrice ? amountText(itemsPrice) : '', {
+      shouldDirty: true,
+    })
+    clearErrors('total')
+  }, [itemsPrice, setValue, clearErrors])
+
+  return {
+    itemsPrice,
+    mismatched: differs && itemsPrice > 0,
+    handleTotalTyped: (text: string) => {
+      typedOver.current = text.trim() !== ''
+    },
+  }
+}

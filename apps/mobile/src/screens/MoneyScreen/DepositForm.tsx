@@ -1,0 +1,114 @@
+import type { Deposit } from '@mess/shared/ledger/rows'
+import { Controller, useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { AmountField } from '../../components/AmountField'
+import { Chips } from '../../components/Chips'
+import { DayChooser } from '../../components/DayChooser'
+import { EntrySheet } from '../../components/EntrySheet'
+import { MemberChooser } from '../../components/MemberChooser'
+import { SchemaField } from '../../components/SchemaField'
+import { Section } from '../../components/Section'
+import { useEntryForm } from '../../hooks/useEntryForm'
+import { useHouse } from '../../hooks/useHouse'
+import { checkNote, depositFields, startingValues } from './helpers'
+
+const KINDS = ['cash', 'refund', 'adjustment'] as const
+
+interface Props {
+  deposit?: Deposit
+  memberId?: string
+  onClose: () => void
+}
+
+export const DepositForm = ({ deposit, memberId, onClose }: Props) => {
+  const { t } = useTranslation()
+  const { house, me, entryDay } = useHouse()
+  const { form, monthId, actions } = useEntryForm({
+    table: 'deposits',
+    entry: deposit,
+    values: startingValues(deposit, memberId ?? me.id, entryDay),
+    toFields: (values) => depositFields(values, house.currency),
+    done: t('money.done', { returnObjects: true }),
+    onClose,
+  })
+  const { control } = form
+  const { value: kind, onChange: setKind } = useController({
+    control,
+    name: 'kind',
+  }).field
+  const isAdjustment = kind === 'adjustment'
+  const kinds = KINDS.map((value) => ({
+    value,
+    label: t(`money.kinds.${value}`),
+  }))
+
+  const handleKind = (next: Deposit['kind']) => {
+    setKind(next)
+    // The kind decides what these two accept.
+    form.clearErrors(['amount', 'note'])
+  }
+  const handleSubmit = () => void actions.save()
+
+  return (
+    <EntrySheet
+      title={t(deposit ? 'money.edit' : 'money.add')}
+      actions={actions}
+      onClose={onClose}
+    >
+      <AmountField
+        autoFocus
+        control={control}
+        name="amount"
+        label={t('money.amount')}
+        allowNegative={isAdjustment}
+        onSubmitEditing={handleSubmit}
+      />
+      <Controller
+        control={control}
+        name="memberId"
+        render={({ field }) => (
+          <MemberChooser
+            label={t('money.member')}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="date"
+        render={({ field }) => (
+          <DayChooser
+            monthId={monthId}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Section
+        title={t('money.kind')}
+        footer={
+          kind === 'carryForward' ? undefined : t(`money.kindHints.${kind}`)
+        }
+      >
+        <Chips
+          label={t('money.kind')}
+          options={kinds}
+          value={kind}
+          onChange={handleKind}
+        />
+      </Section>
+      <SchemaField
+        control={control}
+        name="note"
+        label={t('money.note')}
+        placeholder={t(
+          isAdjustment ? 'money.noteRequired' : 'money.noteOptional',
+        )}
+        check={checkNote}
+        returnKeyType="done"
+        onSubmitEditing={handleSubmit}
+      />
+    </EntrySheet>
+  )
+}

@@ -1,0 +1,37 @@
+import * as field from '@mess/shared/commands/fields'
+import { amountText, parseAmount } from '@mess/shared/input/amount'
+import type { Day } from '@mess/shared/ledger/dates'
+import type { Deposit } from '@mess/shared/ledger/rows'
+import { issueOf } from '../../components/SchemaField'
+
+export interface DepositValues extends Pick<
+  Deposit,
+  'date' | 'memberId' | 'kind'
+> {
+  amount: string
+  note: string
+}
+
+export const startingValues = (
+  deposit: Deposit | undefined,
+  memberId: string,
+  date: Day,
+): DepositValues => ({
+  amount: deposit ? amountText(deposit.amount) : '',
+  date: deposit?.date ?? date,
+  memberId: deposit?.memberId ?? memberId,
+  kind: deposit?.kind ?? 'cash',
+  note: deposit?.note ?? '',
+})
+
+export const checkNote = (note: string, { kind }: DepositValues) =>
+  kind === 'adjustment' && !note.trim()
+    ? 'note_required'
+    : issueOf(field.note, note)
+
+export const depositFields = (values: DepositValues, currency: string) => ({
+  ...values,
+  amount:
+    parseAmount(values.amount, { currency, allowNegative: true }).value ?? 0,
+  note: values.note.trim() || null,
+})

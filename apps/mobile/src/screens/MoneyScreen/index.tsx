@@ -1,0 +1,52 @@
+import { ledgerOf } from '@mess/shared/ledger/books'
+import { creditOf, openFigures } from '@mess/shared/ledger/figures'
+import type { Deposit } from '@mess/shared/ledger/rows'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { EntryList } from '../../components/EntryList'
+import { useFormat } from '../../hooks/useFormat'
+import { useHouse } from '../../hooks/useHouse'
+import { DepositSheet } from './DepositSheet'
+
+export const MoneyScreen = () => {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { books, monthId } = useHouse()
+  const [open, setOpen] = useState<{ deposit?: Deposit } | null>(null)
+  const { cash, refund } = openFigures(books).totals
+
+  const describe = (deposit: Deposit) => ({
+    memberId: deposit.memberId,
+    amount: creditOf(deposit),
+    details: [
+      deposit.kind !== 'cash' && t(`money.kinds.${deposit.kind}`),
+      deposit.note,
+    ],
+  })
+
+  return (
+    <>
+      <EntryList
+        entries={ledgerOf(books, monthId).deposits}
+        total={{
+          label: t('money.depositedIn', { month: format.month(monthId) }),
+          amount: cash,
+          hint: refund
+            ? t('money.refunded', { amount: format.money(refund) })
+            : undefined,
+        }}
+        describe={describe}
+        empty={{
+          icon: 'credit-card',
+          title: t('money.emptyTitle'),
+          text: t('money.emptyText'),
+        }}
+        addLabel={t('money.add')}
+        onOpen={(deposit) => setOpen({ deposit })}
+      />
+      {open && (
+        <DepositSheet deposit={open.deposit} onClose={() => setOpen(null)} />
+      )}
+    </>
+  )
+}
