@@ -1,0 +1,42 @@
+import type { Dropped } from '@mess/shared/sync/dropped'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Card } from '../../components/Card'
+import { Section } from '../../components/Section'
+import { Text } from '../../components/Text'
+import { useMake } from '../../hooks/useMake'
+import { problemIn } from '../../hooks/useProblemText'
+import { connection } from '../../store/connection'
+import { describeDropped } from './describe'
+import { Summary } from './Summary'
+import { useWording } from './useWording'
+
+interface Props {
+  dropped: Dropped
+}
+
+export const DroppedList = ({ dropped }: Props) => {
+  const { t } = useTranslation()
+  const { report } = useMake()
+  const wording = useWording()
+  const handleDismiss = () =>
+    connection()
+      .engine.dismissDropped()
+      .catch((error) => report(problemIn(error)))
+
+  return (
+    <Section title={t('sync.dropped.title')}>
+      <Card padded>
+        <Text tone="warning">{t('sync.dropped.text')}</Text>
+        {describeDropped(wording, dropped).map((description, index) => (
+          <Summary key={index} {...description} />
+        ))}
+        <Button
+          kind="secondary"
+          label={t('sync.dropped.dismiss')}
+          onPress={handleDismiss}
+        />
+      </Card>
+    </Section>
+  )
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '../../components/EmptyState'
+import { Screen } from '../../components/Screen'
+import { Text } from '../../components/Text'
+import { useAppSelector } from '../../store/store'
+import { DroppedList } from './DroppedList'
+import { NotSavedList } from './NotSavedList'
+
+export const NotSavedScreen = () => {
+  const { t } = useTranslation()
+  const { houseId, notSaved, dropped } = useAppSelector((state) => state.sync)
+  const entries = notSaved.filter((entry) => entry.houseId === houseId)
+
+  return (
+    <Screen>
+      {entries.length > 0 && (
+        <>
+          <Text tone="muted">{t('sync.intro')}</Text>
+          <NotSavedList entries={entries} />
+        </>
+      )}
+      {dropped && <DroppedList dropped={dropped} />}
+      {entries.length === 0 && !dropped && (
+        <EmptyState
+          icon="check-circle"
+          title={t('sync.emptyTitle')}
+          text={t('sync.emptyText')}
+        />
+      )}
+    </Screen>
+  )
+}

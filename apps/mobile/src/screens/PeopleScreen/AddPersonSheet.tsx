@@ -1,0 +1,64 @@
+import * as field from '@mess/shared/commands/fields'
+import { useState } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { FormField } from '../../components/FormField'
+import { Sheet } from '../../components/Sheet'
+import { useMake } from '../../hooks/useMake'
+import { useProblemText } from '../../hooks/useProblemText'
+import { newId } from '../../platform/ids'
+
+interface Props {
+  onClose: () => void
+}
+
+export const AddPersonSheet = ({ onClose }: Props) => {
+  const { t } = useTranslation()
+  const { make } = useMake()
+  const problemText = useProblemText()
+  // Fixed while the sheet is open, so saving twice cannot add two people.
+  const [id] = useState(newId)
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: { name: '' },
+  })
+  const typed = useWatch({ control, name: 'name' })
+
+  const handleSave = handleSubmit(async ({ name }) => {
+    const displayName = field.name.parse(name)
+    const problem = await make(
+      [{ name: 'members.add', input: { id, displayName } }],
+      t('people.added', { name: displayName }),
+    )
+    if (problem) setError('name', { message: problemText(problem) })
+    else onClose()
+  })
+
+  return (
+    <Sheet
+      title={t('people.add')}
+      closeLabel={t('common.close')}
+      onClose={onClose}
+      dirty={typed.trim() !== ''}
+      discard={{
+        question: t('common.discardQuestion'),
+        keep: t('common.keepEditing'),
+        discard: t('common.discard'),
+      }}
+      footer={<Button label={t('common.save')} onPress={handleSave} />}
+    >
+      <FormField
+        control={control}
+        name="name"
+        rule={field.name}
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+        label={t('people.name')}
+        hint={t('people.nameHint')}
+        onSubmitEditing={() => void handleSave()}
+      />
+    </Sheet>
+  )
+}

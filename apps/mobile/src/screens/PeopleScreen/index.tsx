@@ -1,0 +1,92 @@
+import { isManager, may } from '@mess/shared/commands/access'
+import { activeMembers } from '@mess/shared/ledger/roster'
+import type { Member } from '@mess/shared/ledger/rows'
+import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList, StyleSheet, type ListRenderItem } from 'react-native'
+import { Fab } from '../../components/Fab'
+import { Text } from '../../components/Text'
+import { useHouse } from '../../hooks/useHouse'
+import { usePendingIds } from '../../hooks/usePendingIds'
+import { useListStyles } from '../../theme/useListStyles'
+import { AddPersonSheet } from './AddPersonSheet'
+import { InviteCard } from './InviteCard'
+import { PermissionsSheet } from './PermissionsSheet'
+import { PersonRow } from './PersonRow'
+
+export const PeopleScreen = () => {
+  const { t } = useTranslation()
+  const listStyles = useListStyles()
+  const { books, house, me, names } = useHouse()
+  const pendingIds = usePendingIds()
+  const [isAdding, setAdding] = useState(false)
+  const [openId, setOpenId] = useState<string | null>(null)
+
+  const people = useMemo(
+    () => [
+      me,
+      ...activeMembers(books.members).filter(({ id }) => id !== me.id),
+    ],
+    [books.members, me],
+  )
+  const mayInvite = may(house, me, 'managePeople')
+  const mayGrant = may(house, me, 'manager') && !house.noManager
+  const opened = people.find(({ id }) => id === openId)
+
+  const renderRow: ListRenderItem<Member> = ({ item, index }) => {
+    const hasPermissions = !isManager(house, item)
+    return (
+      <PersonRow
+        member={item}
+        name={names[item.id] ?? item.displayName}
+        isOwn={item.id === me.id}
+        isPending={pendingIds.has(item.id)}
+        hasPermissions={hasPermissions}
+        first={index === 0}
+        last={index === people.length - 1}
+        onOpen={mayGrant && hasPermissions ? setOpenId : undefined}
+      />
+    )
+  }
+
+  return (
+    <>
+      <FlatList
+        {...listStyles}
+        data={people}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <>
+            {mayInvite && <InviteCard house={house} />}
+            <Text variant="heading" role="heading" style={styles.heading}>
+              {t('people.count', { count: people.length })}
+            </Text>
+          </>
+        }
+        ListFooterComponent={
+          mayGrant && people.length > 1 ? (
+            <Text variant="caption" style={styles.hint}>
+              {t('people.tapHint')}
+            </Text>
+          ) : null
+        }
+      />
+      {mayInvite && (
+        <Fab label={t('people.add')} onPress={() => setAdding(true)} />
+      )}
+      {isAdding && <AddPersonSheet onClose={() => setAdding(false)} />}
+      {opened && mayGrant && (
+        <PermissionsSheet
+          member={opened}
+          name={names[opened.id] ?? opened.displayName}
+          onClose={() => setOpenId(null)}
+        />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: 4, paddingBottom: 8 },
+  hint: { paddingHorizontal: 4, paddingTop: 8 },
+})
