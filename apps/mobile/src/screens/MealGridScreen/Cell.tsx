@@ -1,0 +1,71 @@
+import type { CellAddress } from '@mess/shared/ledger/meals'
+import { memo } from 'react'
+import { Pressable, View, type AccessibilityActionEvent } from 'react-native'
+import { Label } from './Label'
+import { useStyles } from './styles'
+
+export interface CellActions {
+  onTap(at: CellAddress): void
+  onHold(at: CellAddress): void
+}
+
+interface CellProps extends CellAddress, CellActions {
+  label: string
+  /** What a screen reader calls the long press. */
+  holdLabel: string
+  count: number | null
+  text: string
+  /** Set while the server has yet to take the count. */
+  pendingText?: string
+}
+
+const HOLD_MS = 400
+
+export const Cell = memo(function Cell({
+  label,
+  holdLabel,
+  count,
+  text,
+  pendingText,
+  onTap,
+  onHold,
+  ...at
+}: CellProps) {
+  const styles = useStyles()
+  const handleAction = ({ nativeEvent }: AccessibilityActionEvent): void => {
+    if (nativeEvent.actionName === 'longpress') onHold(at)
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      accessibilityHint={pendingText}
+      accessibilityActions={[{ name: 'longpress', label: holdLabel }]}
+      onAccessibilityAction={handleAction}
+      delayLongPress={HOLD_MS}
+      onPress={() => onTap(at)}
+      onLongPress={() => onHold(at)}
+      style={styles.cell}
+    >
+      {({ pressed }) => (
+        <View
+          style={[
+            styles.tile,
+            count === 0 && styles.tileZero,
+            !!count && styles.tileEaten,
+            pressed && styles.tilePressed,
+          ]}
+        >
+          {count !== null && (
+            <Label strong tone={count ? 'accentText' : 'muted'}>
+              {text}
+            </Label>
+          )}
+          {!!pendingText && (
+            <View testID="cell-pending" style={styles.pendingDot} />
+          )}
+        </View>
+      )}
+    </Pressable>
+  )
+})

@@ -1,0 +1,72 @@
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactElement,
+  type UIEvent,
+} from 'react'
+import { END_ROOM, HEADER_HEIGHT, NAME_WIDTH, type FrameProps } from './layout'
+
+const css = {
+  scroller: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'auto',
+    overscrollBehavior: 'none',
+    userSelect: 'none',
+    // A cell that takes the focus scrolls clear of the frozen parts.
+    scrollPadding: `${HEADER_HEIGHT}px 0 ${END_ROOM}px ${NAME_WIDTH}px`,
+  },
+  corner: { position: 'sticky', top: 0, left: 0, zIndex: 3 },
+  dates: { position: 'sticky', top: 0, zIndex: 2 },
+  names: { position: 'sticky', left: 0, zIndex: 1 },
+  body: { position: 'relative', zIndex: 0 },
+} satisfies Record<string, CSSProperties>
+
+/** One scroller with sticky edges, which the browser moves in the same frame. */
+export const Frame = ({
+  ref,
+  corner,
+  dates,
+  names,
+  children,
+  bodyWidth,
+  bodyHeight,
+  startX,
+  onScroll,
+}: FrameProps): ReactElement => {
+  const scroller = useRef<HTMLDivElement>(null)
+  const [start] = useState(startX)
+
+  useLayoutEffect(() => {
+    scroller.current?.scrollTo({ left: start })
+  }, [start])
+
+  useImperativeHandle(ref, () => ({
+    scrollTo: (left) =>
+      scroller.current?.scrollTo({ left, behavior: 'smooth' }),
+  }))
+
+  const handleScroll = ({ currentTarget }: UIEvent): void =>
+    onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })
+
+  return (
+    <div ref={scroller} onScroll={handleScroll} style={css.scroller}>
+      <div
+        style={{
+          display: 'grid',
+          gridTemplateColumns: `${NAME_WIDTH}px ${bodyWidth}px`,
+          gridTemplateRows: `${HEADER_HEIGHT}px ${bodyHeight}px ${END_ROOM}px`,
+          width: NAME_WIDTH + bodyWidth,
+        }}
+      >
+        <div style={css.corner}>{corner}</div>
+        <div style={css.dates}>{dates}</div>
+        <div style={css.names}>{names}</div>
+        <div style={css.body}>{children}</div>
+      </div>
+    </div>
+  )
+}

@@ -1,0 +1,122 @@
+import { headcountOn } from '@mess/shared/ledger/attendance'
+import { ledgerOf, type ById } from '@mess/shared/ledger/books'
+import { daysOf } from '@mess/shared/ledger/dates'
+import { totalOfCells } from '@mess/shared/ledger/meals'
+import { sumBy } from '@mess/shared/ledger/money'
+import type { MealCell } from '@mess/shared/ledger/rows'
+import { useMemo, useRef, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useFormat } from '../../hooks/useFormat'
+import { useHouse } from '../../hooks/useHouse'
+import { usePendingIds } from '../../hooks/usePendingIds'
+import type { CellActions } from './Cell'
+import { DayHeader } from './DayHeader'
+import { Frame } from './Frame'
+import { HomePill } from './HomePill'
+import { DAY_WIDTH, ROW_HEIGHT, type Scroller } from './layout'
+import { MemberRow } from './MemberRow'
+import { MonthTotal } from './MonthTotal'
+import { NameCell } from './NameCell'
+import { useStyles } from './styles'
+import { useCellWords } from './useCellWords'
+import { useMemberIds } from './useMemberIds'
+import { useViewport, type Size } from './useViewport'
+
+interface GridProps extends CellActions {
+  size: Size
+}
+
+const NO_CELLS: ById<MealCell> = {}
+
+const hasPending = (cells: ById<MealCell>, ids: ReadonlySet<string>): boolean =>
+  ids.size > 0 && Object.values(cells).some((cell) => ids.has(cell.commandId))
+
+export const Grid = ({ size, ...actions }: GridProps): ReactElement => {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const format = useFormat()
+  const words = useCellWords()
+  const pendingIds = usePendingIds()
+  const view = useHouse()
+  const { books, me, names, today, monthId, entryDay } = view
+  const memberIds = useMemberIds(view)
+  const scroller = useRef<Scroller>(null)
+
+  const month = useMemo(() => daysOf(monthId), [monthId])
+  const viewport = useViewport(size, month.length, month.indexOf(entryDay))
+  const { from, to } = viewport.days
+  const days = useMemo(() => month.slice(from, to), [month, from, to])
+
+  const { meals } = ledgerOf(books, monthId)
+  const rows = memberIds
+    .slice(viewport.rows.from, viewport.rows.to)
+    .map((id, offset) => ({
+      id,
+      index: viewport.rows.from + offset,
+      name: names[id] ?? '',
+      cells: meals[id] ?? NO_CELLS,
+    }))
+  const dates = useMemo(
+    () =>
+      days.map((date) => (
+        <DayHeader
+          key={date}
+          date={date}
+          isToday={date === today}
+          {...headcountOn(books, date)}
+        />
+      )),
+    [books, days, today],
+  )
+
+  return (
+    <>
+      <Frame
+        ref={scroller}
+        bodyWidth={month.length * DAY_WIDTH}
+        bodyHeight={memberIds.length * ROW_HEIGHT}
+        startX={viewport.homeX}
+        onScroll={viewport.onScroll}
+        corner={
+          <MonthTotal total={sumBy(Object.values(meals), totalOfCells)} />
+        }
+        dates={<View style={styles.dates}>{dates}</View>}
+        names={rows.map(({ id, index, name, cells }) => (
+          <NameCell
+            key={id}
+            index={index}
+            name={name}
+            isMe={id === me.id}
+            total={totalOfCells(cells)}
+          />
+        ))}
+      >
+        {rows.map(({ id, ...row }) => (
+          <MemberRow
+            key={id}
+            {...row}
+            {...actions}
+            memberId={id}
+            days={days}
+            words={words}
+            pendingIds={
+              hasPending(row.cells, pendingIds) ? pendingIds : undefined
+            }
+          />
+        ))}
+      </Frame>
+      {viewport.homeSide && (
+        <HomePill
+          label={
+            entryDay === today
+              ? t('meals.backToToday')
+              : t('meals.backToDay', { day: format.day(entryDay) })
+          }
+          side={viewport.homeSide}
+          onPress={() => scroller.current?.scrollTo(viewport.homeX)}
+        />
+      )}
+    </>
+  )
+}

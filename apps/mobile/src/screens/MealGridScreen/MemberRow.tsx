@@ -1,0 +1,66 @@
+import type { ById } from '@mess/shared/ledger/books'
+import { dayNumber, type Day } from '@mess/shared/ledger/dates'
+import { cellId } from '@mess/shared/ledger/meals'
+import { SLOTS, type MealCell } from '@mess/shared/ledger/rows'
+import { memo } from 'react'
+import { View } from 'react-native'
+import { Cell, type CellActions } from './Cell'
+import { DAY_WIDTH, ROW_HEIGHT } from './layout'
+import { useStyles } from './styles'
+import type { CellWords } from './useCellWords'
+
+interface MemberRowProps extends CellActions {
+  index: number
+  memberId: string
+  name: string
+  /** The days in view. */
+  days: Day[]
+  cells?: ById<MealCell>
+  /** Left out unless one of this row's cells is in it, so other rows stay put. */
+  pendingIds?: ReadonlySet<string>
+  words: CellWords
+}
+
+export const MemberRow = memo(function MemberRow({
+  index,
+  memberId,
+  name,
+  days,
+  cells,
+  pendingIds,
+  words,
+  ...actions
+}: MemberRowProps) {
+  const styles = useStyles()
+  return (
+    <View style={[styles.row, { top: index * ROW_HEIGHT }]}>
+      {days.map((date) => (
+        <View
+          key={date}
+          style={[styles.day, { left: (dayNumber(date) - 1) * DAY_WIDTH }]}
+        >
+          {SLOTS.map((slot) => {
+            const at = { memberId, date, slot }
+            const cell = cells?.[cellId(at)]
+            const count = cell?.count ?? null
+            const text = words.count(count)
+            const isPending = cell && pendingIds?.has(cell.commandId)
+            return (
+              <Cell
+                key={slot}
+                {...at}
+                {...actions}
+                label={words.label(name, at, text)}
+                holdLabel={words.hold}
+                count={count}
+                text={text}
+                pendingText={isPending ? words.pending : undefined}
+              />
+            )
+          })}
+          <View style={styles.dayEdge} />
+        </View>
+      ))}
+    </View>
+  )
+})

@@ -1,0 +1,73 @@
+import { useCallback, useState } from 'react'
+import type { LayoutRectangle } from 'react-native'
+import {
+  DAY_WIDTH,
+  HEADER_HEIGHT,
+  NAME_WIDTH,
+  ROW_HEIGHT,
+  type FrameProps,
+} from './layout'
+
+export type Size = Pick<LayoutRectangle, 'width' | 'height'>
+
+/** Indexes from `from` up to, but without, `to`. */
+interface Span {
+  from: number
+  to: number
+}
+
+interface Viewport {
+  days: Span
+  rows: Span
+  /** The sideways offset at which the grid opens. */
+  homeX: number
+  /** Where the home day lies once it has left the screen. */
+  homeSide: 'left' | 'right' | null
+  onScroll: FrameProps['onScroll']
+}
+
+const SPARE_DAYS = 1
+const SPARE_ROWS = 6
+/** Rows are drawn in batches, so that most scroll events draw nothing. */
+const ROW_STEP = 3
+
+const spanOf = (first: number, shown: number, spare: number): Span => ({
+  from: Math.max(0, first - spare),
+  to: first + Math.ceil(shown) + spare + 1,
+})
+
+/** Which days and rows are worth drawing. It changes by steps, not by pixels. */
+export const useViewport = (
+  { width, height }: Size,
+  dayCount: number,
+  homeIndex: number,
+): Viewport => {
+  const bodyWidth = width - NAME_WIDTH
+  const daysShown = bodyWidth / DAY_WIDTH
+  const daysBefore = Math.max(0, Math.floor((daysShown - 1) / 2))
+  const maxX = dayCount * DAY_WIDTH - bodyWidth
+  const homeX = Math.max(
+    0,
+    Math.min((homeIndex - daysBefore) * DAY_WIDTH, maxX),
+  )
+
+  const [halfDays, setHalfDays] = useState(Math.floor((2 * homeX) / DAY_WIDTH))
+  const [firstRow, setFirstRow] = useState(0)
+  const onScroll = useCallback<Viewport['onScroll']>(({ x, y }) => {
+    if (x !== undefined) setHalfDays(Math.floor((2 * x) / DAY_WIDTH))
+    if (y !== undefined) {
+      setFirstRow(Math.floor(Math.max(0, y) / ROW_HEIGHT / ROW_STEP) * ROW_STEP)
+    }
+  }, [])
+
+  const firstDay = halfDays / 2
+  const isPast = firstDay > homeIndex
+  const isAhead = firstDay + daysShown + 0.5 < homeIndex + 1
+  return {
+    days: spanOf(Math.floor(firstDay), daysShown, SPARE_DAYS),
+    rows: spanOf(firstRow, (height - HEADER_HEIGHT) / ROW_HEIGHT, SPARE_ROWS),
+    homeX,
+    homeSide: isPast ? 'left' : isAhead ? 'right' : null,
+    onScroll,
+  }
+}
