@@ -1,13 +1,14 @@
 import { parseAmount } from '@mess/shared/input/amount'
+import type { ComponentProps } from 'react'
 import { useWatch, type FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../hooks/useFormat'
 import { useHouse } from '../hooks/useHouse'
-import { SchemaField, type SchemaFieldProps } from './SchemaField'
+import { FormField } from './FormField'
 
 interface Props<Values extends FieldValues> extends Omit<
-  SchemaFieldProps<Values>,
-  'check'
+  ComponentProps<typeof FormField<Values>>,
+  'rule'
 > {
   optional?: boolean
   allowNegative?: boolean
@@ -30,14 +31,14 @@ export const AmountField = <Values extends FieldValues>({
   const sum = typed.includes('+') ? parse(typed).value : undefined
 
   return (
-    <SchemaField
+    <FormField
       placeholder={format.money(0)}
       // The decimal pad has no minus sign.
       keyboardType={allowNegative ? 'numbers-and-punctuation' : 'decimal-pad'}
       autoComplete="off"
       autoCorrect={false}
       {...rest}
-      check={check}
+      rule={check}
       hint={
         sum === undefined
           ? hint

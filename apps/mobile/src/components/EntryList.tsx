@@ -3,6 +3,7 @@ import { lookalikeIds } from '@mess/shared/ledger/lookalikes'
 import type { Hundredths } from '@mess/shared/ledger/money'
 import type { Deposit, Receipt } from '@mess/shared/ledger/rows'
 import { useMemo, type ComponentProps } from 'react'
+import { useTranslation } from 'react-i18next'
 import { FlatList, View, type ListRenderItem } from 'react-native'
 import { useFormat } from '../hooks/useFormat'
 import { useHouse } from '../hooks/useHouse'
@@ -37,9 +38,10 @@ export const EntryList = <Item extends Receipt | Deposit>({
   addLabel,
   onOpen,
 }: Props<Item>) => {
+  const { t } = useTranslation()
   const styles = useStyles()
   const format = useFormat()
-  const { names } = useHouse()
+  const { names, isClosed } = useHouse()
   const pending = usePendingIds()
   const rows = useMemo(
     () => liveEntries(entries).sort((a, b) => byDate(b, a)),
@@ -79,9 +81,17 @@ export const EntryList = <Item extends Receipt | Deposit>({
             />
           </View>
         }
-        ListEmptyComponent={<EmptyState {...empty} />}
+        ListEmptyComponent={
+          <EmptyState
+            {...empty}
+            {...(isClosed && {
+              title: t('money.entry.noneTitle'),
+              text: t('errors.month_closed'),
+            })}
+          />
+        }
       />
-      <Fab label={addLabel} onPress={onOpen} />
+      {!isClosed && <Fab label={addLabel} onPress={onOpen} />}
     </View>
   )
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AmountField } from '../../components/AmountField'
 import { Button } from '../../components/Button'
-import { issueOf, SchemaField } from '../../components/SchemaField'
+import { FormField } from '../../components/FormField'
 import { Section } from '../../components/Section'
 import { useHouse } from '../../hooks/useHouse'
 import { itemsOf, type ReceiptValues } from './helpers'
@@ -16,9 +16,6 @@ interface Props {
 
 const ADD_ROW = ['itemName', 'itemPrice'] as const
 
-const checkName = (name: string, { itemPrice }: ReceiptValues) =>
-  (name + itemPrice).trim() ? issueOf(field.name, name) : undefined
-
 export const ItemsEditor = ({ form }: Props) => {
   const { t } = useTranslation()
   const { currency } = useHouse().house
@@ -28,6 +25,10 @@ export const ItemsEditor = ({ form }: Props) => {
     name: 'items',
   }).field
 
+  const checkName = (name: string) =>
+    (name + form.getValues('itemPrice')).trim()
+      ? field.name.safeParse(name).error?.issues[0]?.message
+      : undefined
   const handleAdd = async () => {
     if (!(await form.trigger(ADD_ROW, { shouldFocus: true }))) return
     setItems(itemsOf(form.getValues(), currency))
@@ -43,15 +44,15 @@ export const ItemsEditor = ({ form }: Props) => {
       {items.length > 0 && <ItemRows items={items} onRemove={handleRemove} />}
       <View style={styles.addRow}>
         <View style={styles.name}>
-          <SchemaField
+          <FormField
             control={control}
             name="itemName"
             label={t('bazar.itemName')}
             placeholder={t('bazar.itemExample')}
-            check={checkName}
+            rule={checkName}
             returnKeyType="next"
             submitBehavior="submit"
-            onChangeText={clearErrors}
+            onChange={clearErrors}
             onSubmitEditing={() => form.setFocus('itemPrice')}
           />
         </View>
@@ -62,7 +63,7 @@ export const ItemsEditor = ({ form }: Props) => {
             name="itemPrice"
             label={t('bazar.itemPrice')}
             submitBehavior="submit"
-            onChangeText={clearErrors}
+            onChange={clearErrors}
             onSubmitEditing={() => void handleAdd()}
           />
         </View>

@@ -52,7 +52,7 @@ export const ReceiptForm = ({ receipt, onClose }: Props) => {
         control={control}
         name="total"
         label={t('bazar.total')}
-        onChangeText={handleTotalTyped}
+        onChange={handleTotalTyped}
         onSubmitEditing={() => void actions.save()}
       />
       <Controller

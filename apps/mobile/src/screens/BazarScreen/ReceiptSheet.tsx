@@ -15,18 +15,16 @@ interface Props {
 
 export const ReceiptSheet = ({ receipt, onClose }: Props) => {
   const { t } = useTranslation()
-  const { me } = useHouse()
+  const { me, isClosed } = useHouse()
   const missing = useMissingPermission(receiptNeed(me, receipt))
-  if (!missing) return <ReceiptForm receipt={receipt} onClose={onClose} />
+  if (!missing && !isClosed)
+    return <ReceiptForm receipt={receipt} onClose={onClose} />
+  const needs =
+    missing === 'manager' ? 'bazar.needsManager' : 'bazar.needsPermission'
   return (
     <LockedEntrySheet
       title={t(receipt ? 'bazar.receipt' : 'bazar.add')}
-      reason={t(
-        missing === 'manager' ? 'bazar.needsManager' : 'bazar.needsPermission',
-        {
-          permission: t(`common.permissions.${missing}`),
-        },
-      )}
+      reason={t(isClosed ? 'errors.month_closed' : needs)}
       onClose={onClose}
     >
       {receipt && <ReceiptDetails receipt={receipt} />}

@@ -1,5 +1,5 @@
 import { ledgerOf } from '@mess/shared/ledger/books'
-import { openFigures } from '@mess/shared/ledger/figures'
+import { totalsOf } from '@mess/shared/ledger/totals'
 import type { Receipt } from '@mess/shared/ledger/rows'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -13,7 +13,7 @@ export const BazarScreen = () => {
   const format = useFormat()
   const { books, monthId } = useHouse()
   const [open, setOpen] = useState<{ receipt?: Receipt } | null>(null)
-  const { bazar, pocketBazar } = openFigures(books).totals
+  const { bazar, pocketBazar } = totalsOf(books, monthId)
 
   const describe = ({ shopperId, amount, paidFrom, items }: Receipt) => ({
     memberId: shopperId,

@@ -1,6 +1,7 @@
 import { amountText, parseAmount } from '@mess/shared/input/amount'
 import { useEffect, useRef } from 'react'
 import { useWatch, type UseFormReturn } from 'react-hook-form'
+import type { TextInputChangeEvent } from 'react-native'
 import { useHouse } from '../../hooks/useHouse'
 import { itemsOf, priceOfItems, type ReceiptValues } from './helpers'
 
@@ -36,8 +37,8 @@ export const useItemsTotal = ({
   return {
     itemsPrice,
     mismatched: differs && itemsPrice > 0,
-    handleTotalTyped: (text: string) => {
-      typedOver.current = text.trim() !== ''
+    handleTotalTyped: ({ nativeEvent }: TextInputChangeEvent) => {
+      typedOver.current = nativeEvent.text.trim() !== ''
     },
   }
 }

@@ -1,3 +1,4 @@
+import { note } from '@mess/shared/commands/fields'
 import type { Deposit } from '@mess/shared/ledger/rows'
 import { Controller, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -6,13 +7,16 @@ import { Chips } from '../../components/Chips'
 import { DayChooser } from '../../components/DayChooser'
 import { EntrySheet } from '../../components/EntrySheet'
 import { MemberChooser } from '../../components/MemberChooser'
-import { SchemaField } from '../../components/SchemaField'
+import { FormField } from '../../components/FormField'
 import { Section } from '../../components/Section'
 import { useEntryForm } from '../../hooks/useEntryForm'
 import { useHouse } from '../../hooks/useHouse'
-import { checkNote, depositFields, startingValues } from './helpers'
+import { depositFields, startingValues } from './helpers'
 
 const KINDS = ['cash', 'refund', 'adjustment'] as const
+
+const checkReason = (text: string) =>
+  text.trim() ? note.safeParse(text).error?.issues[0]?.message : 'note_required'
 
 interface Props {
   deposit?: Deposit
@@ -98,14 +102,14 @@ export const DepositForm = ({ deposit, memberId, onClose }: Props) => {
           onChange={handleKind}
         />
       </Section>
-      <SchemaField
+      <FormField
         control={control}
         name="note"
         label={t('money.note')}
         placeholder={t(
           isAdjustment ? 'money.noteRequired' : 'money.noteOptional',
         )}
-        check={checkNote}
+        rule={isAdjustment ? checkReason : note}
         returnKeyType="done"
         onSubmitEditing={handleSubmit}
       />

@@ -1,6 +1,7 @@
 import type { Deposit } from '@mess/shared/ledger/rows'
 import { useTranslation } from 'react-i18next'
 import { LockedEntrySheet } from '../../components/LockedEntrySheet'
+import { useHouse } from '../../hooks/useHouse'
 import { useMissingPermission } from '../../hooks/useMissingPermission'
 import { DepositDetails } from './DepositDetails'
 import { DepositForm } from './DepositForm'
@@ -15,18 +16,20 @@ interface Props {
 
 export const DepositSheet = ({ deposit, memberId, onClose }: Props) => {
   const { t } = useTranslation()
+  const { isClosed } = useHouse()
   const missing = useMissingPermission('manager')
   const isCarried = deposit?.kind === 'carryForward'
-  if (!missing && !isCarried)
+  if (!missing && !isCarried && !isClosed)
     return (
       <DepositForm deposit={deposit} memberId={memberId} onClose={onClose} />
     )
+  const reason = isCarried
+    ? 'errors.carry_forward_locked'
+    : 'money.needsManager'
   return (
     <LockedEntrySheet
       title={t(deposit ? 'money.deposit' : 'money.add')}
-      reason={t(
-        isCarried ? 'errors.carry_forward_locked' : 'money.needsManager',
-      )}
+      reason={t(isClosed ? 'errors.month_closed' : reason)}
       onClose={onClose}
     >
       {deposit && <DepositDetails deposit={deposit} />}

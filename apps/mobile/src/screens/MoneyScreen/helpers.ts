@@ -1,8 +1,6 @@
-import * as field from '@mess/shared/commands/fields'
 import { amountText, parseAmount } from '@mess/shared/input/amount'
 import type { Day } from '@mess/shared/ledger/dates'
 import type { Deposit } from '@mess/shared/ledger/rows'
-import { issueOf } from '../../components/SchemaField'
 
 export interface DepositValues extends Pick<
   Deposit,
@@ -23,11 +21,6 @@ export const startingValues = (
   kind: deposit?.kind ?? 'cash',
   note: deposit?.note ?? '',
 })
-
-export const checkNote = (note: string, { kind }: DepositValues) =>
-  kind === 'adjustment' && !note.trim()
-    ? 'note_required'
-    : issueOf(field.note, note)
 
 export const depositFields = (values: DepositValues, currency: string) => ({
   ...values,

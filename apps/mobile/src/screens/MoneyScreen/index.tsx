@@ -1,6 +1,7 @@
 import { ledgerOf } from '@mess/shared/ledger/books'
-import { creditOf, openFigures } from '@mess/shared/ledger/figures'
+import { creditOf } from '@mess/shared/ledger/figures'
 import type { Deposit } from '@mess/shared/ledger/rows'
+import { totalsOf } from '@mess/shared/ledger/totals'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EntryList } from '../../components/EntryList'
@@ -13,7 +14,7 @@ export const MoneyScreen = () => {
   const format = useFormat()
   const { books, monthId } = useHouse()
   const [open, setOpen] = useState<{ deposit?: Deposit } | null>(null)
-  const { cash, refund } = openFigures(books).totals
+  const { cash, refund } = totalsOf(books, monthId)
 
   const describe = (deposit: Deposit) => ({
     memberId: deposit.memberId,
