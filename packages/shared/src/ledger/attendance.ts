@@ -1,10 +1,17 @@
 import { ledgerOf, type Books } from './books'
-import { monthOf, type Day } from './dates'
-import { cellAt, isTyped, usualOf, type CellAddress } from './meals'
+import { daysOf, monthOf, shiftMonth, type Day, type MonthId } from './dates'
+import {
+  cellAt,
+  isAway,
+  isTyped,
+  totalsByDay,
+  usualOf,
+  type CellAddress,
+} from './meals'
 import { sumBy } from './money'
-import { todayIn } from './months'
+import { takesEntries, todayIn } from './months'
 import { inJoiningOrder } from './roster'
-import { SLOTS, type House, type Member, type Pattern } from './rows'
+import { SLOTS, type House, type Member, type Pattern, type Slot } from './rows'
 
 /**
  * Whether a member lived in the house on a day. Those who arrive in the month
@@ -54,4 +61,59 @@ export const headcountOn = (books: Books, date: Day): Pattern => {
     lunch: total('lunch'),
     dinner: total('dinner'),
   }
+}
+
+/**
+ * The past days of a month, from its first count on, that look forgotten:
+ * usual meals were due, and nobody put one down. A 0 alone does not settle a
+ * day, since one member's time away says nothing about the others.
+ */
+export const unfilledDays = (
+  books: Books,
+  monthId: MonthId,
+  today: Day,
+): Day[] => {
+  const totals = Object.values(ledgerOf(books, monthId).meals).map((cells) =>
+    totalsByDay(cells),
+  )
+  const days = daysOf(monthId).filter((day) => day < today)
+  const first = days.findIndex((day) => totals.some((byDay) => day in byDay))
+  if (first < 0) return []
+  return days
+    .slice(first)
+    .filter(
+      (day) =>
+        !totals.some((byDay) => byDay[day]) && usualFill(books, day).length > 0,
+    )
+}
+
+/** One serving of a meal for a member, even if they usually skip it or are away. */
+export const servingOf = (house: House, member: Member, slot: Slot): number =>
+  member.usual?.[slot] || house.usual[slot] || 1
+
+/**
+ * The cells to write when a member's days away become `away`: the range is
+ * zeroed, and the zeros of days that it gives back, from today on, are emptied.
+ */
+export const awayCells = (
+  books: Books,
+  member: Member,
+  away: Member['away'],
+  today: Day,
+): (CellAddress & { count: 0 | null })[] => {
+  const after = { ...member, away }
+  const { currentMonthId } = books.house
+  return [currentMonthId, shiftMonth(currentMonthId, 1)]
+    .filter((monthId) => takesEntries(books.house, monthId, today))
+    .flatMap(daysOf)
+    .flatMap((date) =>
+      SLOTS.map((slot) => ({ memberId: member.id, date, slot })),
+    )
+    .flatMap((at): (CellAddress & { count: 0 | null })[] => {
+      const wasAway = isAway(member, at.date)
+      const isZero = cellAt(books, at)?.count === 0
+      if (wasAway && at.date < today) return []
+      if (isAway(after, at.date)) return isZero ? [] : [{ ...at, count: 0 }]
+      return wasAway && isZero ? [{ ...at, count: null }] : []
+    })
 }

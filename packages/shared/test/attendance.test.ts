@@ -1,0 +1,102 @@
+import { describe, expect, it } from 'vitest'
+import { awayCells, unfilledDays, usualFill } from '../src/ledger/attendance'
+import { EMPTY_LEDGER, putInLedger, type Books } from '../src/ledger/books'
+import { cellId } from '../src/ledger/meals'
+import { SLOTS, type MealCell, type Member } from '../src/ledger/rows'
+
+const MONTH = '2027-01'
+const FOUNDED = '2027-01-01T06:00:00.000Z'
+const day = (number: number) => `${MONTH}-${String(number).padStart(2, '0')}`
+
+const member = (id: string, away: Member['away'] = null) =>
+  ({
+    id,
+    away,
+    position: 0,
+    listed: true,
+    mergedInto: null,
+    usual: null,
+    joinedAt: FOUNDED,
+  }) as Member
+
+const typedDay = (memberId: string, number: number, count: number | null) =>
+  SLOTS.map((slot) => {
+    const at = { memberId, date: day(number), slot }
+    return {
+      ...at,
+      id: cellId(at),
+      count,
+      untouched: count === null,
+    } as MealCell
+  })
+
+const booksOf = (cells: MealCell[], members = [member('a'), member('b')]) =>
+  ({
+    house: {
+      currentMonthId: MONTH,
+      createdAt: FOUNDED,
+      timeZone: 'UTC',
+      usual: { breakfast: 0, lunch: 1, dinner: 1 },
+    },
+    members: Object.fromEntries(members.map((one) => [one.id, one])),
+    ledgers: { [MONTH]: putInLedger(EMPTY_LEDGER, 'meals', cells) },
+  }) as unknown as Books
+
+describe('usualFill', () => {
+  it('leaves a typed 0 alone', () => {
+    const fill = usualFill(booksOf(typedDay('a', 2, 0)), day(2))
+    expect(fill.map(({ memberId }) => memberId)).toEqual(['b', 'b'])
+  })
+})
+
+describe('unfilledDays', () => {
+  it('finds nothing before the first count', () => {
+    expect(unfilledDays(booksOf([]), MONTH, day(6))).toEqual([])
+  })
+
+  it('lists the gaps up to yesterday, an emptied day included', () => {
+    const books = booksOf([
+      ...typedDay('a', 2, 1),
+      ...typedDay('a', 3, null),
+      ...typedDay('b', 4, 1),
+    ])
+    expect(unfilledDays(books, MONTH, day(6))).toEqual([day(3), day(5)])
+  })
+
+  it("takes everyone's zeros as filled in, but not one member's", () => {
+    const books = booksOf([
+      ...typedDay('a', 2, 0),
+      ...typedDay('b', 2, 0),
+      ...typedDay('a', 3, 0),
+    ])
+    expect(unfilledDays(books, MONTH, day(4))).toEqual([day(3)])
+  })
+
+  it('skips days on which everyone is away', () => {
+    const books = booksOf(typedDay('a', 1, 1), [
+      member('a', { from: day(2), to: day(3) }),
+    ])
+    expect(unfilledDays(books, MONTH, day(5))).toEqual([day(4)])
+  })
+})
+
+describe('awayCells', () => {
+  it('zeroes only months that take entries', () => {
+    const away = { from: day(31), to: '2027-02-02' }
+    const zeroed = (today: string) =>
+      awayCells(booksOf([]), member('a'), away, today)
+    expect(zeroed(day(30))).toHaveLength(3)
+    expect(zeroed('2027-02-01')).toHaveLength(9)
+  })
+
+  it('gives back the days from today on to someone who returns early', () => {
+    const traveller = member('a', { from: day(2), to: day(3) })
+    const books = booksOf(
+      [...typedDay('a', 2, 0), ...typedDay('a', 3, 0)],
+      [traveller],
+    )
+    expect(awayCells(books, traveller, null, day(3))).toEqual(
+      SLOTS.map((slot) => ({ memberId: 'a', date: day(3), slot, count: null })),
+    )
+  })
+})
