@@ -45,7 +45,7 @@ export const InviteCard = ({ house }: Props) => {
       <Card padded>
         <View>
           <Text variant="heading">{t('people.houseId')}</Text>
-          <Text selectable variant="hero" testID="house-id" style={styles.code}>
+          <Text selectable variant="hero" style={styles.code}>
             {code}
           </Text>
         </View>
