@@ -1,0 +1,44 @@
+import type { StatementLine } from '@mess/shared/ledger/statement'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Row } from '../../components/Row'
+import { Text } from '../../components/Text'
+import { useFormat } from '../../hooks/useFormat'
+import { useWording } from './useWording'
+
+interface Props {
+  line: StatementLine
+  onOpen: (line: StatementLine) => void
+}
+
+export const LineRow = ({ line, onOpen }: Props) => {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { signed, lineTitle, lineDetail } = useWording()
+  const day = format.day(line.date)
+  const what = lineTitle(line)
+  const amount = signed(line.amount)
+  const balance = format.money(line.balance)
+  const opens = line.kind !== 'special' && line.kind !== 'utilities'
+
+  return (
+    <Row
+      title={what}
+      subtitle={[day, lineDetail(line)].filter(Boolean).join(' · ')}
+      label={t('statement.line', { day, what, amount, balance })}
+      right={
+        <View style={styles.end}>
+          <Text strong tone={line.amount > 0 ? 'credit' : 'text'}>
+            {amount}
+          </Text>
+          <Text variant="caption" tone={line.balance < 0 ? 'owes' : 'muted'}>
+            {balance}
+          </Text>
+        </View>
+      }
+      onPress={opens ? () => onOpen(line) : undefined}
+    />
+  )
+}
+
+const styles = StyleSheet.create({ end: { alignItems: 'flex-end' } })

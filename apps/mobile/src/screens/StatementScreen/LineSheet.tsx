@@ -1,0 +1,18 @@
+import type { StatementLine } from '@mess/shared/ledger/statement'
+import { ReceiptSheet } from '../BazarScreen/ReceiptSheet'
+import { DepositSheet } from '../MoneyScreen/DepositSheet'
+import { TodaySheet } from '../TodaySheet'
+
+interface Props {
+  line: StatementLine
+  onClose: () => void
+}
+
+/** The entry behind a line of a statement. */
+export const LineSheet = ({ line, onClose }: Props) => {
+  if ('deposit' in line)
+    return <DepositSheet deposit={line.deposit} onClose={onClose} />
+  if ('receipt' in line)
+    return <ReceiptSheet receipt={line.receipt} onClose={onClose} />
+  return <TodaySheet date={line.date} onClose={onClose} />
+}

@@ -1,0 +1,70 @@
+import { isManager } from '@mess/shared/commands/access'
+import type { Statement } from '@mess/shared/ledger/statement'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Avatar } from '../../components/Avatar'
+import { Button } from '../../components/Button'
+import { Card } from '../../components/Card'
+import { Text } from '../../components/Text'
+import { useFormat } from '../../hooks/useFormat'
+import { useHouse } from '../../hooks/useHouse'
+import { standingOf } from '../BalancesScreen/helpers'
+import { useChatShare } from './useChatShare'
+
+interface Props {
+  statement: Statement
+  onRecord: () => void
+}
+
+export const Standing = ({ statement, onRecord }: Props) => {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { house, me, names, monthId, isClosed } = useHouse()
+  const { shareStatement } = useChatShare()
+  const { memberId, balance, deposits } = statement
+  const name = names[memberId] ?? ''
+  const { word, tone } = standingOf(balance)
+
+  return (
+    <Card padded>
+      <View style={styles.person}>
+        <Avatar name={name} />
+        <View style={styles.name}>
+          <Text variant="title">
+            {memberId === me.id ? t('common.you', { name }) : name}
+          </Text>
+          <Text variant="caption">{format.month(monthId)}</Text>
+        </View>
+      </View>
+      <View accessible testID="statement-standing">
+        <Text variant="heading" tone={tone}>
+          {t(`common.${word}`)}
+        </Text>
+        <Text variant="hero" tone={tone}>
+          {format.money(Math.abs(balance))}
+        </Text>
+      </View>
+      <Text tone="muted">
+        {t('statement.words', {
+          name,
+          paid: format.money(deposits),
+          charged: format.money(deposits - balance),
+        })}
+      </Text>
+      {balance < 0 && !isClosed && isManager(house, me) && (
+        <Button icon="plus" label={t('statement.record')} onPress={onRecord} />
+      )}
+      <Button
+        kind="secondary"
+        icon="share"
+        label={t('statement.share')}
+        onPress={() => shareStatement(statement)}
+      />
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  person: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  name: { flex: 1, minWidth: 0 },
+})

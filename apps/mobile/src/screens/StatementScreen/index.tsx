@@ -1,0 +1,72 @@
+import { statementOf, type StatementLine } from '@mess/shared/ledger/statement'
+import { useRoute, type RouteProp } from '@react-navigation/native'
+import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Card } from '../../components/Card'
+import { EmptyState } from '../../components/EmptyState'
+import { Screen } from '../../components/Screen'
+import { Section } from '../../components/Section'
+import { useFormat } from '../../hooks/useFormat'
+import { useHouse } from '../../hooks/useHouse'
+import { DepositSheet } from '../MoneyScreen/DepositSheet'
+import { Arithmetic } from './Arithmetic'
+import { LineRow } from './LineRow'
+import { LineSheet } from './LineSheet'
+import { Standing } from './Standing'
+
+type Route = RouteProp<{ Statement: { memberId: string } }, 'Statement'>
+
+export const StatementScreen = () => {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { memberId } = useRoute<Route>().params
+  const { books, monthId } = useHouse()
+  const statement = useMemo(
+    () => statementOf(books, monthId, memberId),
+    [books, monthId, memberId],
+  )
+  const [opened, setOpened] = useState<StatementLine | null>(null)
+  const [recording, setRecording] = useState(false)
+
+  if (!statement) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="user-x"
+          title={t('statement.absentTitle', { month: format.month(monthId) })}
+          text={t('statement.absentText')}
+        />
+      </Screen>
+    )
+  }
+
+  return (
+    <Screen>
+      <Standing statement={statement} onRecord={() => setRecording(true)} />
+      <Arithmetic statement={statement} />
+      {statement.lines.length > 0 ? (
+        <Section title={t('statement.days')} footer={t('statement.daysHint')}>
+          <Card>
+            {statement.lines.map((line) => (
+              <LineRow
+                key={`${line.kind} ${line.id}`}
+                line={line}
+                onOpen={setOpened}
+              />
+            ))}
+          </Card>
+        </Section>
+      ) : (
+        <EmptyState
+          icon="file-text"
+          title={t('statement.emptyTitle')}
+          text={t('statement.emptyText')}
+        />
+      )}
+      {opened && <LineSheet line={opened} onClose={() => setOpened(null)} />}
+      {recording && (
+        <DepositSheet memberId={memberId} onClose={() => setRecording(false)} />
+      )}
+    </Screen>
+  )
+}

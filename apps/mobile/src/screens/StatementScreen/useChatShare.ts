@@ -1,0 +1,103 @@
+import type { Figures, MemberFigures } from '@mess/shared/ledger/figures'
+import type { Statement } from '@mess/shared/ledger/statement'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '../../hooks/useFormat'
+import { useHouse } from '../../hooks/useHouse'
+import { shareText } from '../../platform/sharing'
+import { useAppDispatch } from '../../store/store'
+import { toastSet } from '../../store/ui'
+import { rowsToShow, standingOf } from '../BalancesScreen/helpers'
+import { useWording } from './useWording'
+
+/** Shares figures as short plain lines: chat fonts do not keep columns aligned. */
+export const useChatShare = () => {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const format = useFormat()
+  const wording = useWording()
+  const { books, house, names, monthId, today, isClosed } = useHouse()
+
+  const pair = (label: string, value: string): string =>
+    t('statement.chat.pair', { label, value })
+
+  const share = async (paragraphs: string[][]): Promise<void> => {
+    const heading = [
+      t('statement.heading', {
+        house: house.name,
+        month: format.month(monthId),
+      }),
+      isClosed
+        ? t('statement.chat.final')
+        : t('statement.chat.asOf', { day: format.day(today) }),
+    ]
+    const text = [heading, ...paragraphs]
+      .map((lines) => lines.join('\n'))
+      .join('\n\n')
+    try {
+      if ((await shareText(text)) === 'copied')
+        dispatch(toastSet({ text: t('statement.copied') }))
+    } catch {
+      dispatch(toastSet({ text: t('statement.shareFailed') }))
+    }
+  }
+
+  const shareStatement = (statement: Statement): Promise<void> => {
+    const { memberId, balance, parts } = statement
+    const standing = t(`statement.standing.${standingOf(balance).word}`, {
+      amount: format.money(Math.abs(balance)),
+    })
+    const terms = parts.map(({ kind, amount }) => {
+      const label = t(`statement.parts.${kind}`)
+      return pair(
+        kind === 'meals'
+          ? t('statement.chat.detailed', {
+              label,
+              detail: wording.partHint(kind, statement),
+            })
+          : label,
+        wording.signed(amount),
+      )
+    })
+    return share([
+      [pair(names[memberId] ?? '', standing)],
+      [...terms, pair(t('statement.balance'), wording.signed(balance))],
+    ])
+  }
+
+  const memberLine = (row: MemberFigures): string =>
+    t('statement.chat.member', {
+      name: names[row.memberId],
+      amount: format.money(Math.abs(row.balance)),
+      meals: wording.meals(row.meals),
+      paid: format.money(row.deposits),
+    })
+
+  const shareSummary = (figures: Figures): Promise<void> => {
+    const { totals } = figures
+    const rows = rowsToShow(figures.members, books.members, '').sort(
+      (a, b) => Math.abs(b.balance) - Math.abs(a.balance),
+    )
+    const groups = (['owes', 'credit', 'square'] as const).flatMap((word) => {
+      const group = rows.filter((row) => standingOf(row.balance).word === word)
+      return group.length
+        ? [[t(`common.${word}`), ...group.map(memberLine)]]
+        : []
+    })
+    const ifAny = (label: string, amount: number): string[] =>
+      amount ? [pair(label, format.money(amount))] : []
+    return share([
+      [
+        pair(t('balances.rate'), format.money(figures.mealRate)),
+        pair(t('balances.meals'), format.count(figures.totalMeals)),
+        pair(t('balances.deposits'), format.money(totals.deposits)),
+        pair(t('balances.bazar'), format.money(totals.bazar)),
+        ...ifAny(t('statement.chat.utilities'), totals.utilities),
+        ...ifAny(t('statement.parts.special'), totals.specialMeals),
+        pair(t('balances.cash'), format.money(figures.cashInHand)),
+      ],
+      ...groups,
+    ])
+  }
+
+  return { shareStatement, shareSummary }
+}
