@@ -1,5 +1,6 @@
 import { useContext, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
+import { fontStyle } from '../platform/font'
 import { MARGIN } from '../theme/metrics'
 import { makeStyles, useColors, useScheme } from '../theme/useTheme'
 import { SheetContext } from './sheetContext'
@@ -31,6 +32,7 @@ export const Field = ({ label, error, hint, style, ...rest }: Props) => {
         keyboardAppearance={scheme}
         {...rest}
         style={[
+          fontStyle,
           styles.input,
           rest.multiline && styles.multiline,
           !!error && styles.invalid,

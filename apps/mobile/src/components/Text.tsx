@@ -1,4 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native'
+import { fontStyle } from '../platform/font'
 import type { Colors } from '../theme/colors'
 import { useColors } from '../theme/useTheme'
 
@@ -22,6 +23,7 @@ export const Text = ({
     <NativeText
       {...rest}
       style={[
+        fontStyle,
         styles.base,
         styles[variant],
         strong && styles.strong,
