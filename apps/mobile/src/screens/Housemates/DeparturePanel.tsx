@@ -1,0 +1,95 @@
+import { someoneShares } from '@mess/shared/commands/membership'
+import { openFigures } from '@mess/shared/ledger/figures'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text } from '../../components/Text'
+import { Toggle } from '../../components/Toggle'
+import { useFormat } from '../../hooks/useFormat'
+import { useHouse } from '../../hooks/useHouse'
+import { useMake } from '../../hooks/useMake'
+import { MARGIN } from '../../theme/metrics'
+import { Confirmation } from './Confirmation'
+import type { PanelProps } from './panel'
+import { SharingChoice } from './SharingChoice'
+import { useBalanceWords } from './useBalanceWords'
+
+/** Removing someone, or leaving when the member is the reader. */
+export const DeparturePanel = ({ member, name, onDone }: PanelProps) => {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { books, house, me } = useHouse()
+  const { make, report } = useMake()
+  const balance = useBalanceWords()(member.id)
+  const hasUtilities = openFigures(books).totals.utilities > 0
+  // Once there are bills the answer moves money, so neither is chosen for them.
+  const [shares, setShares] = useState(hasUtilities ? null : false)
+  const [regenerates, setRegenerates] = useState(false)
+
+  if (member.role === 'manager') {
+    return <Text>{t('housemates.leave.managerFirst')}</Text>
+  }
+
+  const verb = member.id === me.id ? 'leave' : 'remove'
+  const isLastSharer = !someoneShares(books, [
+    { ...member, sharesUtilities: false },
+  ])
+  const isAsked = member.sharesUtilities && !isLastSharer
+  const sharesUtilities = isAsked ? shares === true : isLastSharer
+  const about = {
+    name,
+    house: house.name,
+    month: format.month(house.currentMonthId),
+  }
+
+  const handleDone = async () => {
+    onDone()
+    if (regenerates)
+      report(await make([{ name: 'invite.regenerate', input: {} }]))
+  }
+
+  return (
+    <Confirmation
+      danger
+      disabled={isAsked && shares === null}
+      call={{
+        name: 'members.remove',
+        input: { id: member.id, sharesUtilities },
+      }}
+      words={{
+        explain:
+          member.userId === null
+            ? t('housemates.remove.explainNameOnly', about)
+            : t(`housemates.${verb}.explain`, about),
+        confirm: t(`housemates.${verb}.confirm`, about),
+        done: t(`housemates.${verb}.done`, about),
+      }}
+      onDone={handleDone}
+    >
+      {!!balance && !(isAsked && hasUtilities) && <Text strong>{balance}</Text>}
+      {isLastSharer && (
+        <Text variant="caption">{t('housemates.departure.lastSharer')}</Text>
+      )}
+      {isAsked && (
+        <SharingChoice
+          memberId={member.id}
+          question={t(`housemates.${verb}.question`, about)}
+          value={shares}
+          onChange={setShares}
+        />
+      )}
+      {verb === 'remove' && (
+        <View style={styles.bleed}>
+          <Toggle
+            label={t('housemates.remove.regenerate')}
+            hint={t('housemates.remove.regenerateHint')}
+            value={regenerates}
+            onChange={setRegenerates}
+          />
+        </View>
+      )}
+    </Confirmation>
+  )
+}
+
+const styles = StyleSheet.create({ bleed: { marginHorizontal: -MARGIN } })

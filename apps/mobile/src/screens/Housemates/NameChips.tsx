@@ -1,0 +1,54 @@
+import type { Member } from '@mess/shared/ledger/rows'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Chips } from '../../components/Chips'
+import { Field } from '../../components/Field'
+import { Text } from '../../components/Text'
+import { useHouse } from '../../hooks/useHouse'
+
+const MOST_SHOWN = 12
+
+interface Props {
+  label: string
+  people: Member[]
+  value: string | null
+  onChange: (memberId: string) => void
+}
+
+/** One of `people`, with a search once they are too many to show. */
+export const NameChips = ({ label, people, value, onChange }: Props) => {
+  const { t } = useTranslation()
+  const { names } = useHouse()
+  const [search, setSearch] = useState('')
+  const wanted = search.trim().toLowerCase()
+  const matches = people
+    .map(({ id, displayName }) => ({
+      value: id,
+      label: names[id] ?? displayName,
+    }))
+    .filter((option) => option.label.toLowerCase().includes(wanted))
+  const hidden = matches.length - MOST_SHOWN
+
+  return (
+    <>
+      {(people.length > MOST_SHOWN || search !== '') && (
+        <Field
+          label={t('housemates.search.label')}
+          autoCorrect={false}
+          value={search}
+          onChangeText={setSearch}
+          hint={matches.length ? undefined : t('housemates.search.none')}
+        />
+      )}
+      <Chips
+        label={label}
+        options={matches.slice(0, MOST_SHOWN)}
+        value={value}
+        onChange={onChange}
+      />
+      {hidden > 0 && (
+        <Text variant="caption">{t('housemates.search.more', { hidden })}</Text>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,43 @@
+import * as field from '@mess/shared/commands/fields'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { FormField } from '../../components/FormField'
+import type { PanelProps } from './panel'
+import { ProblemNote } from './ProblemNote'
+import { useAttempt } from './useAttempt'
+
+export const RenamePanel = ({ member, onDone }: PanelProps) => {
+  const { t } = useTranslation()
+  const { attempt, problem } = useAttempt(onDone)
+  const { control, handleSubmit } = useForm({
+    defaultValues: { name: member.displayName },
+  })
+
+  const handleSave = handleSubmit(({ name }) => {
+    const displayName = field.name.parse(name)
+    if (displayName === member.displayName) return onDone()
+    return attempt(
+      { name: 'members.edit', input: { id: member.id, displayName } },
+      t('housemates.rename.done', { name: displayName }),
+    )
+  })
+
+  return (
+    <>
+      <FormField
+        control={control}
+        name="name"
+        rule={field.name}
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+        label={t('housemates.rename.label')}
+        onSubmitEditing={() => void handleSave()}
+      />
+      <ProblemNote problem={problem} />
+      <Button label={t('common.save')} onPress={handleSave} />
+    </>
+  )
+}

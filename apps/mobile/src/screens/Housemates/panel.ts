@@ -1,0 +1,8 @@
+import type { Member } from '@mess/shared/ledger/rows'
+
+/** What each expanding action of `MemberActions` is given. */
+export interface PanelProps {
+  member: Member
+  name: string
+  onDone: () => void
+}
