@@ -8,7 +8,7 @@ import { Badge } from './Badge'
 import { Row } from './Row'
 import { Text } from './Text'
 
-const MOST_DETAIL = 60
+const MOST_DETAIL = 36
 
 interface Props {
   name: string

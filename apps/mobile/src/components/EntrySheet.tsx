@@ -11,12 +11,20 @@ import { Text } from './Text'
 interface Props {
   title: string
   actions: EntryActions
+  /** Something to know before saving, which does not prevent it. */
+  warning?: string
   onClose: () => void
   children: ReactNode
 }
 
 /** The sheet around an entry's fields. Refusals sit by Save, where they are always in view. */
-export const EntrySheet = ({ title, actions, onClose, children }: Props) => {
+export const EntrySheet = ({
+  title,
+  actions,
+  warning,
+  onClose,
+  children,
+}: Props) => {
   const { t } = useTranslation()
   const problemText = useProblemText()
   const { dirty, problem, doubting, save, saveAnyway, keepEditing, remove } =
@@ -38,6 +46,7 @@ export const EntrySheet = ({ title, actions, onClose, children }: Props) => {
   )
   const buttons = (
     <>
+      {!!warning && <Banner icon="alert-triangle" text={warning} />}
       {problem && <Banner icon="alert-circle" text={problemText(problem)} />}
       <View style={styles.buttons}>
         {remove && (

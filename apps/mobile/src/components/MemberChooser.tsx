@@ -8,6 +8,8 @@ import { Section } from './Section'
 
 /** More people than this are found by searching. */
 const MOST_SHOWN = 12
+/** More than this share one scrolling row, which keeps the rest of the form in view. */
+const MOST_WRAPPED = 6
 
 interface Props {
   label: string
@@ -54,6 +56,7 @@ export const MemberChooser = ({ label, value, onChange }: Props) => {
         />
       )}
       <Chips
+        scroll={people.length > MOST_WRAPPED}
         label={label}
         options={[...chosenElsewhere, ...found]}
         value={value}

@@ -2,7 +2,6 @@ import type { Receipt } from '@mess/shared/ledger/rows'
 import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AmountField } from '../../components/AmountField'
-import { Banner } from '../../components/Banner'
 import { Chips } from '../../components/Chips'
 import { DayChooser } from '../../components/DayChooser'
 import { EntrySheet } from '../../components/EntrySheet'
@@ -45,6 +44,11 @@ export const ReceiptForm = ({ receipt, onClose }: Props) => {
     <EntrySheet
       title={t(receipt ? 'bazar.edit' : 'bazar.add')}
       actions={actions}
+      warning={
+        mismatched
+          ? t('bazar.mismatch', { amount: format.money(itemsPrice) })
+          : undefined
+      }
       onClose={onClose}
     >
       <AmountField
@@ -97,12 +101,6 @@ export const ReceiptForm = ({ receipt, onClose }: Props) => {
         )}
       />
       <ItemsEditor form={form} />
-      {mismatched && (
-        <Banner
-          icon="alert-triangle"
-          text={t('bazar.mismatch', { amount: format.money(itemsPrice) })}
-        />
-      )}
     </EntrySheet>
   )
 }
