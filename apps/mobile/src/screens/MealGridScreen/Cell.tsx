@@ -1,6 +1,11 @@
 import type { CellAddress } from '@mess/shared/ledger/meals'
-import { memo } from 'react'
-import { Pressable, View, type AccessibilityActionEvent } from 'react-native'
+import { memo, useRef } from 'react'
+import {
+  Pressable,
+  View,
+  type AccessibilityActionEvent,
+  type GestureResponderEvent,
+} from 'react-native'
 import { Label } from './Label'
 import { useStyles } from './styles'
 
@@ -32,6 +37,16 @@ export const Cell = memo(function Cell({
   ...at
 }: CellProps) {
   const styles = useStyles()
+  const wasHeld = useRef(false)
+  const handleHold = (): void => {
+    wasHeld.current = true
+    onHold(at)
+  }
+  // A browser turns the lifted finger into a click, which would land on the
+  // backdrop of the sheet that the hold has just opened.
+  const handleTouchEnd = (event: GestureResponderEvent): void => {
+    if (wasHeld.current) event.preventDefault()
+  }
   const handleAction = ({ nativeEvent }: AccessibilityActionEvent): void => {
     if (nativeEvent.actionName === 'longpress') onHold(at)
   }
@@ -44,7 +59,9 @@ export const Cell = memo(function Cell({
       onAccessibilityAction={handleAction}
       delayLongPress={HOLD_MS}
       onPress={() => onTap(at)}
-      onLongPress={() => onHold(at)}
+      onLongPress={handleHold}
+      onTouchStart={() => (wasHeld.current = false)}
+      onTouchEnd={handleTouchEnd}
       style={styles.cell}
     >
       {({ pressed }) => (

@@ -28,13 +28,13 @@ export const NameCell = memo(function NameCell({
       style={[styles.name, isMe && styles.ownName, { top: index * ROW_HEIGHT }]}
     >
       <Label strong style={styles.nameText}>
-        {isMe ? t('common.you', { name }) : name}
+        {name}
       </Label>
       <Label variant="caption">
         <Label variant="heading" testID={`member-total-${name}`}>
           {format.count(total)}
         </Label>{' '}
-        {t('meals.unit', { count: total })}
+        {t(isMe ? 'meals.ownUnit' : 'meals.unit', { count: total })}
       </Label>
     </View>
   )

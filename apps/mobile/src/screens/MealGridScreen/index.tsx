@@ -25,6 +25,9 @@ export const MealGridScreen = (): ReactElement => {
 
   return (
     <View style={styles.screen}>
+      <Text variant="caption" style={styles.hint}>
+        {t('meals.hint')}
+      </Text>
       <View style={styles.grid} onLayout={handleLayout}>
         {size && (
           // A new house or a new day opens on today again.
@@ -36,9 +39,6 @@ export const MealGridScreen = (): ReactElement => {
           />
         )}
       </View>
-      <Text variant="caption" style={styles.hint}>
-        {t('meals.hint')}
-      </Text>
       {held && <CountSheet at={held} onClose={() => setHeld(null)} />}
     </View>
   )

@@ -8,11 +8,11 @@ const scale = Math.min(Math.max(PixelRatio.getFontScale(), 1), MAX_TEXT_SCALE)
 
 export const CELL_WIDTH = Math.round(52 * scale)
 export const DAY_WIDTH = CELL_WIDTH * SLOTS.length
-export const NAME_WIDTH = Math.round(112 * scale)
+export const NAME_WIDTH = 132
 export const ROW_HEIGHT = Math.round(50 * scale)
 export const HEADER_HEIGHT = Math.round(76 * scale)
-/** Room under the last row, so that it can scroll clear of the undo bar. */
-export const END_ROOM = 72
+/** Room under the last row, so that it can scroll clear of the pill and the undo bar. */
+export const END_ROOM = 132
 
 export interface Scroller {
   scrollTo(x: number): void

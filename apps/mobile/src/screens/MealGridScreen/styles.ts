@@ -31,10 +31,10 @@ export const useStyles = makeStyles((colors) => {
     grid: { flex: 1, overflow: 'hidden' },
     hint: {
       paddingHorizontal: MARGIN,
-      paddingVertical: 8,
+      paddingVertical: 6,
       textAlign: 'center',
     },
-    pill: { position: 'absolute', right: MARGIN, bottom: 40 },
+    pill: { position: 'absolute', right: MARGIN, bottom: 72 },
 
     pinned: { position: 'absolute', top: 0, left: 0, width: NAME_WIDTH },
     besideNames: { marginLeft: NAME_WIDTH },
