@@ -1,28 +1,48 @@
 import { spawn } from 'node:child_process'
-import { CLI, EXPO_ENV, MOBILE, build, run } from './steps.js'
+import { setTimeout as sleep } from 'node:timers/promises'
+import { buildServer, CLI } from './lib/build.js'
+import { install } from './lib/install.js'
+import { loadSettings, main, runExpo, StepError } from './lib/run.js'
 
-// Under Expo's dev server the app looks for the API on this port of this computer.
-const PORT = '4780'
+// Under Expo's dev server, the app looks for the API on this port.
+const API_PORT = '4780'
 
-build()
-const isServing = await fetch(`http://127.0.0.1:${PORT}/health`).then(
-  (reply) => reply.ok,
-  () => false,
-)
-if (isServing) {
-  console.log(
-    'Using the running server. A phone reaches it only if it was started with --lan.',
+const apiAnswers = () =>
+  fetch(`http://127.0.0.1:${API_PORT}/health`, {
+    signal: AbortSignal.timeout(2000),
+  }).then(
+    (response) => response.ok,
+    () => false,
   )
-} else {
+
+const startApi = async () => {
+  await buildServer()
+  // Its output stays hidden: a second QR code would pass for Expo's.
   const api = spawn(process.execPath, [CLI, '--lan'], {
-    env: { ...process.env, PORT },
+    env: { ...process.env, PORT: API_PORT },
     stdio: ['ignore', 'ignore', 'inherit'],
   })
-  api.unref()
   process.on('exit', () => api.kill())
-  console.log(`Started the server on port ${PORT}, open to this network.`)
+  api.unref()
+  for (let tries = 0; tries < 150 && api.exitCode === null; tries++) {
+    if (await apiAnswers()) return
+    await sleep(200)
+  }
+  throw new StepError(`The API did not start on port ${API_PORT}.`)
 }
-run('npx', ['expo', 'start', '--go', ...process.argv.slice(2)], {
-  cwd: MOBILE,
-  env: EXPO_ENV,
+
+await main(async () => {
+  await install()
+  loadSettings()
+  if (process.env.EXPO_PUBLIC_API_URL) {
+    console.log(`Using the API at ${process.env.EXPO_PUBLIC_API_URL}.`)
+  } else if (await apiAnswers()) {
+    console.log(
+      `Using the API on port ${API_PORT}. A phone reaches it only if it was started with --lan.`,
+    )
+  } else {
+    await startApi()
+    console.log(`The API is open to this network on port ${API_PORT}.`)
+  }
+  runExpo(['start', ...process.argv.slice(2)])
 })

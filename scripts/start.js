@@ -1,5 +1,10 @@
 import { pathToFileURL } from 'node:url'
-import { CLI, build } from './steps.js'
+import { build, CLI } from './lib/build.js'
+import { loadSettings, main } from './lib/run.js'
 
-build()
-await import(pathToFileURL(CLI).href)
+await main(async () => {
+  await build()
+  loadSettings()
+  // In this process, so that the server gets the flags and signals itself.
+  await import(pathToFileURL(CLI).href)
+})
