@@ -1,0 +1,46 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Chips } from '../../components/Chips'
+import { MARGIN, MAX_WIDTH } from '../../theme/metrics'
+import { makeStyles } from '../../theme/useTheme'
+import { Changes } from './Changes'
+import { Months } from './Months'
+import { Trash } from './Trash'
+
+const VIEWS = ['changes', 'trash', 'months'] as const
+
+export const HistoryScreen = () => {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const [view, setView] = useState<(typeof VIEWS)[number]>('changes')
+  return (
+    <View style={styles.ground}>
+      <View style={styles.views}>
+        <Chips
+          label={t('history.view')}
+          options={VIEWS.map((value) => ({
+            value,
+            label: t(`history.views.${value}`),
+          }))}
+          value={view}
+          onChange={setView}
+        />
+      </View>
+      {view === 'changes' && <Changes />}
+      {view === 'trash' && <Trash />}
+      {view === 'months' && <Months />}
+    </View>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  ground: { flex: 1, backgroundColor: colors.ground },
+  views: {
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: MARGIN,
+    paddingVertical: 8,
+  },
+}))

@@ -1,0 +1,51 @@
+import type { MonthId } from '@mess/shared/ledger/dates'
+import { openFigures } from '@mess/shared/ledger/figures'
+import { useTranslation } from 'react-i18next'
+import { Card } from '../../components/Card'
+import { Row } from '../../components/Row'
+import { Section } from '../../components/Section'
+import { Text } from '../../components/Text'
+import { useFormat } from '../../hooks/useFormat'
+import { useHouse } from '../../hooks/useHouse'
+import { rowsToShow, standingOf } from '../BalancesScreen/helpers'
+
+interface Props {
+  monthId: MonthId
+  carryForward: boolean
+}
+
+export const CarryPreview = ({ monthId, carryForward }: Props) => {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { books, me, names } = useHouse()
+  const { members, cashInHand, totals } = openFigures(books)
+  return (
+    <Section
+      title={t(carryForward ? 'months.carried' : 'months.settled')}
+      footer={t('months.openingCash', {
+        month: format.month(monthId),
+        amount: format.money(cashInHand - (carryForward ? 0 : totals.balances)),
+      })}
+    >
+      <Card>
+        {rowsToShow(members, books.members, me.id).map(
+          ({ memberId, balance }) => {
+            const { word, tone } = standingOf(balance)
+            return (
+              <Row
+                key={memberId}
+                title={names[memberId] ?? ''}
+                subtitle={t(`common.${word}`)}
+                right={
+                  <Text strong tone={tone}>
+                    {format.money(Math.abs(balance))}
+                  </Text>
+                }
+              />
+            )
+          },
+        )}
+      </Card>
+    </Section>
+  )
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next'
+import { Banner } from '../../components/Banner'
+import { Button } from '../../components/Button'
+import { Sheet } from '../../components/Sheet'
+import { Text } from '../../components/Text'
+import { useWarnings } from './useWarnings'
+
+interface Props {
+  month: string
+  onConfirm: () => Promise<void>
+  onClose: () => void
+}
+
+export const ConfirmSheet = ({ month, onConfirm, onClose }: Props) => {
+  const { t } = useTranslation()
+  const { blocked, early } = useWarnings()
+  return (
+    <Sheet
+      title={t('months.question', { month })}
+      closeLabel={t('common.close')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label={t('months.confirm')}
+            disabled={!!blocked}
+            onPress={onConfirm}
+          />
+          <Button
+            kind="secondary"
+            label={t('months.notYet')}
+            onPress={onClose}
+          />
+        </>
+      }
+    >
+      <Text>{t('months.final')}</Text>
+      {early && <Banner icon="lock" text={early} />}
+      {blocked && <Banner text={blocked} />}
+    </Sheet>
+  )
+}
