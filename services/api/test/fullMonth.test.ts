@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { expect, it, onTestFinished } from 'vitest'
+import { seeded, times } from './support/chance'
 import { caller, signUp } from './support/http'
 import { spawnServer } from './support/process'
 import { reckon } from './support/reckoning'
@@ -12,20 +13,9 @@ const RATE = 4555
 const PEOPLE = 60
 const AT_ONCE = 8
 
-const times = (count, make) => Array.from({ length: count }, (_, i) => make(i))
 const DAYS = times(31, (i) => `${MONTH}-${String(i + 1).padStart(2, '0')}`)
 
-let seed = 20_260_131
-const below = (limit) => {
-  seed = (seed * 48_271) % 2_147_483_647
-  return seed % limit
-}
-const pick = (items) => items[below(items.length)]
-const shuffled = (items) =>
-  items
-    .map((item) => [below(1e9), item])
-    .sort(([a], [b]) => a - b)
-    .map(([, item]) => item)
+const { below, pick, shuffled } = seeded(20_260_131)
 
 const inventMonth = (roster) => {
   const entry = (fields) => ({ id: randomUUID(), date: pick(DAYS), ...fields })

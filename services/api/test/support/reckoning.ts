@@ -25,10 +25,12 @@ const specialShare = ({ totalCost, participants }, id, roster) => {
   return own.down + (BigInt(ahead.length) < spare ? 1n : 0n)
 }
 
-/** The balances reply of a first month at a fixed rate, in which all share. */
+/** The balances reply of a month at a fixed rate. */
 export const reckon = ({
   rate,
   roster,
+  sharers = roster,
+  openingCash = 0,
   cells,
   bazar,
   deposits,
@@ -39,9 +41,9 @@ export const reckon = ({
     total(entries.filter(keep), ({ amount }) => amount)
   const halves = (some) => total(some, ({ count }) => count * 2)
   const bills = amounts(utilities)
-  const heads = BigInt(roster.length)
+  const heads = BigInt(sharers.length)
 
-  const members = roster.map((id, place) => {
+  const members = roster.map((id) => {
     const own = deposits.filter(({ memberId }) => memberId === id)
     const eaten = halves(cells.filter(({ memberId }) => memberId === id))
     const paid =
@@ -49,7 +51,9 @@ export const reckon = ({
       amounts(own, ({ kind }) => kind === 'refund') +
       amounts(bazar, (r) => r.shopperId === id && r.paidFrom === 'pocket')
     const mealCost = nearest(eaten * BigInt(rate), 2n)
-    const utility = bills / heads + (BigInt(place) < bills % heads ? 1n : 0n)
+    const place = BigInt(sharers.indexOf(id))
+    const utility =
+      place < 0n ? 0n : bills / heads + (place < bills % heads ? 1n : 0n)
     const special = total(specialMeals, (meal) =>
       specialShare(meal, id, roster),
     )
@@ -73,11 +77,26 @@ export const reckon = ({
     mealSurplus: Number(total(members, (m) => m.mealCost) - food),
     breakEvenRate: Number(nearest(2n * food, halves(cells))),
     cashInHand: Number(
-      amounts(deposits, ({ kind }) => kind === 'cash') -
+      BigInt(openingCash) +
+        amounts(deposits, ({ kind }) => kind === 'cash') -
         amounts(deposits, ({ kind }) => kind === 'refund') -
         amounts(bazar, ({ paidFrom }) => paidFrom === 'fund') -
         other,
     ),
     members,
+  }
+}
+
+/** What a month that closed on these figures hands to the next. */
+export const handOver = ({ members, cashInHand }, carryForward) => {
+  const unsettled = members.filter(({ balance }) => balance !== 0)
+  const settled = carryForward ? 0n : total(unsettled, (m) => m.balance)
+  return {
+    openingCash: Number(BigInt(cashInHand) - settled),
+    carried: (carryForward ? unsettled : []).map(({ memberId, balance }) => ({
+      memberId,
+      kind: 'carryForward',
+      amount: balance,
+    })),
   }
 }
