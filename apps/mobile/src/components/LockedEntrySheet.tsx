@@ -1,12 +1,16 @@
+import type { Permission } from '@mess/shared/ledger/rows'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from './Banner'
+import { RequestAccess } from './RequestAccess'
 import { Sheet } from './Sheet'
 
 interface Props {
   title: string
   /** Why there is no form. */
   reason: string
+  /** A permission that would open the form, and that can be asked for. */
+  requestable?: Permission
   onClose: () => void
   children?: ReactNode
 }
@@ -14,6 +18,7 @@ interface Props {
 export const LockedEntrySheet = ({
   title,
   reason,
+  requestable,
   onClose,
   children,
 }: Props) => {
@@ -21,7 +26,11 @@ export const LockedEntrySheet = ({
   return (
     <Sheet title={title} closeLabel={t('common.close')} onClose={onClose}>
       {children}
-      <Banner icon="lock" text={reason} />
+      {requestable ? (
+        <RequestAccess permission={requestable} />
+      ) : (
+        <Banner icon="lock" text={reason} />
+      )}
     </Sheet>
   )
 }

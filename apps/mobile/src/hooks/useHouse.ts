@@ -1,6 +1,6 @@
 import type { Books, ById } from '@mess/shared/ledger/books'
 import { nearestDayIn, type Day, type MonthId } from '@mess/shared/ledger/dates'
-import { todayIn } from '@mess/shared/ledger/months'
+import { takesEntries, todayIn } from '@mess/shared/ledger/months'
 import { distinctNames, memberOfUser } from '@mess/shared/ledger/roster'
 import type { House, Member } from '@mess/shared/ledger/rows'
 import { useEffect, useReducer, useState } from 'react'
@@ -56,8 +56,9 @@ export const useHouse = (): HouseView => {
   }, [engine, house, today])
 
   const viewed = useAppSelector((state) => state.ui.monthId)
-  const monthId =
-    viewed && books.ledgers[viewed] ? viewed : house.currentMonthId
+  const canView =
+    viewed && (books.ledgers[viewed] || takesEntries(house, viewed, today))
+  const monthId = canView ? viewed : house.currentMonthId
   const isClosed = monthId < house.currentMonthId
   const entryDay = nearestDayIn(monthId, today)
   return {

@@ -7,10 +7,14 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { IconButton } from '../components/IconButton'
 import { BalancesScreen } from '../screens/BalancesScreen'
+import { HistoryScreen } from '../screens/HistoryScreen'
+import { MonthSwitchScreen } from '../screens/MonthSwitchScreen'
 import { NotSavedScreen } from '../screens/NotSavedScreen'
 import { PeopleScreen } from '../screens/PeopleScreen'
 import { SettingsScreen } from '../screens/SettingsScreen'
+import { StatementScreen } from '../screens/StatementScreen'
 import { useColors, useScheme } from '../theme/useTheme'
 import type { HouseRoutes } from './routes'
 import { SyncBadge } from './SyncBadge'
@@ -20,7 +24,10 @@ const Stack = createNativeStackNavigator<HouseRoutes>()
 
 const SCREENS = [
   ['Balances', BalancesScreen],
+  ['Statement', StatementScreen],
   ['People', PeopleScreen],
+  ['History', HistoryScreen],
+  ['MonthSwitch', MonthSwitchScreen],
   ['NotSaved', NotSavedScreen],
   ['Settings', SettingsScreen],
 ] as const
@@ -49,11 +56,18 @@ export const HouseStack = (): ReactElement => {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{
+        screenOptions={({ navigation }) => ({
           headerTitleStyle: { fontSize: 17, fontWeight: '600' },
-          headerBackButtonDisplayMode: 'minimal',
+          // The stock arrow is an image, which a browser that is offline may lack.
+          headerLeft: () => (
+            <IconButton
+              icon="arrow-left"
+              label={t('common.back')}
+              onPress={() => navigation.goBack()}
+            />
+          ),
           headerRight: () => <SyncBadge />,
-        }}
+        })}
       >
         <Stack.Screen
           name="Tabs"

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Avatar } from '../components/Avatar'
 import { IconButton } from '../components/IconButton'
+import { OtherMonthBanner } from '../components/OtherMonthBanner'
 import { Text } from '../components/Text'
 import { useFormat } from '../hooks/useFormat'
 import { useHouse } from '../hooks/useHouse'
@@ -27,31 +28,34 @@ export const TabHeader = ({ title }: TabHeaderProps): ReactElement => {
   const { top } = useSafeAreaInsets()
   const notSaved = useNotSavedCount()
   return (
-    <View style={[styles.header, { paddingTop: top }]}>
-      <Pressable
-        role="button"
-        aria-label={t('houses.switchHouse')}
-        onPress={() => openHouse(null)}
-        style={({ pressed }) => [styles.house, pressed && styles.pressed]}
-      >
-        <Avatar name={house.name} size={28} />
-      </Pressable>
-      <View style={styles.titles}>
-        <Text variant="title" role="heading" numberOfLines={1}>
-          {title ?? house.name}
-        </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
-          {format.month(monthId)}
-        </Text>
+    <>
+      <View style={[styles.header, { paddingTop: top }]}>
+        <Pressable
+          role="button"
+          aria-label={t('houses.switchHouse')}
+          onPress={() => openHouse(null)}
+          style={({ pressed }) => [styles.house, pressed && styles.pressed]}
+        >
+          <Avatar name={house.name} size={28} />
+        </Pressable>
+        <View style={styles.titles}>
+          <Text variant="title" role="heading" numberOfLines={1}>
+            {title ?? house.name}
+          </Text>
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {format.month(monthId)}
+          </Text>
+        </View>
+        <SyncBadge />
+        <IconButton
+          icon="bell"
+          label={t('dashboard.attention')}
+          badge={notSaved}
+          onPress={() => navigation.navigate('NotSaved')}
+        />
       </View>
-      <SyncBadge />
-      <IconButton
-        icon="bell"
-        label={t('dashboard.attention')}
-        badge={notSaved}
-        onPress={() => navigation.navigate('NotSaved')}
-      />
-    </View>
+      <OtherMonthBanner />
+    </>
   )
 }
 

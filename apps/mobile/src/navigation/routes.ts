@@ -14,6 +14,7 @@ export type TabRoutes = {
 export type HouseRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
   Balances: undefined
+  Statement: { memberId: string }
   People: undefined
   NotSaved: undefined
   History: undefined

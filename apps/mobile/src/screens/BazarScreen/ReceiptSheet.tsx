@@ -19,12 +19,12 @@ export const ReceiptSheet = ({ receipt, onClose }: Props) => {
   const missing = useMissingPermission(receiptNeed(me, receipt))
   if (!missing && !isClosed)
     return <ReceiptForm receipt={receipt} onClose={onClose} />
-  const needs =
-    missing === 'manager' ? 'bazar.needsManager' : 'bazar.needsPermission'
+
   return (
     <LockedEntrySheet
       title={t(receipt ? 'bazar.receipt' : 'bazar.add')}
-      reason={t(isClosed ? 'errors.month_closed' : needs)}
+      reason={t(isClosed ? 'errors.month_closed' : 'bazar.needsManager')}
+      requestable={!isClosed && missing === 'bazarEntry' ? missing : undefined}
       onClose={onClose}
     >
       {receipt && <ReceiptDetails receipt={receipt} />}

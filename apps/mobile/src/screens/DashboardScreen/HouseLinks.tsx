@@ -1,3 +1,4 @@
+import { isManager } from '@mess/shared/commands/access'
 import { activeMembers } from '@mess/shared/ledger/roster'
 import { setStringAsync } from 'expo-clipboard'
 import type { ReactElement } from 'react'
@@ -15,6 +16,8 @@ import { toastSet } from '../../store/ui'
 const ICONS = {
   Balances: 'bar-chart-2',
   People: 'users',
+  History: 'clock',
+  MonthSwitch: 'calendar',
   Settings: 'settings',
 } as const
 
@@ -22,7 +25,7 @@ export const HouseLinks = (): ReactElement => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const navigation = useHouseNavigation()
-  const { books, house } = useHouse()
+  const { books, house, me } = useHouse()
   const handleCopy = async (): Promise<void> => {
     if (await setStringAsync(house.code))
       dispatch(toastSet({ text: t('dashboard.copied') }))
@@ -57,6 +60,8 @@ export const HouseLinks = (): ReactElement => {
           }
           onPress={handleCopy}
         />
+        {link('History', t('dashboard.historyHint'))}
+        {isManager(house, me) && link('MonthSwitch')}
         {link('Settings')}
       </Card>
     </Section>

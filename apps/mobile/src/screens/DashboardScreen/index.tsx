@@ -1,22 +1,27 @@
 import { isManager } from '@mess/shared/commands/access'
 import { headcountOn } from '@mess/shared/ledger/attendance'
-import { openFigures } from '@mess/shared/ledger/figures'
+import type { Day } from '@mess/shared/ledger/dates'
+import { figuresOf } from '@mess/shared/ledger/figures'
 import { sumBy } from '@mess/shared/ledger/money'
-import { openMonthOf } from '@mess/shared/ledger/months'
 import { SLOTS } from '@mess/shared/ledger/rows'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Screen } from '../../components/Screen'
-import { Section } from '../../components/Section'
 import { Stat } from '../../components/Stat'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { useHouseNavigation } from '../../navigation/routes'
 import { ReceiptSheet } from '../BazarScreen/ReceiptSheet'
+import { ClaimPrompt } from '../Housemates/ClaimPrompt'
+import { PendingRequests } from '../Housemates/PendingRequests'
 import { DepositSheet } from '../MoneyScreen/DepositSheet'
+import { TodaySheet } from '../TodaySheet'
+import { MissedDays } from '../TodaySheet/MissedDays'
+import { MyMeals } from '../TodaySheet/MyMeals'
 import { Alerts } from './Alerts'
 import { FirstSteps, type Step } from './FirstSteps'
+import { HouseFund } from './HouseFund'
 import { HouseLinks } from './HouseLinks'
 import { MyBalance } from './MyBalance'
 import { QuickAction } from './QuickAction'
@@ -25,36 +30,40 @@ import { useStyles } from './styles'
 export const DashboardScreen = (): ReactElement => {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { money, count, day } = useFormat()
+  const { money, count } = useFormat()
   const navigation = useHouseNavigation()
-  const { books, house, me, today } = useHouse()
-  const [sheet, setSheet] = useState<'receipt' | 'deposit' | null>(null)
+  const { books, house, me, today, monthId, isClosed } = useHouse()
+  const [sheet, setSheet] = useState<
+    'receipt' | 'deposit' | { date?: Day } | null
+  >(null)
 
-  const figures = openFigures(books)
-  const mine = figures.members.find(({ memberId }) => memberId === me.id)
+  const figures = figuresOf(books, monthId)
+  const mine = figures?.members.find(({ memberId }) => memberId === me.id)
   const headcount = headcountOn(books, today)
-  const isFixed = openMonthOf(books).pricingMode === 'fixed'
-  const isShort = figures.mealSurplus < 0
+  const isFixed = books.months[monthId]?.pricingMode !== 'calculated'
+  const isFirstMonth = Object.keys(books.months).every(
+    (id) => id >= house.currentMonthId,
+  )
   const manages = isManager(house, me)
 
   const openBalances = (): void => navigation.navigate('Balances')
-  const openMeals = (): void => navigation.navigate('Tabs', { screen: 'Meals' })
+  const openToday = (): void => setSheet({})
   const addDeposit = (): void => setSheet('deposit')
   const closeSheet = (): void => setSheet(null)
   const mealStep: Step = {
     name: 'meals',
-    isDone: figures.totalMeals > 0,
-    onPress: openMeals,
+    isDone: !!figures?.totalMeals,
+    onPress: openToday,
   }
   const managerSteps: Step[] = [
     {
       name: 'people',
-      isDone: figures.members.length > 1,
+      isDone: Object.keys(books.members).length > 1,
       onPress: () => navigation.navigate('People'),
     },
     {
       name: 'deposit',
-      isDone: figures.totals.deposits !== 0,
+      isDone: !!figures?.totals.deposits,
       onPress: addDeposit,
     },
   ]
@@ -62,59 +71,51 @@ export const DashboardScreen = (): ReactElement => {
   return (
     <Screen>
       <Alerts />
-      {mine && <MyBalance mine={mine} onPress={openBalances} />}
-      <View style={styles.row}>
-        <Stat
-          label={t(isFixed ? 'dashboard.fixedRate' : 'dashboard.estimatedRate')}
-          value={money(figures.mealRate)}
-          onPress={openBalances}
+      <PendingRequests />
+      <ClaimPrompt />
+      <MissedDays onOpen={(date) => setSheet({ date })} />
+      {mine && (
+        <MyBalance
+          mine={mine}
+          onPress={() => navigation.navigate('Statement', { memberId: me.id })}
         />
+      )}
+      <View style={styles.row}>
+        {figures && (
+          <Stat
+            label={t(
+              isFixed ? 'dashboard.fixedRate' : 'dashboard.estimatedRate',
+            )}
+            value={money(figures.mealRate)}
+            onPress={openBalances}
+          />
+        )}
         <Stat
           label={t('dashboard.mealsToday')}
           value={count(sumBy(SLOTS, (slot) => headcount[slot]))}
-          onPress={openMeals}
+          onPress={openToday}
         />
       </View>
-      <View style={styles.row}>
-        <QuickAction kind="addMeals" onPress={openMeals} />
-        <QuickAction kind="addBazar" onPress={() => setSheet('receipt')} />
-        {manages && <QuickAction kind="addDeposit" onPress={addDeposit} />}
-      </View>
-      <FirstSteps steps={manages ? [...managerSteps, mealStep] : [mealStep]} />
+      {!isClosed && (
+        <View style={styles.row}>
+          <QuickAction kind="addMeals" onPress={openToday} />
+          <QuickAction kind="addBazar" onPress={() => setSheet('receipt')} />
+          {manages && <QuickAction kind="addDeposit" onPress={addDeposit} />}
+        </View>
+      )}
+      {figures && isFirstMonth && (
+        <FirstSteps
+          steps={manages ? [...managerSteps, mealStep] : [mealStep]}
+        />
+      )}
+      {!isClosed && <MyMeals />}
       <HouseLinks />
-      <Section title={t('dashboard.today', { day: day(today) })}>
-        <View style={styles.row}>
-          {SLOTS.map((slot) => (
-            <Stat
-              key={slot}
-              label={t(`common.slots.${slot}`)}
-              value={count(headcount[slot])}
-              onPress={openMeals}
-            />
-          ))}
-        </View>
-      </Section>
-      <Section
-        title={t('dashboard.houseFund')}
-        footer={t('dashboard.breakEvenNote')}
-      >
-        <View style={styles.row}>
-          <Stat
-            label={t('dashboard.cashInHand')}
-            value={money(figures.cashInHand)}
-            onPress={openBalances}
-          />
-          <Stat
-            label={t(isShort ? 'dashboard.shortfall' : 'dashboard.surplus')}
-            value={money(Math.abs(figures.mealSurplus))}
-            tone={isShort ? 'owes' : 'text'}
-            hint={`${t('dashboard.breakEven')} ${money(figures.breakEvenRate)}`}
-            onPress={openBalances}
-          />
-        </View>
-      </Section>
+      {figures && <HouseFund figures={figures} onPress={openBalances} />}
       {sheet === 'receipt' && <ReceiptSheet onClose={closeSheet} />}
       {sheet === 'deposit' && <DepositSheet onClose={closeSheet} />}
+      {sheet && typeof sheet === 'object' && (
+        <TodaySheet date={sheet.date} onClose={closeSheet} />
+      )}
     </Screen>
   )
 }

@@ -1,4 +1,5 @@
 import { note } from '@mess/shared/commands/fields'
+import type { Hundredths } from '@mess/shared/ledger/money'
 import type { Deposit } from '@mess/shared/ledger/rows'
 import { Controller, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -21,16 +22,17 @@ const checkReason = (text: string) =>
 interface Props {
   deposit?: Deposit
   memberId?: string
+  amount?: Hundredths
   onClose: () => void
 }
 
-export const DepositForm = ({ deposit, memberId, onClose }: Props) => {
+export const DepositForm = ({ deposit, memberId, amount, onClose }: Props) => {
   const { t } = useTranslation()
   const { house, me, entryDay } = useHouse()
   const { form, monthId, actions } = useEntryForm({
     table: 'deposits',
     entry: deposit,
-    values: startingValues(deposit, memberId ?? me.id, entryDay),
+    values: startingValues(deposit, memberId ?? me.id, entryDay, amount),
     toFields: (values) => depositFields(values, house.currency),
     done: t('money.done', { returnObjects: true }),
     onClose,

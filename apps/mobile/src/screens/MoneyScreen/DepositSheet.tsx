@@ -1,3 +1,4 @@
+import type { Hundredths } from '@mess/shared/ledger/money'
 import type { Deposit } from '@mess/shared/ledger/rows'
 import { useTranslation } from 'react-i18next'
 import { LockedEntrySheet } from '../../components/LockedEntrySheet'
@@ -11,17 +12,24 @@ interface Props {
   deposit?: Deposit
   /** Whose a new deposit starts as; the user's if left out. */
   memberId?: string
+  /** What a new deposit starts at. */
+  amount?: Hundredths
   onClose: () => void
 }
 
-export const DepositSheet = ({ deposit, memberId, onClose }: Props) => {
+export const DepositSheet = ({ deposit, memberId, amount, onClose }: Props) => {
   const { t } = useTranslation()
   const { isClosed } = useHouse()
   const missing = useMissingPermission('manager')
   const isCarried = deposit?.kind === 'carryForward'
   if (!missing && !isCarried && !isClosed)
     return (
-      <DepositForm deposit={deposit} memberId={memberId} onClose={onClose} />
+      <DepositForm
+        deposit={deposit}
+        memberId={memberId}
+        amount={amount}
+        onClose={onClose}
+      />
     )
   const reason = isCarried
     ? 'errors.carry_forward_locked'

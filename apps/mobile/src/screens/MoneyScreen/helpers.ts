@@ -14,8 +14,9 @@ export const startingValues = (
   deposit: Deposit | undefined,
   memberId: string,
   date: Day,
+  amount = deposit?.amount,
 ): DepositValues => ({
-  amount: deposit ? amountText(deposit.amount) : '',
+  amount: amount ? amountText(amount) : '',
   date: deposit?.date ?? date,
   memberId: deposit?.memberId ?? memberId,
   kind: deposit?.kind ?? 'cash',

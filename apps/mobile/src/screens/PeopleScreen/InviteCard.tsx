@@ -9,6 +9,7 @@ import { Text } from '../../components/Text'
 import { shareText } from '../../platform/sharing'
 import { useAppDispatch } from '../../store/store'
 import { toastSet } from '../../store/ui'
+import { InviteExtras } from '../Housemates/InviteExtras'
 import { useJoinLink } from './useJoinLink'
 
 interface Props {
@@ -79,6 +80,7 @@ export const InviteCard = ({ house }: Props) => {
             />
           </View>
         </View>
+        <InviteExtras link={link} />
       </Card>
     </Section>
   )

@@ -3,15 +3,20 @@ import { activeMembers } from '@mess/shared/ledger/roster'
 import type { Member } from '@mess/shared/ledger/rows'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet, type ListRenderItem } from 'react-native'
+import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native'
+import { Button } from '../../components/Button'
 import { Fab } from '../../components/Fab'
+import { RequestAccess } from '../../components/RequestAccess'
 import { Text } from '../../components/Text'
 import { useHouse } from '../../hooks/useHouse'
 import { usePendingIds } from '../../hooks/usePendingIds'
 import { useListStyles } from '../../theme/useListStyles'
+import { FormerMembers } from '../Housemates/FormerMembers'
+import { PasteNamesSheet } from '../Housemates/PasteNamesSheet'
+import { PendingRequests } from '../Housemates/PendingRequests'
 import { AddPersonSheet } from './AddPersonSheet'
 import { InviteCard } from './InviteCard'
-import { PermissionsSheet } from './PermissionsSheet'
+import { MemberSheet } from './MemberSheet'
 import { PersonRow } from './PersonRow'
 
 export const PeopleScreen = () => {
@@ -20,6 +25,7 @@ export const PeopleScreen = () => {
   const { books, house, me, names } = useHouse()
   const pendingIds = usePendingIds()
   const [isAdding, setAdding] = useState(false)
+  const [isPasting, setPasting] = useState(false)
   const [openId, setOpenId] = useState<string | null>(null)
 
   const people = useMemo(
@@ -30,8 +36,7 @@ export const PeopleScreen = () => {
     [books.members, me],
   )
   const mayInvite = may(house, me, 'managePeople')
-  const mayGrant = may(house, me, 'manager') && !house.noManager
-  const opened = people.find(({ id }) => id === openId)
+  const opened = openId ? books.members[openId] : undefined
 
   const renderRow: ListRenderItem<Member> = ({ item, index }) => {
     const hasPermissions = !isManager(house, item)
@@ -44,7 +49,7 @@ export const PeopleScreen = () => {
         hasPermissions={hasPermissions}
         first={index === 0}
         last={index === people.length - 1}
-        onOpen={mayGrant && hasPermissions ? setOpenId : undefined}
+        onOpen={mayInvite || item.id === me.id ? setOpenId : undefined}
       />
     )
   }
@@ -57,17 +62,31 @@ export const PeopleScreen = () => {
         renderItem={renderRow}
         ListHeaderComponent={
           <>
-            {mayInvite && <InviteCard house={house} />}
+            <PendingRequests />
+            {mayInvite ? (
+              <InviteCard house={house} />
+            ) : (
+              <RequestAccess permission="managePeople" />
+            )}
             <Text variant="heading" role="heading" style={styles.heading}>
               {t('people.count', { count: people.length })}
             </Text>
           </>
         }
         ListFooterComponent={
-          mayGrant && people.length > 1 ? (
-            <Text variant="caption" style={styles.hint}>
-              {t('people.tapHint')}
-            </Text>
+          mayInvite ? (
+            <View style={styles.footer}>
+              <Text variant="caption" style={styles.hint}>
+                {t('people.tapHint')}
+              </Text>
+              <Button
+                kind="secondary"
+                icon="list"
+                label={t('people.paste')}
+                onPress={() => setPasting(true)}
+              />
+              <FormerMembers onOpen={({ id }) => setOpenId(id)} />
+            </View>
           ) : null
         }
       />
@@ -75,8 +94,9 @@ export const PeopleScreen = () => {
         <Fab label={t('people.add')} onPress={() => setAdding(true)} />
       )}
       {isAdding && <AddPersonSheet onClose={() => setAdding(false)} />}
-      {opened && mayGrant && (
-        <PermissionsSheet
+      {isPasting && <PasteNamesSheet onClose={() => setPasting(false)} />}
+      {opened && (
+        <MemberSheet
           member={opened}
           name={names[opened.id] ?? opened.displayName}
           onClose={() => setOpenId(null)}
@@ -88,5 +108,6 @@ export const PeopleScreen = () => {
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: 4, paddingBottom: 8 },
+  footer: { gap: 16 },
   hint: { paddingHorizontal: 4, paddingTop: 8 },
 })

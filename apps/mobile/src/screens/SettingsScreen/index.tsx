@@ -6,6 +6,7 @@ import { Chips } from '../../components/Chips'
 import { Screen } from '../../components/Screen'
 import { chooseTheme } from '../../store/connection'
 import { useAppSelector } from '../../store/store'
+import { HouseBooks } from '../HouseBooks'
 
 const THEMES = ['system', 'light', 'dark'] as const
 
@@ -25,6 +26,7 @@ export const SettingsScreen = (): ReactElement => {
           onChange={chooseTheme}
         />
       </Card>
+      <HouseBooks />
       <AccountSection />
     </Screen>
   )

@@ -8,13 +8,14 @@ import { Screen } from '../../components/Screen'
 import { Section } from '../../components/Section'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
+import type { HouseRoutes } from '../../navigation/routes'
 import { DepositSheet } from '../MoneyScreen/DepositSheet'
 import { Arithmetic } from './Arithmetic'
 import { LineRow } from './LineRow'
 import { LineSheet } from './LineSheet'
 import { Standing } from './Standing'
 
-type Route = RouteProp<{ Statement: { memberId: string } }, 'Statement'>
+type Route = RouteProp<HouseRoutes, 'Statement'>
 
 export const StatementScreen = () => {
   const { t } = useTranslation()
@@ -65,7 +66,11 @@ export const StatementScreen = () => {
       )}
       {opened && <LineSheet line={opened} onClose={() => setOpened(null)} />}
       {recording && (
-        <DepositSheet memberId={memberId} onClose={() => setRecording(false)} />
+        <DepositSheet
+          memberId={memberId}
+          amount={-statement.balance}
+          onClose={() => setRecording(false)}
+        />
       )}
     </Screen>
   )

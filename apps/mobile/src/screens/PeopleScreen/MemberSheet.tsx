@@ -1,3 +1,4 @@
+import { isManager } from '@mess/shared/commands/access'
 import type { Problem } from '@mess/shared/commands/refusal'
 import {
   PERMISSIONS,
@@ -11,8 +12,10 @@ import { Card } from '../../components/Card'
 import { Section } from '../../components/Section'
 import { Sheet } from '../../components/Sheet'
 import { Toggle } from '../../components/Toggle'
+import { useHouse } from '../../hooks/useHouse'
 import { useMake } from '../../hooks/useMake'
 import { useProblemText } from '../../hooks/useProblemText'
+import { MemberActions } from '../Housemates/MemberActions'
 
 interface Props {
   member: Member
@@ -20,9 +23,12 @@ interface Props {
   onClose: () => void
 }
 
-export const PermissionsSheet = ({ member, name, onClose }: Props) => {
+export const MemberSheet = ({ member, name, onClose }: Props) => {
   const { t } = useTranslation()
+  const { house, me } = useHouse()
   const { make } = useMake()
+  const mayGrant =
+    isManager(house, me) && member.active && !isManager(house, member)
   const problemText = useProblemText()
   const [problem, setProblem] = useState<Problem | null>(null)
 
@@ -39,26 +45,31 @@ export const PermissionsSheet = ({ member, name, onClose }: Props) => {
   return (
     <Sheet title={name} closeLabel={t('common.close')} onClose={onClose}>
       {problem && <Banner icon="alert-circle" text={problemText(problem)} />}
-      <Section
-        title={t('people.permissions')}
-        footer={
-          member.userId
-            ? t('people.permissionsHint')
-            : t('people.permissionsUnused', { name })
-        }
-      >
-        <Card>
-          {PERMISSIONS.map((permission) => (
-            <Toggle
-              key={permission}
-              label={t(`common.permissions.${permission}`)}
-              hint={t(`people.allows.${permission}`)}
-              value={member.permissions.includes(permission)}
-              onChange={(isGranted) => void handleChange(permission, isGranted)}
-            />
-          ))}
-        </Card>
-      </Section>
+      {mayGrant && (
+        <Section
+          title={t('people.permissions')}
+          footer={
+            member.userId
+              ? t('people.permissionsHint')
+              : t('people.permissionsUnused', { name })
+          }
+        >
+          <Card>
+            {PERMISSIONS.map((permission) => (
+              <Toggle
+                key={permission}
+                label={t(`common.permissions.${permission}`)}
+                hint={t(`people.allows.${permission}`)}
+                value={member.permissions.includes(permission)}
+                onChange={(isGranted) =>
+                  void handleChange(permission, isGranted)
+                }
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      <MemberActions member={member} onDone={onClose} />
     </Sheet>
   )
 }
