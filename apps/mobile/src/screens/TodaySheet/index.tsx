@@ -83,7 +83,8 @@ export const TodaySheet = ({ date: asked, onClose }: Props): ReactElement => {
           aria-live="polite"
           style={[styles.grow, styles.note]}
         >
-          {outcome?.text ?? (canFill ? t('today.emptyNote') : '')}
+          {outcome?.text ??
+            t(canFill ? 'today.emptyNote' : 'today.settledNote')}
         </Text>
         {outcome?.undo && (
           <Button kind="plain" label={t('common.undo')} onPress={undo} />
