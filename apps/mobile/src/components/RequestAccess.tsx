@@ -29,9 +29,10 @@ export const RequestAccess = ({ permission }: Props) => {
   if (may(house, me, permission)) {
     return <Banner icon="unlock" text={t('housemates.access.granted', words)} />
   }
-  const status = Object.values(books.requests).find(
-    (one) => one.memberId === me.id && one.permission === permission,
-  )?.status
+  // A takeover brings the joiner's requests along, so there can be two.
+  const status = Object.values(books.requests)
+    .filter((one) => one.memberId === me.id && one.permission === permission)
+    .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))[0]?.status
   if (status === 'pending') {
     return <Banner icon="clock" text={t('housemates.access.pending', words)} />
   }
