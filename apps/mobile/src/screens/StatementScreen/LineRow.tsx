@@ -32,7 +32,7 @@ export const LineRow = ({ line, onOpen }: Props) => {
             {amount}
           </Text>
           <Text variant="caption" tone={line.balance < 0 ? 'owes' : 'muted'}>
-            {balance}
+            {t('statement.after', { balance })}
           </Text>
         </View>
       }
