@@ -84,7 +84,8 @@ const describers = (
     'members.add': named('added'),
     'members.addMany': named('added'),
     'members.withdraw': named('withdrew'),
-    'members.edit': () => say('memberEdited', changes()),
+    'members.edit': () =>
+      say(entityId === memberId ? 'selfEdited' : 'memberEdited', changes()),
     'members.remove': () =>
       say(entityId === memberId ? 'left' : 'removed', changes()),
     'members.readmit': () => say('readmitted', changes()),

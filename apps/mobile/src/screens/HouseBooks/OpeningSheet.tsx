@@ -54,12 +54,14 @@ export const OpeningSheet = ({ onClose }: { onClose: () => void }) => {
             control={control}
             name={`people.${index}.side`}
             render={({ field }) => (
-              <Chips
-                label={t('months.books.side', { name: names[memberId] })}
-                options={sides}
-                value={field.value}
-                onChange={field.onChange}
-              />
+              <View style={styles.sides}>
+                <Chips
+                  label={t('months.books.side', { name: names[memberId] })}
+                  options={sides}
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+              </View>
             )}
           />
         </View>
@@ -69,6 +71,8 @@ export const OpeningSheet = ({ onClose }: { onClose: () => void }) => {
 }
 
 const styles = StyleSheet.create({
-  person: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
+  person: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   amount: { flex: 1, minWidth: 0 },
+  // Level with the input, below its label.
+  sides: { paddingTop: 25 },
 })

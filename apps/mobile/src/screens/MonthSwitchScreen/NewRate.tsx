@@ -5,6 +5,7 @@ import type { UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AmountField } from '../../components/AmountField'
 import { Button } from '../../components/Button'
+import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import type { SwitchValues } from './useMonthSwitch'
@@ -31,17 +32,20 @@ export const NewRate = ({ form, monthId }: Props) => {
         })}
       />
       {!!breakEvenRate && breakEvenRate !== mealRate && (
-        <Button
-          kind="secondary"
-          label={t('months.useBreakEven', {
-            rate: format.money(breakEvenRate),
-          })}
-          onPress={() =>
-            form.setValue('rate', amountText(breakEvenRate), {
-              shouldValidate: true,
-            })
-          }
-        />
+        <>
+          <Button
+            kind="secondary"
+            label={t('months.useBreakEven', {
+              rate: format.money(breakEvenRate),
+            })}
+            onPress={() =>
+              form.setValue('rate', amountText(breakEvenRate), {
+                shouldValidate: true,
+              })
+            }
+          />
+          <Text variant="caption">{t('months.breakEvenHint')}</Text>
+        </>
       )}
     </>
   )
