@@ -1,16 +1,33 @@
-const project = (platform) => ({
-  displayName: platform,
-  preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/*.test.tsx'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/nativeParts.ts'],
-  transform: { '\\.mjs$': 'babel-jest' },
-  // These ship as ES modules or untranspiled source.
-  transformIgnorePatterns: [
-    '/node_modules/(?!\\.pnpm|@?react-native|@?expo|jest-expo|@react-navigation|standard-navigation|@gorhom|@reduxjs|react-redux|immer|uuid|axios|i18next|react-i18next)',
-  ],
-})
+// Packages that jest-expo leaves alone, but that load as ES modules here.
+const ES_MODULES = [
+  '@gorhom',
+  '@reduxjs',
+  'immer',
+  'intl-pluralrules',
+  'react-redux',
+  'redux',
+  'reselect',
+  'uuid',
+]
+
+const projectFor = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`)
+  const [packages, ...others] = preset.transformIgnorePatterns
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      packages.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
+      ...others,
+    ],
+  }
+}
 
 module.exports = {
-  projects: ['ios', 'android'].map(project),
+  projects: ['ios', 'android'].map(projectFor),
+  // With a cold cache, the first render also compiles React Native.
   testTimeout: 120_000,
 }
