@@ -6,13 +6,14 @@ import { Chips } from './Chips'
 import { Section } from './Section'
 
 interface Props {
+  label?: string
   monthId: MonthId
   value: Day
   onChange: (day: Day) => void
 }
 
 /** Offers the days of one month, so no date can fall outside it. */
-export const DayChooser = ({ monthId, value, onChange }: Props) => {
+export const DayChooser = ({ label, monthId, value, onChange }: Props) => {
   const { t } = useTranslation()
   const format = useFormat()
   const { today } = useHouse()
@@ -21,10 +22,10 @@ export const DayChooser = ({ monthId, value, onChange }: Props) => {
     label: day === today ? t('common.today') : format.day(day),
   }))
   return (
-    <Section title={t('common.date')}>
+    <Section title={label ?? t('common.date')}>
       <Chips
         scroll
-        label={t('common.date')}
+        label={label ?? t('common.date')}
         options={options}
         value={value}
         onChange={onChange}

@@ -1,8 +1,13 @@
-import { byDate, liveEntries, type ById } from '@mess/shared/ledger/books'
+import {
+  byDate,
+  groupBy,
+  liveEntries,
+  type ById,
+} from '@mess/shared/ledger/books'
 import { lookalikeIds } from '@mess/shared/ledger/lookalikes'
-import type { Hundredths } from '@mess/shared/ledger/money'
+import { sumBy, type Hundredths } from '@mess/shared/ledger/money'
 import type { Deposit, Receipt } from '@mess/shared/ledger/rows'
-import { useMemo, type ComponentProps } from 'react'
+import { useMemo, type ComponentProps, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, View, type ListRenderItem } from 'react-native'
 import { useFormat } from '../hooks/useFormat'
@@ -14,6 +19,19 @@ import { EmptyState } from './EmptyState'
 import { EntryRow } from './EntryRow'
 import { Fab } from './Fab'
 import { Stat } from './Stat'
+import { Text } from './Text'
+
+export const ENTRY_ORDERS = ['newest', 'oldest', 'largest', 'byDay'] as const
+export type EntryOrder = (typeof ENTRY_ORDERS)[number]
+
+const newest = (a: Receipt | Deposit, b: Receipt | Deposit): number =>
+  byDate(b, a)
+const COMPARE: Record<EntryOrder, typeof newest> = {
+  newest,
+  oldest: byDate,
+  largest: (a, b) => b.amount - a.amount || newest(a, b),
+  byDay: newest,
+}
 
 interface Props<Item> {
   entries: ById<Item>
@@ -25,17 +43,22 @@ interface Props<Item> {
   }
   empty: ComponentProps<typeof EmptyState>
   addLabel: string
+  order?: EntryOrder
+  /** Shown under the total. */
+  controls?: ReactNode
   /** Called without an entry to add one. */
   onOpen: (entry?: Item) => void
 }
 
-/** A tab's body: the month's total, its entries newest first, and the add button. */
+/** A tab's body: the month's total, its entries, and the add button. */
 export const EntryList = <Item extends Receipt | Deposit>({
   entries,
   total,
   describe,
   empty,
   addLabel,
+  order = 'newest',
+  controls,
   onOpen,
 }: Props<Item>) => {
   const { t } = useTranslation()
@@ -44,24 +67,36 @@ export const EntryList = <Item extends Receipt | Deposit>({
   const { names, isClosed } = useHouse()
   const pending = usePendingIds()
   const rows = useMemo(
-    () => liveEntries(entries).sort((a, b) => byDate(b, a)),
-    [entries],
+    () => liveEntries(entries).sort(COMPARE[order]),
+    [entries, order],
   )
+  const days = useMemo(() => groupBy(rows, (row) => row.date), [rows])
   const lookalikes = useMemo(() => lookalikeIds(rows), [rows])
 
-  const renderItem: ListRenderItem<Item> = ({ item, index }) => {
+  const renderItem: ListRenderItem<Item> = ({ item }) => {
     const { memberId, amount, details } = describe(item)
+    const group = order === 'byDay' ? (days.get(item.date) ?? []) : rows
+    const first = item === group[0]
     return (
-      <EntryRow
-        name={names[memberId] ?? ''}
-        date={item.date}
-        amount={amount}
-        detail={details.filter(Boolean).join(' · ')}
-        pending={pending.has(item.id)}
-        lookalike={lookalikes.has(item.id)}
-        position={{ first: index === 0, last: index === rows.length - 1 }}
-        onPress={() => onOpen(item)}
-      />
+      <>
+        {order === 'byDay' && first && (
+          <Text
+            variant="heading"
+            role="heading"
+            style={styles.day}
+          >{`${format.day(item.date)} · ${format.money(sumBy(group, (row) => row.amount))}`}</Text>
+        )}
+        <EntryRow
+          name={names[memberId] ?? ''}
+          date={item.date}
+          amount={amount}
+          detail={details.filter(Boolean).join(' · ')}
+          pending={pending.has(item.id)}
+          lookalike={lookalikes.has(item.id)}
+          position={{ first, last: item === group.at(-1) }}
+          onPress={() => onOpen(item)}
+        />
+      </>
     )
   }
 
@@ -73,12 +108,15 @@ export const EntryList = <Item extends Receipt | Deposit>({
         initialNumToRender={14}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View style={styles.total}>
-            <Stat
-              label={total.label}
-              value={format.money(total.amount)}
-              hint={total.hint}
-            />
+          <View style={styles.header}>
+            <View style={styles.total}>
+              <Stat
+                label={total.label}
+                value={format.money(total.amount)}
+                hint={total.hint}
+              />
+            </View>
+            {controls}
           </View>
         }
         ListEmptyComponent={
@@ -105,5 +143,7 @@ const useStyles = makeStyles((colors) => ({
     padding: MARGIN,
     paddingBottom: FAB_CLEARANCE,
   },
-  total: { flexDirection: 'row', marginBottom: MARGIN },
+  header: { gap: 8, marginBottom: 8 },
+  total: { flexDirection: 'row', marginBottom: 8 },
+  day: { paddingHorizontal: 4, paddingTop: 12, paddingBottom: 6 },
 }))

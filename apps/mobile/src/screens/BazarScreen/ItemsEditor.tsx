@@ -1,9 +1,11 @@
 import * as field from '@mess/shared/commands/fields'
-import { useController, type UseFormReturn } from 'react-hook-form'
+import { suggestItems } from '@mess/shared/ledger/receipts'
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AmountField } from '../../components/AmountField'
 import { Button } from '../../components/Button'
+import { Chips } from '../../components/Chips'
 import { FormField } from '../../components/FormField'
 import { Section } from '../../components/Section'
 import { useHouse } from '../../hooks/useHouse'
@@ -18,12 +20,20 @@ const ADD_ROW = ['itemName', 'itemPrice'] as const
 
 export const ItemsEditor = ({ form }: Props) => {
   const { t } = useTranslation()
-  const { currency } = useHouse().house
+  const { books, house } = useHouse()
+  const { currency } = house
   const { control } = form
   const { value: items, onChange: setItems } = useController({
     control,
     name: 'items',
   }).field
+
+  const typed = useWatch({ control, name: 'itemName' })
+  const suggestions = suggestItems(books, typed, items)
+  const handleSuggestion = (name: string) => {
+    form.setValue('itemName', name, { shouldDirty: true })
+    form.setFocus('itemPrice')
+  }
 
   const checkName = (name: string) =>
     (name + form.getValues('itemPrice')).trim()
@@ -42,6 +52,15 @@ export const ItemsEditor = ({ form }: Props) => {
   return (
     <Section title={t('bazar.optionalItems')}>
       {items.length > 0 && <ItemRows items={items} onRemove={handleRemove} />}
+      {suggestions.length > 0 && (
+        <Chips
+          scroll
+          label={t('bazar.suggestions')}
+          options={suggestions.map((value) => ({ value, label: value }))}
+          value={typed}
+          onChange={handleSuggestion}
+        />
+      )}
       <View style={styles.addRow}>
         <View style={styles.name}>
           <FormField

@@ -1,11 +1,24 @@
-import { ledgerOf } from '@mess/shared/ledger/books'
+import { ledgerOf, liveEntries } from '@mess/shared/ledger/books'
+import type { MonthId } from '@mess/shared/ledger/dates'
+import { sumBy } from '@mess/shared/ledger/money'
+import {
+  filterReceipts,
+  type ReceiptFilter,
+} from '@mess/shared/ledger/receipts'
 import { totalsOf } from '@mess/shared/ledger/totals'
 import type { Receipt } from '@mess/shared/ledger/rows'
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { EntryList } from '../../components/EntryList'
+import { Button } from '../../components/Button'
+import { Chips } from '../../components/Chips'
+import {
+  ENTRY_ORDERS,
+  EntryList,
+  type EntryOrder,
+} from '../../components/EntryList'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
+import { FilterPanel } from './FilterPanel'
 import { ReceiptSheet } from './ReceiptSheet'
 
 export const BazarScreen = () => {
@@ -14,6 +27,48 @@ export const BazarScreen = () => {
   const { books, monthId } = useHouse()
   const [open, setOpen] = useState<{ receipt?: Receipt } | null>(null)
   const { bazar, pocketBazar } = totalsOf(books, monthId)
+
+  const [order, setOrder] = useState<EntryOrder>('newest')
+  const [chosen, setChosen] = useState<
+    (ReceiptFilter & { monthId: MonthId }) | null
+  >(null)
+  const filter = chosen?.monthId === monthId ? chosen : null
+  const all = ledgerOf(books, monthId).bazar
+  const shown = useMemo(
+    () => (filter ? filterReceipts(all, filter) : all),
+    [all, filter],
+  )
+  const shopperIds = [
+    ...new Set(liveEntries(all).map((receipt) => receipt.shopperId)),
+  ]
+
+  const controls = (shopperIds.length > 0 || filter) && (
+    <>
+      <Chips
+        scroll
+        label={t('bazar.order')}
+        options={ENTRY_ORDERS.map((value) => ({
+          value,
+          label: t(`bazar.orders.${value}`),
+        }))}
+        value={order}
+        onChange={setOrder}
+      />
+      <Button
+        kind="plain"
+        icon="filter"
+        label={t(filter ? 'bazar.filter.clear' : 'bazar.filter.open')}
+        onPress={() => setChosen(filter ? null : { monthId })}
+      />
+      {filter && (
+        <FilterPanel
+          shopperIds={shopperIds}
+          filter={filter}
+          onChange={(next) => setChosen({ ...next, monthId })}
+        />
+      )}
+    </>
+  )
 
   const describe = ({ shopperId, amount, paidFrom, items }: Receipt) => ({
     memberId: shopperId,
@@ -27,19 +82,30 @@ export const BazarScreen = () => {
   return (
     <>
       <EntryList
-        entries={ledgerOf(books, monthId).bazar}
-        total={{
-          label: t('bazar.spentIn', { month: format.month(monthId) }),
-          amount: bazar,
-          hint: pocketBazar
-            ? t('bazar.fromPockets', { amount: format.money(pocketBazar) })
-            : undefined,
-        }}
+        entries={shown}
+        order={order}
+        controls={controls}
+        total={
+          filter
+            ? {
+                label: t('bazar.filter.total'),
+                amount: sumBy(liveEntries(shown), (receipt) => receipt.amount),
+              }
+            : {
+                label: t('bazar.spentIn', { month: format.month(monthId) }),
+                amount: bazar,
+                hint: pocketBazar
+                  ? t('bazar.fromPockets', {
+                      amount: format.money(pocketBazar),
+                    })
+                  : undefined,
+              }
+        }
         describe={describe}
         empty={{
           icon: 'shopping-bag',
-          title: t('bazar.emptyTitle'),
-          text: t('bazar.emptyText'),
+          title: t(filter ? 'bazar.filter.noneTitle' : 'bazar.emptyTitle'),
+          text: t(filter ? 'bazar.filter.noneText' : 'bazar.emptyText'),
         }}
         addLabel={t('bazar.add')}
         onOpen={(receipt) => setOpen({ receipt })}

@@ -1,4 +1,5 @@
 import type { MemberFigures } from '@mess/shared/ledger/figures'
+import type { Hundredths } from '@mess/shared/ledger/money'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
@@ -9,15 +10,22 @@ import { useStyles } from './styles'
 
 interface MyBalanceProps {
   mine: MemberFigures
+  /** The rate of meals still to come; null in a closed month. */
+  rate: Hundredths | null
   onPress(): void
 }
 
-export const MyBalance = ({ mine, onPress }: MyBalanceProps): ReactElement => {
+export const MyBalance = ({
+  mine,
+  rate,
+  onPress,
+}: MyBalanceProps): ReactElement => {
   const { t } = useTranslation()
   const styles = useStyles()
   const { money, count } = useFormat()
   const standing = mine.balance < 0 ? 'owes' : 'credit'
   const tone = mine.balance ? standing : 'text'
+  const covered = rate ? Math.floor(mine.balance / rate) : 0
   const otherCosts = mine.utilityShare + mine.specialShare
   return (
     <Pressable
@@ -47,6 +55,11 @@ export const MyBalance = ({ mine, onPress }: MyBalanceProps): ReactElement => {
           {otherCosts > 0 &&
             t('dashboard.otherCosts', { amount: money(otherCosts) })}
         </Text>
+        {covered > 0 && (
+          <Text variant="caption" tone="muted">
+            {t('dashboard.covers', { count: covered })}
+          </Text>
+        )}
       </Card>
     </Pressable>
   )

@@ -77,6 +77,7 @@ export const DashboardScreen = (): ReactElement => {
       {mine && (
         <MyBalance
           mine={mine}
+          rate={isClosed ? null : (figures?.mealRate ?? null)}
           onPress={() => navigation.navigate('Statement', { memberId: me.id })}
         />
       )}

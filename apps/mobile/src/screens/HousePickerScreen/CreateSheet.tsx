@@ -2,19 +2,26 @@ import { createHouse } from '@mess/shared/api/houses'
 import * as field from '@mess/shared/commands/fields'
 import { parseAmount } from '@mess/shared/input/amount'
 import { dayInZone, monthOf, shiftMonth } from '@mess/shared/ledger/dates'
-import { PRICING_MODES, type PricingMode } from '@mess/shared/ledger/rows'
+import {
+  PRICING_MODES,
+  SLOTS,
+  type PricingMode,
+} from '@mess/shared/ledger/rows'
 import { getCalendars } from 'expo-localization'
 import { useState, type ReactElement } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { Card } from '../../components/Card'
 import { Chips } from '../../components/Chips'
 import { FormField } from '../../components/FormField'
+import { Section } from '../../components/Section'
 import { Text } from '../../components/Text'
 import { Toggle } from '../../components/Toggle'
 import { useFormat } from '../../hooks/useFormat'
 import { problemIn, useProblemText } from '../../hooks/useProblemText'
 import { newId } from '../../platform/ids'
 import { connection, openHouse } from '../../store/connection'
+import { PatternRow } from '../TodaySheet/PatternRow'
 import { FormSheet } from './FormSheet'
 
 const CURRENCIES = ['৳', '₹', 'Rs', '$', '€', '£', 'RM', '₦', '₱', '¥']
@@ -44,12 +51,22 @@ export const CreateSheet = ({ onClose }: CreateSheetProps): ReactElement => {
       pricingMode: 'fixed' as PricingMode,
       firstMonth: thisMonth,
       noManager: false,
+      usual: { breakfast: 0, lunch: 1, dinner: 1 },
+      selfPlanning: false,
     },
   })
-  const [currency, pricingMode, firstMonth, noManager] = useWatch({
-    control,
-    name: ['currency', 'pricingMode', 'firstMonth', 'noManager'],
-  })
+  const [currency, pricingMode, firstMonth, noManager, usual, selfPlanning] =
+    useWatch({
+      control,
+      name: [
+        'currency',
+        'pricingMode',
+        'firstMonth',
+        'noManager',
+        'usual',
+        'selfPlanning',
+      ],
+    })
   const months = Array.from({ length: MONTHS_OFFERED }, (_, back) =>
     shiftMonth(thisMonth, -back),
   )
@@ -119,12 +136,33 @@ export const CreateSheet = ({ onClose }: CreateSheetProps): ReactElement => {
         value={firstMonth}
         onChange={(value) => setValue('firstMonth', value)}
       />
-      <Toggle
-        label={t('houses.noManager')}
-        hint={t('houses.noManagerHint')}
-        value={noManager}
-        onChange={(value) => setValue('noManager', value)}
-      />
+      <Section title={t('houses.usual')}>
+        <Card>
+          {SLOTS.map((slot) => (
+            <PatternRow
+              key={slot}
+              slot={slot}
+              name={t('houses.everyone')}
+              pattern={usual}
+              onChange={(value) => setValue('usual', value)}
+            />
+          ))}
+        </Card>
+      </Section>
+      <Card>
+        <Toggle
+          label={t('houses.selfPlanning')}
+          hint={t('houses.selfPlanningHint')}
+          value={selfPlanning}
+          onChange={(value) => setValue('selfPlanning', value)}
+        />
+        <Toggle
+          label={t('houses.noManager')}
+          hint={t('houses.noManagerHint')}
+          value={noManager}
+          onChange={(value) => setValue('noManager', value)}
+        />
+      </Card>
     </FormSheet>
   )
 }

@@ -63,6 +63,14 @@ export const PeopleScreen = () => {
         ListHeaderComponent={
           <>
             <PendingRequests />
+            {mayInvite && (
+              <Button
+                kind="secondary"
+                icon="list"
+                label={t('people.paste')}
+                onPress={() => setPasting(true)}
+              />
+            )}
             {mayInvite ? (
               <InviteCard house={house} />
             ) : (
@@ -79,12 +87,7 @@ export const PeopleScreen = () => {
               <Text variant="caption" style={styles.hint}>
                 {t('people.tapHint')}
               </Text>
-              <Button
-                kind="secondary"
-                icon="list"
-                label={t('people.paste')}
-                onPress={() => setPasting(true)}
-              />
+
               <FormerMembers onOpen={({ id }) => setOpenId(id)} />
             </View>
           ) : null
