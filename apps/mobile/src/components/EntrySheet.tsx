@@ -67,14 +67,8 @@ export const EntrySheet = ({
   return (
     <Sheet
       title={title}
-      closeLabel={t('common.close')}
       onClose={onClose}
       dirty={dirty}
-      discard={{
-        question: t('common.discardQuestion'),
-        keep: t('common.keepEditing'),
-        discard: t('common.discard'),
-      }}
       footer={doubting ? question : buttons}
     >
       {children}

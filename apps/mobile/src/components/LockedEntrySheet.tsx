@@ -1,6 +1,5 @@
 import type { Permission } from '@mess/shared/ledger/rows'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner } from './Banner'
 import { RequestAccess } from './RequestAccess'
 import { Sheet } from './Sheet'
@@ -22,9 +21,8 @@ export const LockedEntrySheet = ({
   onClose,
   children,
 }: Props) => {
-  const { t } = useTranslation()
   return (
-    <Sheet title={title} closeLabel={t('common.close')} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       {children}
       {requestable ? (
         <RequestAccess permission={requestable} />

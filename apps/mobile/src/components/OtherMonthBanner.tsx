@@ -21,7 +21,9 @@ export const OtherMonthBanner = (): ReactElement | null => {
         { month: format.month(monthId) },
       )}
       action={{
-        label: t('dashboard.backToOpen'),
+        label: t('dashboard.backToOpen', {
+          month: format.month(house.currentMonthId),
+        }),
         onPress: () => dispatch(monthViewed(null)),
       }}
     />

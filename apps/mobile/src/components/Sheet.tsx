@@ -4,6 +4,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet'
 import { useCallback, useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Pressable, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { scrim } from '../theme/colors'
@@ -17,32 +18,28 @@ import { useSheet } from './useSheet'
 
 interface Props {
   title: string
-  closeLabel: string
   /** Called once. The parent answers by unmounting the sheet. */
   onClose: () => void
   footer?: ReactNode
   children: ReactNode
-  /** With `discard`, turns off drag-to-close and asks before closing. */
+  /** Turns off drag-to-close and asks before closing. */
   dirty?: boolean
-  discard?: { question: string; keep: string; discard: string }
 }
 
 export const Sheet = ({
   title,
-  closeLabel,
   onClose,
   footer,
   children,
-  dirty,
-  discard,
+  dirty = false,
 }: Props) => {
+  const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
-  const guarded = !!dirty && !!discard
   const { modal, asking, keepEditing, close, requestClose } = useSheet(
     onClose,
-    guarded,
+    dirty,
   )
   const [footerHeight, setFooterHeight] = useState(0)
   const topInset = insets.top + 8
@@ -66,7 +63,7 @@ export const Sheet = ({
       stackBehavior="push"
       topInset={topInset}
       maxDynamicContentSize={height - topInset}
-      enablePanDownToClose={!guarded}
+      enablePanDownToClose={!dirty}
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}
@@ -94,7 +91,7 @@ export const Sheet = ({
                 </Text>
                 <IconButton
                   icon="x"
-                  label={closeLabel}
+                  label={t('common.close')}
                   onPress={requestClose}
                 />
               </View>
@@ -112,13 +109,17 @@ export const Sheet = ({
               { paddingBottom: Math.max(insets.bottom, MARGIN) },
             ]}
           >
-            {asking && discard ? (
+            {asking ? (
               <>
                 <Text strong role="alert" aria-live="polite">
-                  {discard.question}
+                  {t('common.discardQuestion')}
                 </Text>
-                <Button label={discard.keep} onPress={keepEditing} />
-                <Button kind="danger" label={discard.discard} onPress={close} />
+                <Button label={t('common.keepEditing')} onPress={keepEditing} />
+                <Button
+                  kind="danger"
+                  label={t('common.discard')}
+                  onPress={close}
+                />
               </>
             ) : (
               footer

@@ -9,7 +9,7 @@ import { Row } from '../../components/Row'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { newId } from '../../platform/ids'
-import { FormSheet } from '../HousePickerScreen/FormSheet'
+import { FormSheet } from '../../components/FormSheet'
 import { useSave } from './useSave'
 
 export const CountSheet = ({ onClose }: { onClose: () => void }) => {

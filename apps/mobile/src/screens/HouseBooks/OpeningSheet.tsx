@@ -6,7 +6,7 @@ import { FormField } from '../../components/FormField'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
-import { FormSheet } from '../HousePickerScreen/FormSheet'
+import { FormSheet } from '../../components/FormSheet'
 import { SIDES, useOpeningForm } from './useOpeningForm'
 
 export const OpeningSheet = ({ onClose }: { onClose: () => void }) => {

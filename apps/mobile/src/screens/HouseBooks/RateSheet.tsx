@@ -8,7 +8,7 @@ import { Chips } from '../../components/Chips'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
-import { FormSheet } from '../HousePickerScreen/FormSheet'
+import { FormSheet } from '../../components/FormSheet'
 import { RatePreview } from './RatePreview'
 import { useSave } from './useSave'
 

@@ -22,7 +22,7 @@ import { problemIn, useProblemText } from '../../hooks/useProblemText'
 import { newId } from '../../platform/ids'
 import { connection, openHouse } from '../../store/connection'
 import { PatternRow } from '../TodaySheet/PatternRow'
-import { FormSheet } from './FormSheet'
+import { FormSheet } from '../../components/FormSheet'
 
 const CURRENCIES = ['৳', '₹', 'Rs', '$', '€', '£', 'RM', '₦', '₱', '¥']
 const MONTHS_OFFERED = 12

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { FormField } from '../../components/FormField'
-import { FormSheet } from './FormSheet'
+import { FormSheet } from '../../components/FormSheet'
 import { useJoin } from './useJoin'
 
 interface JoinSheetProps {

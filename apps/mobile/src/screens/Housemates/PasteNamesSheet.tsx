@@ -72,14 +72,8 @@ export const PasteNamesSheet = ({ onClose }: Props) => {
   return (
     <Sheet
       title={t('housemates.paste.title')}
-      closeLabel={t('common.close')}
       onClose={onClose}
       dirty={typed.trim() !== ''}
-      discard={{
-        question: t('common.discardQuestion'),
-        keep: t('common.keepEditing'),
-        discard: t('common.discard'),
-      }}
       footer={
         <>
           <ProblemNote problem={problem} />

@@ -43,14 +43,8 @@ export const CountSheet = ({ at, onClose }: CountSheetProps): ReactElement => {
         slot: t(`common.slots.${at.slot}`),
         day: format.day(at.date),
       })}
-      closeLabel={t('common.close')}
       onClose={onClose}
       dirty={formState.isDirty}
-      discard={{
-        question: t('common.discardQuestion'),
-        keep: t('common.keepEditing'),
-        discard: t('common.discard'),
-      }}
       footer={<Button label={t('common.save')} onPress={() => submit()} />}
     >
       <FormField

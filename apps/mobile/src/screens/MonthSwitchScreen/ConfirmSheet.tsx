@@ -17,7 +17,6 @@ export const ConfirmSheet = ({ month, onConfirm, onClose }: Props) => {
   return (
     <Sheet
       title={t('months.question', { month })}
-      closeLabel={t('common.close')}
       onClose={onClose}
       footer={
         <>

@@ -1,3 +1,5 @@
+import type { Day } from '@mess/shared/ledger/dates'
+import { useState } from 'react'
 import type { MonthId } from '@mess/shared/ledger/dates'
 import { openFigures } from '@mess/shared/ledger/figures'
 import { openMonthOf } from '@mess/shared/ledger/months'
@@ -17,6 +19,8 @@ import { ConfirmSheet } from './ConfirmSheet'
 import { NewRate } from './NewRate'
 import { useMonthSwitch } from './useMonthSwitch'
 import { useWarnings } from './useWarnings'
+import { TodaySheet } from '../TodaySheet'
+import { MissedDays } from '../TodaySheet/MissedDays'
 
 interface Props {
   choices: [MonthId, ...MonthId[]]
@@ -28,6 +32,7 @@ export const SwitchForm = ({ choices }: Props) => {
   const problemText = useProblemText()
   const { books, house } = useHouse()
   const { blocked, early } = useWarnings()
+  const [missedDay, setMissedDay] = useState<Day | null>(null)
   const { form, values, problem, isAsking, ask, cancel, confirm } =
     useMonthSwitch(choices[0])
   const { id, carryForward, cashMoved } = values
@@ -42,6 +47,10 @@ export const SwitchForm = ({ choices }: Props) => {
     <>
       <Text tone="muted">{t('months.intro', { month })}</Text>
       {early && <Banner icon="lock" text={early} />}
+      <MissedDays onOpen={setMissedDay} />
+      {missedDay && (
+        <TodaySheet date={missedDay} onClose={() => setMissedDay(null)} />
+      )}
       <Section title={t('months.newMonth')}>
         <Chips
           label={t('months.newMonth')}

@@ -37,14 +37,8 @@ export const AddPersonSheet = ({ onClose }: Props) => {
   return (
     <Sheet
       title={t('people.add')}
-      closeLabel={t('common.close')}
       onClose={onClose}
       dirty={typed.trim() !== ''}
-      discard={{
-        question: t('common.discardQuestion'),
-        keep: t('common.keepEditing'),
-        discard: t('common.discard'),
-      }}
       footer={<Button label={t('common.save')} onPress={handleSave} />}
     >
       <FormField

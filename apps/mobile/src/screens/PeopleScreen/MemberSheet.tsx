@@ -43,7 +43,7 @@ export const MemberSheet = ({ member, name, onClose }: Props) => {
   }
 
   return (
-    <Sheet title={name} closeLabel={t('common.close')} onClose={onClose}>
+    <Sheet title={name} onClose={onClose}>
       {problem && <Banner icon="alert-circle" text={problemText(problem)} />}
       {mayGrant && (
         <Section

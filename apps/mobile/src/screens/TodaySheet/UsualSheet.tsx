@@ -87,15 +87,9 @@ export const UsualSheet = ({ onClose }: { onClose: () => void }) => {
   return (
     <Sheet
       title={t('today.usual.title')}
-      closeLabel={t('common.close')}
       onClose={onClose}
       footer={footer}
       dirty={dirty}
-      discard={{
-        question: t('common.discardQuestion'),
-        keep: t('common.keepEditing'),
-        discard: t('common.discard'),
-      }}
     >
       {may(house, me, 'mealEdit') && (
         <MemberChooser

@@ -102,12 +102,7 @@ export const TodaySheet = ({ date: asked, onClose }: Props): ReactElement => {
   )
 
   return (
-    <Sheet
-      title={t('today.title')}
-      closeLabel={t('common.close')}
-      onClose={onClose}
-      footer={footer}
-    >
+    <Sheet title={t('today.title')} onClose={onClose} footer={footer}>
       <View style={styles.line}>
         {arrow(-1)}
         <Text variant="title" aria-live="polite" style={styles.centred}>

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Button } from '../../components/Button'
-import { Sheet } from '../../components/Sheet'
-import { Text } from '../../components/Text'
+import { Button } from './Button'
+import { Sheet } from './Sheet'
+import { Text } from './Text'
 
 interface FormSheetProps {
   title: string
@@ -21,16 +20,9 @@ export const FormSheet = ({
   children,
   ...sheet
 }: FormSheetProps): ReactElement => {
-  const { t } = useTranslation()
   return (
     <Sheet
       {...sheet}
-      closeLabel={t('common.close')}
-      discard={{
-        question: t('common.discardQuestion'),
-        keep: t('common.keepEditing'),
-        discard: t('common.discard'),
-      }}
       footer={
         <>
           {failure && (
