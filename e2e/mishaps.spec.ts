@@ -111,3 +111,16 @@ test('the app works over plain HTTP under another host name', async ({
   await goBack(page)
   await browser.close()
 })
+
+test("the browser's Back goes back inside the app, and a reload opens the house", async ({
+  page,
+}) => {
+  await createHouse(page)
+  await openScreen(page, 'Balances')
+  await expect(page.getByTestId('balance-Asha')).toBeVisible()
+  await page.goBack()
+  await expect(page.getByTestId('balance-Asha')).toHaveCount(0)
+  await openScreen(page, 'People')
+  await page.reload()
+  await expect(page.getByTestId('my-balance')).toBeVisible()
+})

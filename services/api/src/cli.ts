@@ -54,7 +54,7 @@ const announce = async (
       ? `Data is kept in ${dataDir}`
       : 'This is the demo: nothing is saved.',
   )
-  if (!lan) return
+  if (!lan) return console.log('Add --lan to open it to phones on your Wi-Fi.')
   if (!publicUrl)
     return console.log(
       'This computer is on no network, so phones cannot reach it.',

@@ -5,6 +5,7 @@ import { useHouse } from '../hooks/useHouse'
 import { Chips } from './Chips'
 import { Field } from './Field'
 import { Section } from './Section'
+import { Text } from './Text'
 
 /** More people than this are found by searching. */
 const MOST_SHOWN = 12
@@ -14,11 +15,12 @@ const MOST_WRAPPED = 6
 interface Props {
   label: string
   value: string
+  error?: string
   onChange: (memberId: string) => void
 }
 
 /** Offers the open month's roster, the reader first. */
-export const MemberChooser = ({ label, value, onChange }: Props) => {
+export const MemberChooser = ({ label, value, error, onChange }: Props) => {
   const { t } = useTranslation()
   const { books, me, monthId, names } = useHouse()
   const [query, setQuery] = useState('')
@@ -62,6 +64,11 @@ export const MemberChooser = ({ label, value, onChange }: Props) => {
         value={value}
         onChange={onChange}
       />
+      {error && (
+        <Text role="alert" variant="caption" tone="owes">
+          {error}
+        </Text>
+      )}
     </Section>
   )
 }

@@ -5,9 +5,10 @@ import {
   type Theme,
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '../components/IconButton'
+import { resetAddress, screenAddresses } from '../platform/history'
 import { BalancesScreen } from '../screens/BalancesScreen'
 import { HistoryScreen } from '../screens/HistoryScreen'
 import { MonthSwitchScreen } from '../screens/MonthSwitchScreen'
@@ -50,8 +51,11 @@ const useNavigationTheme = (): Theme => {
 
 export const HouseStack = (): ReactElement => {
   const { t } = useTranslation()
+  // Before the container reads the address: a house opens on its Dashboard.
+  useState(resetAddress)
   return (
     <NavigationContainer
+      linking={screenAddresses}
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}
     >

@@ -13,6 +13,3 @@ export const defaultServer = (): string => {
     (devHost ? `http://${devHost}:${DEV_PORT}` : '')
   )
 }
-
-/** A phone has no address bar to tidy once a join link is used. */
-export const forgetLink = (): void => {}

@@ -48,6 +48,7 @@ export const MyBalance = ({
         </View>
         <Text variant="caption" tone="muted">
           {t('dashboard.working', {
+            count: mine.meals,
             deposits: money(mine.deposits),
             cost: money(mine.mealCost),
             meals: count(mine.meals),

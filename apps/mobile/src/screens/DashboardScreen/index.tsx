@@ -110,8 +110,9 @@ export const DashboardScreen = (): ReactElement => {
         />
       )}
       {!isClosed && <MyMeals />}
-      <HouseLinks />
+
       {figures && <HouseFund figures={figures} onPress={openBalances} />}
+      <HouseLinks />
       {sheet === 'receipt' && <ReceiptSheet onClose={closeSheet} />}
       {sheet === 'deposit' && <DepositSheet onClose={closeSheet} />}
       {sheet && typeof sheet === 'object' && (

@@ -102,15 +102,17 @@ export const CreateSheet = ({ onClose }: CreateSheetProps): ReactElement => {
         label={t('houses.name')}
         autoFocus
       />
-      <Chips
-        label={t('houses.pricing')}
-        options={PRICING_MODES.map((value) => ({
-          value,
-          label: t(`houses.${value}`),
-        }))}
-        value={pricingMode}
-        onChange={(value) => setValue('pricingMode', value)}
-      />
+      <Section title={t('houses.pricing')}>
+        <Chips
+          label={t('houses.pricing')}
+          options={PRICING_MODES.map((value) => ({
+            value,
+            label: t(`houses.${value}`),
+          }))}
+          value={pricingMode}
+          onChange={(value) => setValue('pricingMode', value)}
+        />
+      </Section>
       {pricingMode === 'fixed' ? (
         <FormField
           control={control}
@@ -122,20 +124,27 @@ export const CreateSheet = ({ onClose }: CreateSheetProps): ReactElement => {
       ) : (
         <Text tone="muted">{t('houses.calculatedHint')}</Text>
       )}
-      <Chips
-        scroll
-        label={t('houses.currency')}
-        options={CURRENCIES.map((value) => ({ value, label: value }))}
-        value={currency}
-        onChange={(value) => setValue('currency', value)}
-      />
-      <Chips
-        scroll
-        label={t('houses.firstMonth')}
-        options={months.map((value) => ({ value, label: format.month(value) }))}
-        value={firstMonth}
-        onChange={(value) => setValue('firstMonth', value)}
-      />
+      <Section title={t('houses.currency')}>
+        <Chips
+          scroll
+          label={t('houses.currency')}
+          options={CURRENCIES.map((value) => ({ value, label: value }))}
+          value={currency}
+          onChange={(value) => setValue('currency', value)}
+        />
+      </Section>
+      <Section title={t('houses.firstMonth')}>
+        <Chips
+          scroll
+          label={t('houses.firstMonth')}
+          options={months.map((value) => ({
+            value,
+            label: format.month(value),
+          }))}
+          value={firstMonth}
+          onChange={(value) => setValue('firstMonth', value)}
+        />
+      </Section>
       <Section title={t('houses.usual')}>
         <Card>
           {SLOTS.map((slot) => (

@@ -12,7 +12,7 @@ import { Skeleton } from '../../components/Skeleton'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useProblemText } from '../../hooks/useProblemText'
-import { forgetLink } from '../../platform/server'
+
 import { accountChanged } from '../../store/account'
 import { openHouse } from '../../store/connection'
 import { useAppDispatch, useAppSelector } from '../../store/store'
@@ -38,7 +38,7 @@ export const HousePickerScreen = (): ReactElement => {
     if (!invitation) return
     void join(invitation).then((failure) => {
       setLinkFailure(failure)
-      if (!failure) forgetLink()
+
       dispatch(
         accountChanged({ invitation: null, ...(failure && { houseId: null }) }),
       )

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { useFormat } from '../../hooks/useFormat'
 import { Label } from './Label'
 import { ROW_HEIGHT } from './layout'
+import { shortName } from './shortName'
 import { useStyles } from './styles'
 
 interface NameCellProps {
@@ -27,8 +28,8 @@ export const NameCell = memo(function NameCell({
       accessible
       style={[styles.name, isMe && styles.ownName, { top: index * ROW_HEIGHT }]}
     >
-      <Label strong style={styles.nameText}>
-        {name}
+      <Label strong aria-label={name} style={styles.nameText}>
+        {shortName(name)}
       </Label>
       <Label variant="caption">
         <Label variant="heading" testID={`member-total-${name}`}>

@@ -1,5 +1,6 @@
 import { note } from '@mess/shared/commands/fields'
 import type { Hundredths } from '@mess/shared/ledger/money'
+import { activeMembers } from '@mess/shared/ledger/roster'
 import type { Deposit } from '@mess/shared/ledger/rows'
 import { Controller, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -28,11 +29,18 @@ interface Props {
 
 export const DepositForm = ({ deposit, memberId, amount, onClose }: Props) => {
   const { t } = useTranslation()
-  const { house, me, entryDay } = useHouse()
+  const { books, house, me, entryDay } = useHouse()
+  // The manager mostly records other people's money, so nobody is assumed.
+  const isAlone = activeMembers(books.members).length === 1
   const { form, monthId, actions } = useEntryForm({
     table: 'deposits',
     entry: deposit,
-    values: startingValues(deposit, memberId ?? me.id, entryDay, amount),
+    values: startingValues(
+      deposit,
+      memberId ?? (isAlone ? me.id : ''),
+      entryDay,
+      amount,
+    ),
     toFields: (values) => depositFields(values, house.currency),
     done: t('money.done', { returnObjects: true }),
     onClose,
@@ -72,8 +80,10 @@ export const DepositForm = ({ deposit, memberId, amount, onClose }: Props) => {
       <Controller
         control={control}
         name="memberId"
-        render={({ field }) => (
+        rules={{ required: t('money.chooseMember') }}
+        render={({ field, fieldState }) => (
           <MemberChooser
+            error={fieldState.error?.message}
             label={t('money.member')}
             value={field.value}
             onChange={field.onChange}

@@ -10,7 +10,7 @@ import { DepositForm } from './DepositForm'
 interface Props {
   /** Left out to add one. */
   deposit?: Deposit
-  /** Whose a new deposit starts as; the user's if left out. */
+  /** Whose a new deposit starts as. */
   memberId?: string
   /** What a new deposit starts at. */
   amount?: Hundredths

@@ -2,6 +2,7 @@ import type { House } from '@mess/shared/ledger/rows'
 import { setStringAsync } from 'expo-clipboard'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { Section } from '../../components/Section'
@@ -11,6 +12,8 @@ import { useAppDispatch } from '../../store/store'
 import { toastSet } from '../../store/ui'
 import { InviteExtras } from '../Housemates/InviteExtras'
 import { useJoinLink } from './useJoinLink'
+
+const LOOPBACK = /^https?:\/\/(127\.|localhost\b|\[::1\])/
 
 interface Props {
   house: House
@@ -60,6 +63,7 @@ export const InviteCard = ({ house }: Props) => {
             <Text tone="muted">{t(`people.${whyMissing}`)}</Text>
           )}
         </View>
+        {link && LOOPBACK.test(link) && <Banner text={t('people.loopback')} />}
         {!link && whyMissing === 'linkFailed' && (
           <Button kind="plain" label={t('common.retry')} onPress={retry} />
         )}

@@ -1,0 +1,10 @@
+const ROOM = 15
+
+/** Long names often start alike, so their first words shrink to initials. */
+export const shortName = (name: string): string => {
+  const words = name.split(/ (?!\(\d+\)$)/)
+  for (const [i, word] of words.slice(0, -1).entries()) {
+    if (words.join(' ').length > ROOM) words[i] = `${[...word][0]}.`
+  }
+  return words.join(' ').replace(/\. (?=\S\.)/g, '.')
+}
