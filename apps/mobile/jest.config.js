@@ -17,6 +17,8 @@ const projectFor = (platform) => {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    // Babel's helpers are among pnpm's hoisted packages, not the app's own.
+    modulePaths: ['<rootDir>/../../node_modules/.pnpm/node_modules'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
