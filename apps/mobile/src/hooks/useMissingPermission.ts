@@ -3,11 +3,13 @@ import { useState } from 'react'
 import { useHouse } from './useHouse'
 
 /**
- * What the user lacks for `need`, as of mounting: a permission that is
- * withdrawn later refuses the save instead of taking the typed form away.
+ * What the user lacks for `need`. A grant opens the form at once; a permission
+ * that is withdrawn refuses the save instead of taking the typed form away.
  */
 export const useMissingPermission = (need: Need): Need => {
   const { house, me } = useHouse()
-  const [missing] = useState(() => (may(house, me, need) ? null : need))
-  return missing
+  const isAllowed = may(house, me, need)
+  const [wasAllowed, setWasAllowed] = useState(isAllowed)
+  if (isAllowed && !wasAllowed) setWasAllowed(true)
+  return isAllowed || wasAllowed ? null : need
 }
