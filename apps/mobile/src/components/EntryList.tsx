@@ -9,12 +9,11 @@ import { sumBy, type Hundredths } from '@mess/shared/ledger/money'
 import type { Deposit, Receipt } from '@mess/shared/ledger/rows'
 import { useMemo, type ComponentProps, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, View, type ListRenderItem } from 'react-native'
+import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native'
 import { useFormat } from '../hooks/useFormat'
 import { useHouse } from '../hooks/useHouse'
 import { usePendingIds } from '../hooks/usePendingIds'
-import { FAB_CLEARANCE, MARGIN, MAX_WIDTH } from '../theme/metrics'
-import { makeStyles } from '../theme/useTheme'
+import { useListStyles } from '../theme/useListStyles'
 import { EmptyState } from './EmptyState'
 import { EntryRow } from './EntryRow'
 import { Fab } from './Fab'
@@ -62,7 +61,7 @@ export const EntryList = <Item extends Receipt | Deposit>({
   onOpen,
 }: Props<Item>) => {
   const { t } = useTranslation()
-  const styles = useStyles()
+  const listStyles = useListStyles()
   const format = useFormat()
   const { names, isClosed } = useHouse()
   const pending = usePendingIds()
@@ -101,12 +100,12 @@ export const EntryList = <Item extends Receipt | Deposit>({
   }
 
   return (
-    <View style={styles.ground}>
+    <View style={listStyles.style}>
       <FlatList
+        {...listStyles}
         data={rows}
         renderItem={renderItem}
         initialNumToRender={14}
-        contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
             <View style={styles.total}>
@@ -134,16 +133,8 @@ export const EntryList = <Item extends Receipt | Deposit>({
   )
 }
 
-const useStyles = makeStyles((colors) => ({
-  ground: { flex: 1, backgroundColor: colors.ground },
-  content: {
-    width: '100%',
-    maxWidth: MAX_WIDTH,
-    alignSelf: 'center',
-    padding: MARGIN,
-    paddingBottom: FAB_CLEARANCE,
-  },
+const styles = StyleSheet.create({
   header: { gap: 8, marginBottom: 8 },
   total: { flexDirection: 'row', marginBottom: 8 },
   day: { paddingHorizontal: 4, paddingTop: 12, paddingBottom: 6 },
-}))
+})
