@@ -20,6 +20,12 @@ import { useColors, useScheme } from '../theme/useTheme'
 import type { HouseRoutes } from './routes'
 import { SyncBadge } from './SyncBadge'
 import { Tabs } from './Tabs'
+import { MemberStatsScreen } from '../screens/MemberStatsScreen'
+import { AnalysisScreen } from '../screens/AnalysisScreen'
+import { ReportScreen } from '../screens/ReportScreen'
+import { PremiumScreen } from '../screens/PremiumScreen'
+import { NoticesScreen } from '../screens/NoticesScreen'
+import { BazarPlanScreen } from '../screens/BazarPlanScreen'
 
 const Stack = createNativeStackNavigator<HouseRoutes>()
 
@@ -31,6 +37,12 @@ const SCREENS = [
   ['MonthSwitch', MonthSwitchScreen],
   ['NotSaved', NotSavedScreen],
   ['Settings', SettingsScreen],
+  ['MemberStats', MemberStatsScreen],
+  ['Analysis', AnalysisScreen],
+  ['Report', ReportScreen],
+  ['Premium', PremiumScreen],
+  ['Notices', NoticesScreen],
+  ['BazarPlan', BazarPlanScreen],
 ] as const
 
 const useNavigationTheme = (): Theme => {

@@ -20,6 +20,12 @@ export type HouseRoutes = {
   History: undefined
   MonthSwitch: undefined
   Settings: undefined
+  MemberStats: { memberId: string } | undefined
+  Analysis: undefined
+  Report: undefined
+  Premium: undefined
+  Notices: undefined
+  BazarPlan: undefined
 }
 
 export const useHouseNavigation = (): NativeStackNavigationProp<HouseRoutes> =>

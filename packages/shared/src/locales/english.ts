@@ -1,7 +1,10 @@
+import analysis from './en/analysis.json'
 import auth from './en/auth.json'
 import balances from './en/balances.json'
 import bazar from './en/bazar.json'
 import common from './en/common.json'
+import costs from './en/costs.json'
+import crash from './en/crash.json'
 import dashboard from './en/dashboard.json'
 import errors from './en/errors.json'
 import history from './en/history.json'
@@ -10,17 +13,25 @@ import houses from './en/houses.json'
 import meals from './en/meals.json'
 import money from './en/money.json'
 import months from './en/months.json'
+import notices from './en/notices.json'
 import people from './en/people.json'
+import plan from './en/plan.json'
+import premium from './en/premium.json'
+import reminders from './en/reminders.json'
+import report from './en/report.json'
 import settings from './en/settings.json'
 import statement from './en/statement.json'
 import sync from './en/sync.json'
 import today from './en/today.json'
 
 export const english = {
+  analysis,
   auth,
   balances,
   bazar,
   common,
+  costs,
+  crash,
   dashboard,
   errors,
   history,
@@ -29,7 +40,12 @@ export const english = {
   meals,
   money,
   months,
+  notices,
   people,
+  plan,
+  premium,
+  reminders,
+  report,
   settings,
   statement,
   sync,

@@ -19,6 +19,10 @@ const ICONS = {
   History: 'clock',
   MonthSwitch: 'calendar',
   Settings: 'settings',
+  Notices: 'message-square',
+  MemberStats: 'user',
+  Analysis: 'pie-chart',
+  Report: 'file-text',
 } as const
 
 export const HouseLinks = (): ReactElement => {
@@ -40,30 +44,40 @@ export const HouseLinks = (): ReactElement => {
     />
   )
   return (
-    <Section title={t('dashboard.house')}>
-      <Card>
-        {link('Balances', t('dashboard.balancesHint'))}
-        {link(
-          'People',
-          t('dashboard.members', {
-            count: activeMembers(books.members).length,
-          }),
-        )}
-        <Row
-          title={t('dashboard.houseId')}
-          label={`${t('dashboard.copyId')} ${house.code}`}
-          left={<Icon name="copy" tone="accentText" />}
-          right={
-            <Text strong testID="house-id">
-              {house.code}
-            </Text>
-          }
-          onPress={handleCopy}
-        />
-        {link('History', t('dashboard.historyHint'))}
-        {isManager(house, me) && link('MonthSwitch')}
-        {link('Settings')}
-      </Card>
-    </Section>
+    <>
+      <Section title={t('dashboard.house')}>
+        <Card>
+          {link('Balances', t('dashboard.balancesHint'))}
+          {link(
+            'People',
+            t('dashboard.members', {
+              count: activeMembers(books.members).length,
+            }),
+          )}
+          <Row
+            title={t('dashboard.houseId')}
+            label={`${t('dashboard.copyId')} ${house.code}`}
+            left={<Icon name="copy" tone="accentText" />}
+            right={
+              <Text strong testID="house-id">
+                {house.code}
+              </Text>
+            }
+            onPress={handleCopy}
+          />
+          {link('Notices')}
+          {link('History', t('dashboard.historyHint'))}
+          {isManager(house, me) && link('MonthSwitch')}
+          {link('Settings')}
+        </Card>
+      </Section>
+      <Section title={t('dashboard.reports')}>
+        <Card>
+          {link('MemberStats')}
+          {link('Analysis')}
+          {link('Report')}
+        </Card>
+      </Section>
+    </>
   )
 }

@@ -26,6 +26,9 @@ import { HouseLinks } from './HouseLinks'
 import { MyBalance } from './MyBalance'
 import { QuickAction } from './QuickAction'
 import { useStyles } from './styles'
+import { BazarToday } from '../BazarPlanScreen/BazarToday'
+import { NoticeBanner } from '../NoticesScreen/NoticeBanner'
+import { PremiumOffer } from '../PremiumScreen/PremiumOffer'
 
 export const DashboardScreen = (): ReactElement => {
   const { t } = useTranslation()
@@ -71,6 +74,7 @@ export const DashboardScreen = (): ReactElement => {
   return (
     <Screen>
       <Alerts />
+      <NoticeBanner />
       <PendingRequests />
       <ClaimPrompt />
       <MissedDays onOpen={(date) => setSheet({ date })} />
@@ -110,9 +114,11 @@ export const DashboardScreen = (): ReactElement => {
         />
       )}
       {!isClosed && <MyMeals />}
+      {!isClosed && <BazarToday />}
 
       {figures && <HouseFund figures={figures} onPress={openBalances} />}
       <HouseLinks />
+      <PremiumOffer />
       {sheet === 'receipt' && <ReceiptSheet onClose={closeSheet} />}
       {sheet === 'deposit' && <DepositSheet onClose={closeSheet} />}
       {sheet && typeof sheet === 'object' && (
