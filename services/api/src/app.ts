@@ -9,16 +9,19 @@ import {
 } from 'fastify-type-provider-zod'
 import { Refusal } from '@mess/shared/commands/refusal'
 import { LIMITS } from '@mess/shared/ledger/limits'
+import type { AccountOptions } from './accountSettings'
 import { acceptJsonBodies } from './http/body'
 import { requireSession } from './http/caller'
 import { setHeaders } from './http/headers'
 import { answerFailure } from './http/problems'
 import type { Api } from './routes/api'
-import { signInRoutes, signOutRoute } from './routes/auth'
+import { appLinkRoutes } from './routes/appLinks'
+import { googleRoute, signInRoutes, signOutRoute } from './routes/auth'
 import { commandRoutes } from './routes/commands'
 import { houseRoutes } from './routes/houses'
 import { metaRoutes, type Config } from './routes/meta'
 import { reportRoutes } from './routes/reports'
+import { resetRoutes } from './routes/resets'
 import { socketRoute } from './routes/socket'
 import { webRoutes } from './routes/web'
 import type { Services } from './services/services'
@@ -27,14 +30,16 @@ import { VERSION } from './version'
 export interface AppOptions {
   config(): Config
   webRoot?: string
+  accounts: AccountOptions
 }
 
 export const buildApp = async (
   services: Services,
-  { config, webRoot }: AppOptions,
+  { config, webRoot, accounts }: AppOptions,
 ): Promise<Api> => {
   const app = Fastify({
     bodyLimit: LIMITS.bodyBytes,
+    trustProxy: accounts.trustProxy ?? false,
     requestTimeout: 60_000,
     return503OnClosing: false,
     routerOptions: { maxParamLength: 500 },
@@ -64,8 +69,11 @@ export const buildApp = async (
     transform: jsonSchemaTransform,
   })
 
-  metaRoutes(app, config)
+  metaRoutes(app, config, accounts.google?.clients)
+  appLinkRoutes(app, accounts)
   signInRoutes(app, services)
+  googleRoute(app, services, accounts.google)
+  resetRoutes(app, services, () => config().publicUrl, accounts.mail)
   socketRoute(app, services)
   await app.register(async (scope: Api) => {
     requireSession(scope, services.db)

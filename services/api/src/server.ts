@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net'
+import type { AccountOptions } from './accountSettings'
 import { lanUrl, localUrl } from './addresses'
 import { buildApp } from './app'
 import { openStore } from './db/open'
@@ -11,7 +12,7 @@ import { StartupError, codeOf, messageOf } from './startupError'
 /** How long requests under way may take to finish once the server is stopping. */
 const GRACE_MS = 5000
 
-export interface ServerOptions {
+export interface ServerOptions extends AccountOptions {
   /** 0 takes any free port. */
   port: number
   host: string
@@ -69,6 +70,7 @@ export const startServer = async (
     let publicUrl = options.publicUrl ?? null
     const app = await buildApp(services, {
       webRoot,
+      accounts: options,
       config: () => ({ demo, publicUrl }),
     })
     if (demo) demoRoute(app, services, await seedDemo(services))

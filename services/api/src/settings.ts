@@ -1,5 +1,6 @@
 import { resolve } from 'node:path'
 import envPaths from 'env-paths'
+import { readAccountSettings } from './accountSettings'
 import type { ServerOptions } from './server'
 import { StartupError } from './startupError'
 
@@ -40,11 +41,13 @@ export const readSettings = (
       'DATABASE_URL is set, but PostgreSQL is not supported yet. Unset it to keep the data in DATA_DIR.',
     )
   }
+  const publicUrl = publicUrlOf(env.PUBLIC_URL)
   return {
+    ...readAccountSettings(env, publicUrl),
     port: portOf(env.PORT),
     host: lan ? '0.0.0.0' : env.HOST || '127.0.0.1',
     dataDir: demo ? null : resolve(env.DATA_DIR || DEFAULT_DATA_DIR),
-    publicUrl: publicUrlOf(env.PUBLIC_URL),
+    publicUrl,
     lan,
     demo,
   }

@@ -10,7 +10,12 @@ export const isErrorCode = (text: string): text is ErrorCode =>
 /** Any code that is not listed here is bad input: 422. */
 const CODES_BY_STATUS: Record<number, ErrorCode[]> = {
   400: ['bad_key'],
-  401: ['unauthenticated', 'wrong_credentials'],
+  401: [
+    'unauthenticated',
+    'wrong_credentials',
+    'google_refused',
+    'google_not_set_up',
+  ],
   403: ['forbidden', 'manager_protected', 'removed_from_house'],
   404: [
     'not_found',
@@ -42,7 +47,7 @@ const CODES_BY_STATUS: Record<number, ErrorCode[]> = {
   413: ['too_large'],
   429: ['too_fast'],
   500: ['server_error'],
-  503: ['unreachable'],
+  503: ['unreachable', 'google_unreachable'],
 }
 
 const STATUS = new Map(

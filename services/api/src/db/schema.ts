@@ -4,6 +4,8 @@ import type { Audit, Subject } from '@mess/shared/commands/define'
 
 export interface UserRecord {
   id: string
+  /** Unique: the email of a password account, or `google:<sub>`. */
+  login: string
   email: string
   display_name: string
   auth_provider: User['authProvider']
@@ -14,6 +16,20 @@ export interface UserRecord {
 export interface SessionRecord {
   token_hash: string
   user_id: string
+  expires_at: string
+}
+
+/** A password reset link that has not been used. */
+export interface ResetRecord {
+  token_hash: string
+  user_id: string
+  expires_at: string
+}
+
+/** How often one account or address has tried something that is rate-limited. */
+export interface TriesRecord {
+  id: string
+  total: number
   expires_at: string
 }
 
@@ -50,6 +66,8 @@ export interface ChangeRecord extends HeadRecord {
 export interface Schema {
   users: UserRecord
   sessions: SessionRecord
+  password_resets: ResetRecord
+  tries: TriesRecord
   heads: HeadRecord
   changes: ChangeRecord
 }

@@ -1,7 +1,7 @@
 import type { Instant } from '@mess/shared/ledger/dates'
 import type { Db, SessionRecord, UserRecord } from './schema'
 
-/** False if the email is taken. */
+/** False if the login is taken. */
 export const insertUser = async (
   db: Db,
   user: UserRecord,
@@ -9,20 +9,47 @@ export const insertUser = async (
   const inserted = await db
     .insertInto('users')
     .values(user)
-    .onConflict((conflict) => conflict.column('email').doNothing())
+    .onConflict((conflict) => conflict.column('login').doNothing())
     .returning('id')
     .executeTakeFirst()
   return inserted !== undefined
 }
 
-export const userByEmail = (
+/** Adds the user or, if the login is known, brings its email up to date. */
+export const upsertUser = (db: Db, user: UserRecord): Promise<UserRecord> =>
+  db
+    .insertInto('users')
+    .values(user)
+    .onConflict((conflict) =>
+      conflict.column('login').doUpdateSet({ email: user.email }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow()
+
+/** False if the password has changed since `user` was read. It locks the row. */
+export const replacePassword = async (
   db: Db,
-  email: string,
+  { id, password_hash: known }: UserRecord,
+  passwordHash: string | null,
+): Promise<boolean> => {
+  const replaced = await db
+    .updateTable('users')
+    .set({ password_hash: passwordHash })
+    .where('id', '=', id)
+    .where('password_hash', known === null ? 'is' : '=', known)
+    .returning('id')
+    .executeTakeFirst()
+  return replaced !== undefined
+}
+
+export const userByLogin = (
+  db: Db,
+  login: string,
 ): Promise<UserRecord | undefined> =>
   db
     .selectFrom('users')
     .selectAll()
-    .where('email', '=', email)
+    .where('login', '=', login)
     .executeTakeFirst()
 
 export const insertSession = async (
@@ -63,6 +90,19 @@ export const deleteSession = async (
   tokenHash: string,
 ): Promise<void> => {
   await db.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute()
+}
+
+/** The token hashes of the sessions that it ended. */
+export const deleteSessionsOf = async (
+  db: Db,
+  userId: string,
+): Promise<string[]> => {
+  const ended = await db
+    .deleteFrom('sessions')
+    .where('user_id', '=', userId)
+    .returning('token_hash')
+    .execute()
+  return ended.map((session) => session.token_hash)
 }
 
 export const deleteExpiredSessions = async (

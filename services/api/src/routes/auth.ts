@@ -1,8 +1,10 @@
 import * as z from 'zod'
 import * as field from '@mess/shared/commands/fields'
+import { Refusal } from '@mess/shared/commands/refusal'
 import { LIMITS } from '@mess/shared/ledger/limits'
 import { callerOf } from '../http/caller'
 import { logIn, register } from '../services/accounts'
+import { GoogleSignIn, type GoogleOptions } from '../services/google'
 import type { Services } from '../services/services'
 import { endSession } from '../services/sessions'
 import type { Api } from './api'
@@ -29,6 +31,27 @@ export const signInRoutes = (api: Api, services: Services): void => {
     '/auth/login',
     { schema: { summary: 'Sign in', body: credentials } },
     ({ body, ip }) => logIn(services, body, ip),
+  )
+}
+
+export const googleRoute = (
+  api: Api,
+  { db }: Services,
+  options?: GoogleOptions,
+): void => {
+  const google = options && new GoogleSignIn(db, options)
+  api.post(
+    '/auth/google',
+    {
+      schema: {
+        summary: 'Sign in with a Google ID token',
+        body: z.object({ idToken: z.string() }),
+      },
+    },
+    ({ body, ip }) => {
+      if (!google) throw new Refusal('google_not_set_up')
+      return google.logIn(body.idToken, ip)
+    },
   )
 }
 

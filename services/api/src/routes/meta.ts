@@ -1,3 +1,4 @@
+import type { GoogleClients, ServerConfig } from '@mess/shared/api/accounts'
 import type { Api } from './api'
 
 export interface Config {
@@ -6,7 +7,11 @@ export interface Config {
   publicUrl: string | null
 }
 
-export const metaRoutes = (api: Api, config: () => Config): void => {
+export const metaRoutes = (
+  api: Api,
+  config: () => Config,
+  google: GoogleClients = {},
+): void => {
   api.get(
     '/health',
     { schema: { summary: 'Whether the server is ready' } },
@@ -15,7 +20,7 @@ export const metaRoutes = (api: Api, config: () => Config): void => {
   api.get(
     '/config',
     { schema: { summary: 'What the app needs to know of this server' } },
-    async () => config(),
+    async (): Promise<ServerConfig> => ({ ...config(), google }),
   )
   api.get('/openapi.json', { schema: { hide: true } }, async () =>
     api.swagger(),

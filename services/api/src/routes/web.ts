@@ -1,8 +1,9 @@
 import { resolve } from 'node:path'
 import fastifyStatic from '@fastify/static'
+import { RESET_PATH } from '@mess/shared/input/resetLink'
 import type { Api } from './api'
 
-const APP_PATHS = ['/', '/app', '/app/*', '/join/*']
+const APP_PATHS = ['/', '/app', '/app/*', '/join/*', RESET_PATH]
 const HASHED_NAME = /[.-][\da-f]{32}(@\dx)?\.\w+$/
 
 /** Serves the app's web export, whose assets lie under a `.pnpm` folder. */

@@ -5,12 +5,12 @@ import type { Session, User } from '@mess/shared/api/protocol'
 import { Refusal } from '@mess/shared/commands/refusal'
 import { toInstant } from '@mess/shared/ledger/dates'
 import type { Db, UserRecord } from '../db/schema'
-import { insertUser, userByEmail } from '../db/users'
+import { insertUser, replacePassword, userByLogin } from '../db/users'
 import type { Services } from './services'
 import { startSession, userOf } from './sessions'
 
 /** Argon2id at 19 MiB: light enough for a laptop when a whole hostel signs up. */
-const hash = (password: string): Promise<string> =>
+export const hashPassword = (password: string): Promise<string> =>
   argon2.hash(password.normalize('NFKC'), {
     memoryCost: 19_456,
     timeCost: 2,
@@ -24,6 +24,7 @@ export const createUser = async (
 ): Promise<User> => {
   const record: UserRecord = {
     id: randomUUID(),
+    login: email,
     email,
     display_name: displayName,
     auth_provider: 'email',
@@ -38,23 +39,23 @@ export const register = async (
   { db }: Services,
   { password, ...person }: Credentials & { displayName: string },
 ): Promise<Session> =>
-  startSession(db, await createUser(db, person, await hash(password)))
+  startSession(db, await createUser(db, person, await hashPassword(password)))
 
 const userWith = async (
   db: Db,
   { email, password }: Credentials,
-): Promise<User | undefined> => {
-  const record = await userByEmail(db, email)
+): Promise<UserRecord | undefined> => {
+  const record = await userByLogin(db, email)
   if (!record?.password_hash) {
     // An unknown email takes as long to refuse as a wrong password.
-    await hash(password)
+    await hashPassword(password)
     return undefined
   }
   const isRight = await argon2.verify(
     record.password_hash,
     password.normalize('NFKC'),
   )
-  return isRight ? userOf(record) : undefined
+  return isRight ? record : undefined
 }
 
 export const logIn = async (
@@ -62,9 +63,14 @@ export const logIn = async (
   credentials: Credentials,
   address: string,
 ): Promise<Session> => {
-  const user = await signInLimit.attempt(
+  const record = await signInLimit.attempt(
     { account: credentials.email, address },
     () => userWith(db, credentials),
   )
-  return startSession(db, user)
+  return db.transaction().execute(async (trx) => {
+    // A reset that came while the password was being checked wins.
+    if (!(await replacePassword(trx, record, record.password_hash)))
+      throw new Refusal('wrong_credentials')
+    return startSession(trx, userOf(record))
+  })
 }

@@ -1,5 +1,9 @@
-import { LRUCache } from 'lru-cache'
 import { Refusal, type ErrorCode } from '@mess/shared/commands/refusal'
+import { toInstant } from '@mess/shared/ledger/dates'
+import type { Db } from '../db/schema'
+import { addTry, deleteExpiredTries, deleteTries, triesOf } from '../db/tries'
+import { networkOf } from '../http/network'
+import { sha256 } from './secrets'
 
 const WINDOW_MS = 10 * 60_000
 const PER_ACCOUNT = 10
@@ -7,42 +11,77 @@ const PER_ACCOUNT = 10
 const PER_ADDRESS = 200
 
 export interface Guesser {
-  account: string
+  /** Left out where a guess names no account. */
+  account?: string
   address: string
 }
 
-/** Counts wrong guesses only, so people who get it right are never slowed. */
-export class GuessLimit {
-  private readonly misses = new LRUCache<string, number>({
-    max: 50_000,
-    ttl: WINDOW_MS,
-    noUpdateTTL: true,
-  })
+/** Counts tries in the database, where every server process sees them. */
+export class TryLimit {
+  constructor(
+    private readonly db: Db,
+    private readonly name: string,
+    private readonly perAccount = PER_ACCOUNT,
+  ) {}
 
-  constructor(private readonly missCode: ErrorCode) {}
+  /** Refuses someone who has no tries left. */
+  async check(guesser: Guesser): Promise<void> {
+    const now = toInstant(Date.now())
+    for (const [id, limit] of this.limitsOf(guesser)) {
+      if ((await triesOf(this.db, id, now)) >= limit)
+        throw new Refusal('too_fast')
+    }
+  }
+
+  /** Counts a try, and refuses it if it is one too many. */
+  async count(guesser: Guesser): Promise<void> {
+    const now = Date.now()
+    await deleteExpiredTries(this.db, toInstant(now))
+    for (const [id, limit] of this.limitsOf(guesser)) {
+      if ((await addTry(this.db, id, toInstant(now + WINDOW_MS))) > limit)
+        throw new Refusal('too_fast')
+    }
+  }
+
+  forgive(account: string): Promise<void> {
+    return deleteTries(this.db, this.idOf('account', account))
+  }
+
+  /** The account is first, so that one person cannot use up a hostel's tries. */
+  private limitsOf({ account, address }: Guesser): Map<string, number> {
+    const limits = new Map<string, number>()
+    if (account) limits.set(this.idOf('account', account), this.perAccount)
+    return limits.set(this.idOf('address', networkOf(address)), PER_ADDRESS)
+  }
+
+  /** Hashed, so that the database keeps no list of emails and addresses tried. */
+  private idOf(kind: 'account' | 'address', value: string): string {
+    return sha256(`${this.name} ${kind} ${value}`)
+  }
+}
+
+/** Counts wrong guesses only, so people who get it right are never slowed. */
+export class GuessLimit extends TryLimit {
+  constructor(
+    db: Db,
+    private readonly missCode: ErrorCode,
+  ) {
+    super(db, missCode)
+  }
 
   /** Runs `guess`, which finds nothing when it is wrong. */
   async attempt<Found>(
-    { account, address }: Guesser,
+    guesser: Guesser,
     guess: () => Promise<Found | undefined>,
   ): Promise<Found> {
-    const limits = new Map([
-      [`account ${account}`, PER_ACCOUNT],
-      [`address ${address}`, PER_ADDRESS],
-    ])
-    this.check(limits)
+    await this.check(guesser)
     const found = await guess()
-    // Guesses sent all at once pass the first check together, but not this one.
-    this.check(limits)
-    if (found !== undefined) return found
-    for (const key of limits.keys())
-      this.misses.set(key, (this.misses.get(key) ?? 0) + 1)
-    throw new Refusal(this.missCode)
-  }
-
-  private check(limits: Map<string, number>): void {
-    for (const [key, limit] of limits) {
-      if ((this.misses.get(key) ?? 0) >= limit) throw new Refusal('too_fast')
+    if (found === undefined) {
+      await this.count(guesser)
+      throw new Refusal(this.missCode)
     }
+    // Guesses sent all at once pass the first check together, but not this one.
+    await this.check(guesser)
+    return found
   }
 }

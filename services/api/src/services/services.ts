@@ -16,6 +16,6 @@ export const createServices = (db: Db): Services => ({
   db,
   cache: new BooksCache(),
   rooms: new Rooms(),
-  signInLimit: new GuessLimit('wrong_credentials'),
-  joinLimit: new GuessLimit('house_not_found'),
+  signInLimit: new GuessLimit(db, 'wrong_credentials'),
+  joinLimit: new GuessLimit(db, 'house_not_found'),
 })
