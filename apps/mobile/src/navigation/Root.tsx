@@ -1,23 +1,49 @@
 import { StatusBar } from 'expo-status-bar'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { ToastBar } from '../components/ToastBar'
 import { useJoinLinks } from '../hooks/useJoinLinks'
+import { OtherServerScreen } from '../screens/OtherServerScreen'
+import { ResetPasswordScreen } from '../screens/ResetPasswordScreen'
 import { SignInScreen } from '../screens/SignInScreen'
 import { useAppSelector } from '../store/store'
 import { makeStyles, useScheme } from '../theme/useTheme'
 import { SignedIn } from './SignedIn'
 
+const CurrentScreen = (): ReactElement => {
+  const token = useAppSelector((state) => state.account.session?.token)
+  const resetToken = useAppSelector((state) => state.account.resetToken)
+  const foreignLink = useAppSelector((state) => state.account.foreignLink)
+  const [needsLink, setNeedsLink] = useState(false)
+  if (token && needsLink) setNeedsLink(false)
+
+  if (resetToken !== null) {
+    return (
+      <ResetPasswordScreen
+        key={resetToken}
+        token={resetToken}
+        onAskAgain={() => setNeedsLink(true)}
+      />
+    )
+  }
+  if (!token)
+    return <SignInScreen firstMode={needsLink ? 'forgot' : undefined} />
+  return foreignLink ? (
+    <OtherServerScreen link={foreignLink} />
+  ) : (
+    <SignedIn key={token} />
+  )
+}
+
 export const Root = (): ReactElement => {
   const styles = useStyles()
   const scheme = useScheme()
   const isRestored = useAppSelector((state) => state.account.isRestored)
-  const token = useAppSelector((state) => state.account.session?.token)
   useJoinLinks()
   return (
     <View style={styles.root}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      {isRestored && (token ? <SignedIn key={token} /> : <SignInScreen />)}
+      {isRestored && <CurrentScreen />}
       <ToastBar />
     </View>
   )

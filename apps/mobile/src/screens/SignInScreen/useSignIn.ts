@@ -1,20 +1,25 @@
 import {
   enterDemo,
   logIn,
-  readConfig,
   register,
+  requestReset,
+  type ResetDelivery,
 } from '@mess/shared/api/accounts'
-import { createClient, type Client } from '@mess/shared/api/client'
-import type { Session } from '@mess/shared/api/protocol'
+import { createClient } from '@mess/shared/api/client'
 import type { Problem } from '@mess/shared/commands/refusal'
+import { originOf } from '@mess/shared/input/origin'
 import { useEffect, useState } from 'react'
-import { useForm, type Control } from 'react-hook-form'
-import { problemIn } from '../../hooks/useProblemText'
+import { useForm, useWatch, type Control } from 'react-hook-form'
+import { googleClientFor } from '../../platform/google'
 import { canChooseServer } from '../../platform/server'
 import { signIn } from '../../store/connection'
 import { useAppSelector } from '../../store/store'
+import { useAttempt } from './useAttempt'
+import { useServerConfig } from './useServerConfig'
 
-interface Values {
+export type Mode = 'newHere' | 'returning' | 'forgot'
+
+export interface Values {
   displayName: string
   email: string
   password: string
@@ -22,66 +27,73 @@ interface Values {
 }
 
 interface SignIn {
+  mode: Mode
+  setMode(mode: Mode): void
   control: Control<Values>
   problem: Problem | null
+  /** Set once a reset link has been asked for. */
+  asked: { email: string; delivery: ResetDelivery } | null
   submit(): Promise<void>
   /** Null unless the server is a demo. */
   tryDemo: (() => Promise<void>) | null
+  /** Null unless the server and this device can both do Google sign-in. */
+  google: { server: string; clientId: string } | null
 }
 
-/** A typed server address as an origin, or null. One with no scheme is HTTPS. */
-export const originOf = (typed: string): string | null => {
-  const match = /^(https?:\/\/)?([\w.:[\]-]+)\/*$/.exec(
-    typed.trim().toLowerCase(),
-  )
-  return match && `${match[1] ?? 'https://'}${match[2]}`
-}
-
-export const useSignIn = (isNew: boolean): SignIn => {
-  const server = useAppSelector(
+export const useSignIn = (firstMode: Mode): SignIn => {
+  const offered = useAppSelector(
     ({ account }) =>
       (canChooseServer && account.invitation?.server) || account.server,
   )
-  const [problem, setProblem] = useState<Problem | null>(null)
-  const [isDemo, setIsDemo] = useState(false)
-  const { control, handleSubmit, setValue } = useForm<Values>({
-    defaultValues: { displayName: '', email: '', password: '', server },
+  const [mode, setMode] = useState(firstMode)
+  const [asked, setAsked] = useState<SignIn['asked']>(null)
+  const { problem, attempt, dismiss } = useAttempt()
+  const { control, handleSubmit, setValue, clearErrors } = useForm<Values>({
+    defaultValues: {
+      displayName: '',
+      email: '',
+      password: '',
+      server: offered,
+    },
   })
+  useEffect(() => setValue('server', offered), [offered, setValue])
 
-  useEffect(() => {
-    setValue('server', server)
-    if (!server) return
-    readConfig(createClient({ server })).then(
-      ({ demo }) => setIsDemo(demo),
-      () => setIsDemo(false),
-    )
-  }, [server, setValue])
+  const server = originOf(useWatch({ control, name: 'server' })) ?? offered
+  const config = useServerConfig(originOf(offered) ?? offered)
+  const { demo, google } = (server === originOf(offered) && config) || {}
+  const clientId = google && googleClientFor(server, google)
 
-  const enter = async (
-    at: string,
-    ask: (client: Client) => Promise<Session>,
-  ): Promise<void> => {
-    setProblem(null)
-    try {
-      await signIn(at, await ask(createClient({ server: at })))
-    } catch (error) {
-      setProblem(problemIn(error))
+  const send = async ({
+    displayName,
+    email,
+    password,
+  }: Values): Promise<void> => {
+    const client = createClient({ server })
+    if (mode === 'forgot') {
+      const { delivery } = await requestReset(client, email)
+      return setAsked({ email: email.trim(), delivery })
     }
+    const session = await (mode === 'newHere'
+      ? register(client, { displayName, email, password })
+      : logIn(client, { email, password }))
+    await signIn(server, session)
   }
-
-  const submit = handleSubmit(
-    ({ server: typed, displayName, email, password }) =>
-      enter(originOf(typed) ?? server, (client) =>
-        isNew
-          ? register(client, { displayName, email, password })
-          : logIn(client, { email, password }),
-      ),
-  )
+  const tryDemo = async (): Promise<void> =>
+    signIn(server, await enterDemo(createClient({ server })))
 
   return {
+    mode,
+    setMode: (next) => {
+      dismiss()
+      clearErrors()
+      setAsked(null)
+      setMode(next)
+    },
     control,
     problem,
-    submit: () => submit(),
-    tryDemo: isDemo ? () => enter(server, enterDemo) : null,
+    asked,
+    submit: () => handleSubmit((values) => attempt(() => send(values)))(),
+    tryDemo: demo ? () => attempt(tryDemo) : null,
+    google: clientId ? { server, clientId } : null,
   }
 }
