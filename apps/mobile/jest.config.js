@@ -2,6 +2,7 @@
 const ES_MODULES = [
   '@gorhom',
   '@reduxjs',
+  'd3-',
   'immer',
   'intl-pluralrules',
   'react-redux',

@@ -1,6 +1,7 @@
 import * as z from 'zod'
 import { laterOf, toInstant, type Instant } from '../ledger/dates'
 import { LIMITS } from '../ledger/limits'
+import { isCovered } from '../ledger/premium'
 import type { Grant } from '../ledger/rows'
 import { defineCommand, subjectIn, type Context } from './define'
 import * as field from './fields'
@@ -46,12 +47,15 @@ export const grantPremium = defineCommand({
     if (!people.length) throw new Refusal('nothing_to_change')
     checkDistinct([...people, ...(isFamily ? [actor] : [])].map((m) => m.id))
     const expiresAt = isFamily ? familyTerm(context) : ownTerm(context)
+    const earlier = Object.values(books.grants)
     const grants = people.map(
       ({ id: memberId, userId, displayName }): Grant => {
         if (!userId)
           throw new Refusal('account_required', { name: displayName })
         const grantId = `${id}.${memberId}`
         if (books.grants[grantId]) throw new Refusal('duplicate_id')
+        if (isFamily && isCovered(earlier, userId, expiresAt))
+          throw new Refusal('nothing_to_change')
         return {
           id: grantId,
           buyerId: actor.userId as string,

@@ -1,5 +1,6 @@
 import type { HouseSummary } from '@mess/shared/api/protocol'
 import type { Instant } from '@mess/shared/ledger/dates'
+import type { Term } from '@mess/shared/ledger/premium'
 import type { Db } from './schema'
 
 // The only queries that look across houses.
@@ -19,7 +20,12 @@ type Directory = {
     active: number
     joined_at: string
   }
-  grants: { buyer_id: string; user_id: string; expires_at: string }
+  grants: {
+    house_id: string
+    buyer_id: string
+    user_id: string
+    expires_at: string
+  }
 }
 
 export const housesOfUser = (db: Db, userId: string): Promise<HouseSummary[]> =>
@@ -78,4 +84,27 @@ export const ownPremiumUntil = async (
     .limit(1)
     .executeTakeFirst()
   return found?.expires_at ?? null
+}
+
+/** The premium that a user has been given, or has bought for anyone. */
+export const premiumTerms = (db: Db, userId: string): Promise<Term[]> => {
+  const directory = db.withTables<Directory>()
+  // A former member's row stays, so this finds houses that they have left too.
+  const houses = directory
+    .selectFrom('members')
+    .select('house_id')
+    .where('user_id', '=', userId)
+  return directory
+    .selectFrom('grants')
+    .select([
+      'buyer_id as buyerId',
+      'user_id as userId',
+      'expires_at as expiresAt',
+    ])
+    .where('house_id', 'in', houses)
+    .where((grant) =>
+      grant.or([grant('user_id', '=', userId), grant('buyer_id', '=', userId)]),
+    )
+    .orderBy('expires_at')
+    .execute()
 }

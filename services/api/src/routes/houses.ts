@@ -2,12 +2,18 @@ import { joinInput, newHouseInput } from '@mess/shared/commands/founding'
 import { housesOfUser } from '../db/directory'
 import { authorOf, callerOf, writeHeaders } from '../http/caller'
 import { acceptInvitation, createHouse } from '../services/founding'
+import { premiumOf } from '../services/premium'
 import type { Services } from '../services/services'
 import type { Api } from './api'
 
 export const houseRoutes = (api: Api, services: Services): void => {
   api.get('/houses', { schema: { summary: 'List my houses' } }, (request) =>
     housesOfUser(services.db, callerOf(request).user.id),
+  )
+  api.get(
+    '/me/premium',
+    { schema: { summary: 'Read my premium, across my houses' } },
+    (request) => premiumOf(services.db, callerOf(request).user.id),
   )
   api.post(
     '/houses',
