@@ -1,5 +1,5 @@
 import { parseAmount } from '@mess/shared/input/amount'
-import type { ComponentProps } from 'react'
+import type { ComponentProps, ReactElement } from 'react'
 import { useWatch, type FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../hooks/useFormat'
@@ -20,11 +20,12 @@ export const AmountField = <Values extends FieldValues>({
   allowNegative,
   hint,
   ...rest
-}: Props<Values>) => {
+}: Props<Values>): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { currency } = useHouse().house
-  const typed: string = useWatch({ control: rest.control, name: rest.name })
+  const typed: string =
+    useWatch({ control: rest.control, name: rest.name }) ?? ''
   const parse = (text: string) => parseAmount(text, { currency, allowNegative })
   const check = (text: string) =>
     optional && !text.trim() ? undefined : parse(text).error
@@ -35,6 +36,12 @@ export const AmountField = <Values extends FieldValues>({
       placeholder={format.money(0)}
       // The decimal pad has no minus sign.
       keyboardType={allowNegative ? 'numbers-and-punctuation' : 'decimal-pad'}
+      // Nor has it a plus. An optional amount is one item's, in a narrow field.
+      extraKey={
+        !optional && typed.trim() && !typed.endsWith('+')
+          ? { text: '+', icon: 'plus', label: t('money.entry.plus') }
+          : undefined
+      }
       autoComplete="off"
       autoCorrect={false}
       {...rest}

@@ -3,12 +3,14 @@ import { Pressable, ScrollView, View } from 'react-native'
 import { tick } from '../platform/haptics'
 import { pressedStyle, TARGET } from '../theme/metrics'
 import { makeStyles } from '../theme/useTheme'
+import { Icon } from './Icon'
 import { Text } from './Text'
 
 interface Props<T extends string> {
   label: string
   options: readonly { value: T; label: string }[]
-  value: T | null | undefined
+  /** A list makes them checkboxes, and `onChange` names the one to flip. */
+  value: T | readonly T[] | null | undefined
   onChange: (value: T) => void
   /** One horizontal row that keeps the selected chip in view. */
   scroll?: boolean
@@ -27,7 +29,8 @@ export const Chips = <T extends string>({
 
   const reveal = useCallback(
     (animated: boolean) => {
-      const x = value == null ? undefined : offsets.current.get(value)
+      const x =
+        typeof value === 'string' ? offsets.current.get(value) : undefined
       if (x === undefined) return
       scroller.current?.scrollTo({ x: Math.max(0, x - TARGET * 2), animated })
     },
@@ -38,18 +41,20 @@ export const Chips = <T extends string>({
     reveal(true)
   }, [reveal])
 
+  const isList = Array.isArray(value)
+  const chosen = new Set<unknown>([value].flat())
   const group = (
     <View
-      role="radiogroup"
+      role={isList ? 'group' : 'radiogroup'}
       aria-label={label}
       style={[styles.group, !scroll && styles.wrap]}
     >
       {options.map((option) => {
-        const selected = option.value === value
+        const selected = chosen.has(option.value)
         return (
           <Pressable
             key={option.value}
-            role="radio"
+            role={isList ? 'checkbox' : 'radio'}
             aria-label={option.label}
             aria-checked={selected}
             onLayout={({ nativeEvent }) => {
@@ -62,11 +67,19 @@ export const Chips = <T extends string>({
             }}
             style={({ pressed }) => [
               styles.chip,
+              !scroll && styles.fitted,
               selected && styles.selected,
               pressed && pressedStyle,
             ]}
           >
-            <Text strong={selected} tone={selected ? 'accentText' : 'text'}>
+            {selected && isList && (
+              <Icon name="check" size={16} tone="accentText" />
+            )}
+            <Text
+              strong={selected && !isList}
+              tone={selected ? 'accentText' : 'text'}
+              style={styles.label}
+            >
               {option.label}
             </Text>
           </Pressable>
@@ -92,20 +105,25 @@ export const Chips = <T extends string>({
 
 const useStyles = makeStyles((colors) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  group: { flexDirection: 'row', gap: 8 },
+  group: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   wrap: { flexWrap: 'wrap' },
   chip: {
     minHeight: TARGET,
     minWidth: TARGET,
-    maxWidth: 288,
+    maxWidth: 256,
+    flexDirection: 'row',
+    gap: 4,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 14,
+    paddingVertical: 4,
     borderRadius: TARGET / 2,
     borderWidth: 1.5,
     borderColor: colors.fill,
     backgroundColor: colors.fill,
   },
+  fitted: { maxWidth: '100%' },
+  label: { flexShrink: 1 },
   selected: {
     borderColor: colors.accentText,
     backgroundColor: colors.accentTint,

@@ -1,4 +1,5 @@
 import { daysOf, type Day, type MonthId } from '@mess/shared/ledger/dates'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../hooks/useFormat'
 import { useHouse } from '../hooks/useHouse'
@@ -7,22 +8,32 @@ import { Section } from './Section'
 
 interface Props {
   label?: string
-  monthId: MonthId
+  hint?: string
+  monthId: MonthId | readonly MonthId[]
   value: Day
   onChange: (day: Day) => void
 }
 
-/** Offers the days of one month, so no date can fall outside it. */
-export const DayChooser = ({ label, monthId, value, onChange }: Props) => {
+/** Offers the days of the given months, so no date can fall outside them. */
+export const DayChooser = ({
+  label,
+  hint,
+  monthId,
+  value,
+  onChange,
+}: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { today } = useHouse()
-  const options = daysOf(monthId).map((day) => ({
-    value: day,
-    label: day === today ? t('common.today') : format.day(day),
-  }))
+  const options = [monthId]
+    .flat()
+    .flatMap(daysOf)
+    .map((day) => ({
+      value: day,
+      label: day === today ? t('common.today') : format.day(day),
+    }))
   return (
-    <Section title={label ?? t('common.date')}>
+    <Section title={label ?? t('common.date')} footer={hint}>
       <Chips
         scroll
         label={label ?? t('common.date')}

@@ -6,8 +6,18 @@ import {
 } from '@mess/shared/ledger/books'
 import { lookalikeIds } from '@mess/shared/ledger/lookalikes'
 import { sumBy, type Hundredths } from '@mess/shared/ledger/money'
-import type { Deposit, Receipt } from '@mess/shared/ledger/rows'
-import { useMemo, type ComponentProps, type ReactNode } from 'react'
+import {
+  amountOf,
+  subjectOf,
+  type MoneyEntry,
+  type MoneyTable,
+} from '@mess/shared/ledger/moneyEntries'
+import {
+  useMemo,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native'
 import { useFormat } from '../hooks/useFormat'
@@ -17,32 +27,44 @@ import { useListStyles } from '../theme/useListStyles'
 import { EmptyState } from './EmptyState'
 import { EntryRow } from './EntryRow'
 import { Fab } from './Fab'
+import type { IconName } from './Icon'
 import { Stat } from './Stat'
 import { Text } from './Text'
+import { WaitingEntries } from './WaitingEntries'
 
-export const ENTRY_ORDERS = ['newest', 'oldest', 'largest', 'byDay'] as const
+export const ENTRY_ORDERS = [
+  'newest',
+  'oldest',
+  'largest',
+  'smallest',
+  'byDay',
+] as const
 export type EntryOrder = (typeof ENTRY_ORDERS)[number]
 
-const newest = (a: Receipt | Deposit, b: Receipt | Deposit): number =>
-  byDate(b, a)
+const newest = (a: MoneyEntry, b: MoneyEntry): number => byDate(b, a)
 const COMPARE: Record<EntryOrder, typeof newest> = {
   newest,
   oldest: byDate,
-  largest: (a, b) => b.amount - a.amount || newest(a, b),
+  largest: (a, b) => amountOf(b) - amountOf(a) || newest(a, b),
+  smallest: (a, b) => amountOf(a) - amountOf(b) || newest(a, b),
   byDay: newest,
 }
 
 interface Props<Item> {
+  table: MoneyTable
   entries: ById<Item>
   total: { label: string; amount: Hundredths; hint?: string }
   describe: (entry: Item) => {
-    memberId: string
-    amount: Hundredths
+    /** Where the list shows other than the entry's own amount. */
+    amount?: Hundredths
+    icon?: IconName
     details: (string | false | null)[]
   }
   empty: ComponentProps<typeof EmptyState>
   addLabel: string
   order?: EntryOrder
+  /** Shown over the total. */
+  header?: ReactNode
   /** Shown under the total. */
   controls?: ReactNode
   /** Called without an entry to add one. */
@@ -50,16 +72,18 @@ interface Props<Item> {
 }
 
 /** A tab's body: the month's total, its entries, and the add button. */
-export const EntryList = <Item extends Receipt | Deposit>({
+export const EntryList = <Item extends MoneyEntry>({
+  table,
   entries,
   total,
   describe,
   empty,
   addLabel,
   order = 'newest',
+  header,
   controls,
   onOpen,
-}: Props<Item>) => {
+}: Props<Item>): ReactElement => {
   const { t } = useTranslation()
   const listStyles = useListStyles()
   const format = useFormat()
@@ -73,7 +97,7 @@ export const EntryList = <Item extends Receipt | Deposit>({
   const lookalikes = useMemo(() => lookalikeIds(rows), [rows])
 
   const renderItem: ListRenderItem<Item> = ({ item }) => {
-    const { memberId, amount, details } = describe(item)
+    const { amount = amountOf(item), icon, details } = describe(item)
     const group = order === 'byDay' ? (days.get(item.date) ?? []) : rows
     const first = item === group[0]
     return (
@@ -83,10 +107,11 @@ export const EntryList = <Item extends Receipt | Deposit>({
             variant="heading"
             role="heading"
             style={styles.day}
-          >{`${format.day(item.date)} · ${format.money(sumBy(group, (row) => row.amount))}`}</Text>
+          >{`${format.day(item.date)} · ${format.money(sumBy(group, amountOf))}`}</Text>
         )}
         <EntryRow
-          name={names[memberId] ?? ''}
+          name={subjectOf(item, names)}
+          icon={icon}
           date={item.date}
           amount={amount}
           detail={details.filter(Boolean).join(' · ')}
@@ -108,6 +133,8 @@ export const EntryList = <Item extends Receipt | Deposit>({
         initialNumToRender={14}
         ListHeaderComponent={
           <View style={styles.header}>
+            {header}
+            <WaitingEntries table={table} />
             <View style={styles.total}>
               <Stat
                 label={total.label}
@@ -128,7 +155,7 @@ export const EntryList = <Item extends Receipt | Deposit>({
           />
         }
       />
-      {!isClosed && <Fab label={addLabel} onPress={onOpen} />}
+      {!isClosed && <Fab label={addLabel} onPress={() => onOpen()} />}
     </View>
   )
 }

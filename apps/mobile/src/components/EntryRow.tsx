@@ -1,17 +1,19 @@
 import type { Day } from '@mess/shared/ledger/dates'
 import type { Hundredths } from '@mess/shared/ledger/money'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useFormat } from '../hooks/useFormat'
 import { Avatar } from './Avatar'
 import { Badge } from './Badge'
+import { Icon, type IconName } from './Icon'
 import { Row } from './Row'
 import { Text } from './Text'
 
-const MOST_DETAIL = 36
-
 interface Props {
   name: string
+  /** Takes the avatar's place for an entry that is nobody's. */
+  icon?: IconName
   date: Day
   amount: Hundredths
   /** Shown after the date, and cut short if it is long. */
@@ -22,16 +24,9 @@ interface Props {
   onPress: () => void
 }
 
-const shortened = (text: string): string => {
-  const letters = [...text.replace(/\s+/g, ' ')]
-  return (
-    letters.slice(0, MOST_DETAIL).join('') +
-    (letters.length > MOST_DETAIL ? '…' : '')
-  )
-}
-
 export const EntryRow = ({
   name,
+  icon,
   date,
   amount,
   detail,
@@ -39,16 +34,23 @@ export const EntryRow = ({
   lookalike,
   position,
   onPress,
-}: Props) => {
+}: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   return (
     <Row
+      lines={2}
       title={name}
-      subtitle={[format.day(date), shortened(detail)]
+      subtitle={[format.day(date), detail.replace(/\s+/g, ' ')]
         .filter(Boolean)
         .join(' · ')}
-      left={<Avatar name={name} />}
+      left={
+        icon ? (
+          <Icon name={icon} size={22} tone="accentText" />
+        ) : (
+          <Avatar name={name} />
+        )
+      }
       right={
         <View style={styles.end}>
           <Text strong>{format.money(amount)}</Text>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { EntryActions } from '../hooks/useEntryForm'
@@ -13,6 +13,8 @@ interface Props {
   actions: EntryActions
   /** Something to know before saving, which does not prevent it. */
   warning?: string
+  /** What saving comes to, where the fields do not show it. */
+  summary?: string
   onClose: () => void
   children: ReactNode
 }
@@ -22,19 +24,20 @@ export const EntrySheet = ({
   title,
   actions,
   warning,
+  summary,
   onClose,
   children,
-}: Props) => {
+}: Props): ReactElement => {
   const { t } = useTranslation()
   const problemText = useProblemText()
-  const { dirty, problem, doubting, save, saveAnyway, keepEditing, remove } =
+  const { dirty, problem, doubt, save, saveAnyway, keepEditing, remove } =
     actions
 
   // "Keep editing" takes Save's place, so a double tap cannot answer yes.
   const question = (
     <>
       <Text strong role="alert" aria-live="polite">
-        {t('money.entry.lookalikeQuestion')}
+        {doubt}
       </Text>
       <Button
         kind="secondary"
@@ -46,6 +49,7 @@ export const EntrySheet = ({
   )
   const buttons = (
     <>
+      {!!summary && <Text aria-live="polite">{summary}</Text>}
       {!!warning && <Banner icon="alert-triangle" text={warning} />}
       {problem && <Banner icon="alert-circle" text={problemText(problem)} />}
       <View style={styles.buttons}>
@@ -69,7 +73,7 @@ export const EntrySheet = ({
       title={title}
       onClose={onClose}
       dirty={dirty}
-      footer={doubting ? question : buttons}
+      footer={doubt ? question : buttons}
     >
       {children}
     </Sheet>

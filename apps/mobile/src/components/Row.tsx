@@ -9,6 +9,8 @@ import { Text } from './Text'
 interface Props {
   title: string
   subtitle?: string
+  /** Cuts a longer title or subtitle short. */
+  lines?: number
   left?: ReactNode
   right?: ReactNode
   onPress?: () => void
@@ -21,6 +23,7 @@ interface Props {
 export const Row = ({
   title,
   subtitle,
+  lines,
   left,
   right,
   onPress,
@@ -33,8 +36,12 @@ export const Row = ({
     <>
       {left}
       <View style={styles.words}>
-        <Text>{title}</Text>
-        {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+        <Text numberOfLines={lines}>{title}</Text>
+        {!!subtitle && (
+          <Text variant="caption" numberOfLines={lines}>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {typeof right === 'string' ? (
         <Text tone="muted" style={styles.value}>

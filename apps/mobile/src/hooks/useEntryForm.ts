@@ -1,43 +1,52 @@
 import type { Problem } from '@mess/shared/commands/refusal'
 import type { TypedCall } from '@mess/shared/commands/registry'
 import { ledgerOf, liveEntries } from '@mess/shared/ledger/books'
+import { monthOf } from '@mess/shared/ledger/dates'
+import { repeatId, twinOf } from '@mess/shared/ledger/lookalikes'
 import {
-  likenessOf,
-  type DepositFields,
-  type ReceiptFields,
-} from '@mess/shared/ledger/lookalikes'
-import type { Deposit, Entry, Receipt } from '@mess/shared/ledger/rows'
+  moneyIn,
+  type FieldsOf,
+  type MoneyEntry,
+  type MoneyFields,
+  type MoneyTable,
+} from '@mess/shared/ledger/moneyEntries'
+import type { Entry } from '@mess/shared/ledger/rows'
 import { useRef, useState } from 'react'
-import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form'
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form'
 import { newId } from '../platform/ids'
+import { useEntryWords, type Batch, type Verb } from './useEntryWords'
 import { useHouse } from './useHouse'
 import { useMake } from './useMake'
 
-interface Options<Values> {
-  table: 'bazar' | 'deposits'
+interface Options<Values, Table extends MoneyTable> {
+  table: Table
   /** Left out when adding. */
   entry?: Entry
   values: Values
-  /** The command's fields, from values that have passed the form's checks. */
-  toFields: (values: Values) => ReceiptFields | DepositFields
-  /** What the undo bar says. */
-  done: Record<Verb, string>
+  /** Each entry's fields, from values that have passed the form's checks. */
+  toFields: (values: Values) => FieldsOf<Table>[]
   onClose: () => void
 }
-
-type Verb = 'add' | 'edit' | 'delete'
 
 export interface EntryActions {
   dirty: boolean
   problem: Problem | null
-  /** Saving has stopped to ask whether this repeats another entry. */
-  doubting: boolean
+  /** Saving has stopped to ask this about an entry that may be a repeat. */
+  doubt: string | null
   save: () => Promise<void>
   saveAnyway: () => Promise<void>
   keepEditing: () => void
   /** Absent when adding. */
   remove?: () => Promise<void>
 }
+
+const isBatch = (entries: readonly MoneyFields[]): entries is Batch =>
+  entries.length > 0
 
 const changesBetween = (before: object, after: object): object => {
   const earlier = new Map(Object.entries(before))
@@ -49,71 +58,87 @@ const changesBetween = (before: object, after: object): object => {
   )
 }
 
-/** The form of one receipt or deposit, and the commands that it makes. */
-export const useEntryForm = <Values extends FieldValues>({
+/** The form of a money entry, and the commands that it makes. */
+export const useEntryForm = <
+  Values extends FieldValues,
+  Table extends MoneyTable,
+>({
   table,
   entry,
   values,
   toFields,
-  done,
   onClose,
-}: Options<Values>) => {
-  const { books, monthId: openMonthId } = useHouse()
+}: Options<Values, Table>): {
+  form: UseFormReturn<Values>
+  actions: EntryActions
+} => {
+  const { books } = useHouse()
   const { make } = useMake()
-  // Fixed at opening: a repeated Save names the same entry, and an edit cannot
-  // overwrite a change that arrived while the sheet was open.
-  const [{ id, monthId, baseVersion, initial }] = useState(() => ({
-    id: entry?.id ?? newId(),
-    monthId: entry?.monthId ?? openMonthId,
-    baseVersion: entry?.version,
-    initial: values,
-  }))
+  const words = useEntryWords(table)
+  // Fixed at opening, so that an edit cannot overwrite a change that arrived
+  // while the sheet was open.
+  const [{ opened, initial }] = useState({ opened: entry, initial: values })
   const form = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
   })
   const [problem, setProblem] = useState<Problem | null>(null)
-  const [doubting, setDoubting] = useState(false)
+  const [doubt, setDoubt] = useState<string | null>(null)
   const sent = useRef(false)
+  const batchOf = (typed: Values) => toFields(typed) as unknown as Batch
 
-  const send = async (verb: Verb, input?: object) => {
+  const send = async (verb: Verb, entries: Batch, inputs: object[]) => {
     if (sent.current) return
     sent.current = true
-    const call = { name: `${table}.${verb}`, input: { monthId, id, ...input } }
-    const refusal = await make([call as TypedCall], done[verb])
+    const calls = inputs.map((input) => ({ name: `${table}.${verb}`, input }))
+    const refusal = await make(calls as TypedCall[], words.done(verb, entries))
     if (!refusal) return onClose()
     sent.current = false
     setProblem(refusal)
   }
 
-  const repeatsAnother = (fields: ReceiptFields | DepositFields): boolean =>
-    liveEntries<Receipt | Deposit>(ledgerOf(books, monthId)[table]).some(
-      (other) => other.id !== id && likenessOf(other) === likenessOf(fields),
+  const add = (entries: Batch, confirmed: boolean) => {
+    const monthId = monthOf(entries[0].date)
+    const others = liveEntries(moneyIn(ledgerOf(books, monthId), table))
+    const twins = entries.map((fields) => twinOf(fields, others))
+    const repeats = entries.filter((_, i) => twins[i])
+    if (!confirmed && isBatch(repeats)) return setDoubt(words.doubt(repeats))
+    const idFor = (twin?: MoneyEntry) =>
+      twin ? repeatId(twin, newId()) : newId()
+    return send(
+      'add',
+      entries,
+      entries.map((fields, i) => ({ ...fields, monthId, id: idFor(twins[i]) })),
     )
+  }
 
-  const submit = (confirmed: boolean) => {
+  const edit = ({ id, monthId, version }: Entry, entries: Batch) => {
+    const changes = changesBetween(batchOf(initial)[0], entries[0])
+    if (Object.keys(changes).length === 0) return onClose()
+    const input = { ...changes, id, monthId, baseVersion: version }
+    return send('edit', entries, [input])
+  }
+
+  const submit = async (confirmed: boolean): Promise<void> => {
     setProblem(null)
-    setDoubting(false)
-    return form.handleSubmit((typed) => {
-      const fields = toFields(typed)
-      if (baseVersion === undefined) {
-        return !confirmed && repeatsAnother(fields)
-          ? setDoubting(true)
-          : send('add', fields)
-      }
-      const changes = changesBetween(toFields(initial), fields)
-      if (Object.keys(changes).length === 0) return onClose()
-      return send('edit', { ...changes, baseVersion })
-    })()
+    setDoubt(null)
+    await form.handleSubmit((typed) =>
+      opened ? edit(opened, batchOf(typed)) : add(batchOf(typed), confirmed),
+    )()
   }
 
   const actions: EntryActions = {
     dirty: form.formState.isDirty,
     problem,
-    doubting,
-    save: async () => void (await submit(false)),
-    saveAnyway: async () => void (await submit(true)),
-    keepEditing: () => setDoubting(false),
-    remove: entry && (() => send('delete')),
+    doubt,
+    save: () => submit(false),
+    saveAnyway: () => submit(true),
+    keepEditing: () => setDoubt(null),
+    remove:
+      opened &&
+      (() =>
+        send('delete', batchOf(initial), [
+          { id: opened.id, monthId: opened.monthId },
+        ])),
   }
-  return { form, monthId, actions }
+  return { form, actions }
 }

@@ -1,4 +1,4 @@
-import { dayIn, lastDayOf } from '@mess/shared/ledger/dates'
+import { dayIn, lastDayOf, laterOf } from '@mess/shared/ledger/dates'
 import type { ReceiptFilter } from '@mess/shared/ledger/receipts'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -20,6 +20,7 @@ export const FilterPanel = ({
 }: Props): ReactElement => {
   const { t } = useTranslation()
   const { names, monthId } = useHouse()
+  const { from = dayIn(monthId, 1), to = lastDayOf(monthId) } = filter
   return (
     <Card padded>
       <Chips
@@ -35,14 +36,18 @@ export const FilterPanel = ({
       <DayChooser
         label={t('bazar.filter.from')}
         monthId={monthId}
-        value={filter.from ?? dayIn(monthId, 1)}
-        onChange={(from) => onChange({ ...filter, from })}
+        value={from}
+        onChange={(day) =>
+          onChange({ ...filter, from: day, to: laterOf(day, to) })
+        }
       />
       <DayChooser
         label={t('bazar.filter.to')}
         monthId={monthId}
-        value={filter.to ?? lastDayOf(monthId)}
-        onChange={(to) => onChange({ ...filter, to })}
+        value={to}
+        onChange={(day) =>
+          onChange({ ...filter, from: day < from ? day : from, to: day })
+        }
       />
     </Card>
   )

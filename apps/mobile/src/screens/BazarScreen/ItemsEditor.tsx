@@ -1,57 +1,76 @@
-import * as field from '@mess/shared/commands/fields'
 import { suggestItems } from '@mess/shared/ledger/receipts'
-import { useController, useWatch, type UseFormReturn } from 'react-hook-form'
+import { useState, type ReactElement } from 'react'
+import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { AmountField } from '../../components/AmountField'
 import { Button } from '../../components/Button'
+import { Card } from '../../components/Card'
 import { Chips } from '../../components/Chips'
-import { FormField } from '../../components/FormField'
 import { Section } from '../../components/Section'
 import { useHouse } from '../../hooks/useHouse'
-import { itemsOf, type ReceiptValues } from './helpers'
-import { ItemRows } from './ItemRows'
+import { itemOf, type ReceiptValues } from './helpers'
+import { ItemFields } from './ItemFields'
+import { ItemRow } from './ItemRow'
 
 interface Props {
   form: UseFormReturn<ReceiptValues>
 }
 
-const ADD_ROW = ['itemName', 'itemPrice'] as const
+const DRAFT = ['draft.name', 'draft.price'] as const
 
-export const ItemsEditor = ({ form }: Props) => {
+export const ItemsEditor = ({ form }: Props): ReactElement => {
   const { t } = useTranslation()
   const { books, house } = useHouse()
-  const { currency } = house
   const { control } = form
-  const { value: items, onChange: setItems } = useController({
-    control,
-    name: 'items',
-  }).field
-
-  const typed = useWatch({ control, name: 'itemName' })
+  const { fields, append, remove } = useFieldArray({ control, name: 'items' })
+  const [items, typed] = useWatch({ control, name: ['items', 'draft.name'] })
+  const [editedId, setEditedId] = useState<string | null>(null)
   const suggestions = suggestItems(books, typed, items)
-  const handleSuggestion = (name: string) => {
-    form.setValue('itemName', name, { shouldDirty: true })
-    form.setFocus('itemPrice')
-  }
 
-  const checkName = (name: string) =>
-    (name + form.getValues('itemPrice')).trim()
-      ? field.name.safeParse(name).error?.issues[0]?.message
-      : undefined
-  const handleAdd = async () => {
-    if (!(await form.trigger(ADD_ROW, { shouldFocus: true }))) return
-    setItems(itemsOf(form.getValues(), currency))
-    for (const name of ADD_ROW) form.setValue(name, '', { shouldDirty: true })
-    form.setFocus('itemName')
+  const handleSuggestion = (name: string): void => {
+    form.setValue('draft.name', name, { shouldDirty: true })
+    form.setFocus('draft.price')
   }
-  const handleRemove = (index: number) =>
-    setItems(items.filter((_, at) => at !== index))
-  const clearErrors = () => form.clearErrors(ADD_ROW)
+  const handleAdd = async (): Promise<void> => {
+    if (!(await form.trigger(DRAFT, { shouldFocus: true }))) return
+    const draft = { ...form.getValues('draft') }
+    if (draft.name.trim()) append(draft, { shouldFocus: false })
+    for (const name of DRAFT) form.setValue(name, '', { shouldDirty: true })
+    form.setFocus('draft.name')
+  }
+  /** Only fields on show are checked, so an item stays open until it is right. */
+  const edit = async (id: string | null): Promise<void> => {
+    if (await form.trigger('items', { shouldFocus: true })) setEditedId(id)
+  }
 
   return (
     <Section title={t('bazar.optionalItems')}>
-      {items.length > 0 && <ItemRows items={items} onRemove={handleRemove} />}
+      {fields.length > 0 && (
+        <Card>
+          {fields.map((item, index) =>
+            item.id === editedId ? (
+              <Card key={item.id} padded>
+                <ItemFields
+                  form={form}
+                  at={`items.${index}`}
+                  onDone={() => void edit(null)}
+                />
+                <Button
+                  kind="secondary"
+                  label={t('bazar.itemDone')}
+                  onPress={() => edit(null)}
+                />
+              </Card>
+            ) : (
+              <ItemRow
+                key={item.id}
+                item={itemOf(items[index] ?? item, house.currency)}
+                onEdit={() => void edit(item.id)}
+                onRemove={() => remove(index)}
+              />
+            ),
+          )}
+        </Card>
+      )}
       {suggestions.length > 0 && (
         <Chips
           scroll
@@ -61,32 +80,7 @@ export const ItemsEditor = ({ form }: Props) => {
           onChange={handleSuggestion}
         />
       )}
-      <View style={styles.addRow}>
-        <View style={styles.name}>
-          <FormField
-            control={control}
-            name="itemName"
-            label={t('bazar.itemName')}
-            placeholder={t('bazar.itemExample')}
-            rule={checkName}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onChange={clearErrors}
-            onSubmitEditing={() => form.setFocus('itemPrice')}
-          />
-        </View>
-        <View style={styles.price}>
-          <AmountField
-            optional
-            control={control}
-            name="itemPrice"
-            label={t('bazar.itemPrice')}
-            submitBehavior="submit"
-            onChange={clearErrors}
-            onSubmitEditing={() => void handleAdd()}
-          />
-        </View>
-      </View>
+      <ItemFields form={form} at="draft" onDone={() => void handleAdd()} />
       <Button
         kind="plain"
         icon="plus"
@@ -96,9 +90,3 @@ export const ItemsEditor = ({ form }: Props) => {
     </Section>
   )
 }
-
-const styles = StyleSheet.create({
-  addRow: { flexDirection: 'row', gap: 8 },
-  name: { flex: 3 },
-  price: { flex: 2 },
-})

@@ -6,7 +6,7 @@ import { Section } from '../../components/Section'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
-import { ItemRows } from './ItemRows'
+import { ItemRow } from './ItemRow'
 
 interface Props {
   receipt: Receipt
@@ -29,7 +29,11 @@ export const ReceiptDetails = ({ receipt }: Props) => {
       </Card>
       {receipt.items.length > 0 && (
         <Section title={t('bazar.items')}>
-          <ItemRows items={receipt.items} />
+          <Card>
+            {receipt.items.map((item, index) => (
+              <ItemRow key={index} item={item} />
+            ))}
+          </Card>
         </Section>
       )}
     </>

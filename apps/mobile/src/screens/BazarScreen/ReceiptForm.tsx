@@ -1,12 +1,13 @@
+import { startingDay } from '@mess/shared/ledger/entryDays'
 import type { Receipt } from '@mess/shared/ledger/rows'
-import { Controller } from 'react-hook-form'
+import type { ReactElement } from 'react'
+import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AmountField } from '../../components/AmountField'
-import { Chips } from '../../components/Chips'
-import { DayChooser } from '../../components/DayChooser'
+import { ChoiceField } from '../../components/ChoiceField'
+import { EntryDayField } from '../../components/EntryDayField'
 import { EntrySheet } from '../../components/EntrySheet'
-import { MemberChooser } from '../../components/MemberChooser'
-import { Section } from '../../components/Section'
+import { MemberField } from '../../components/MemberField'
 import { useEntryForm } from '../../hooks/useEntryForm'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
@@ -21,24 +22,20 @@ interface Props {
   onClose: () => void
 }
 
-export const ReceiptForm = ({ receipt, onClose }: Props) => {
+export const ReceiptForm = ({ receipt, onClose }: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
-  const { house, me, entryDay } = useHouse()
-  const { form, monthId, actions } = useEntryForm({
+  const { house, me, monthId, today } = useHouse()
+  const { form, actions } = useEntryForm({
     table: 'bazar',
     entry: receipt,
-    values: startingValues(receipt, me.id, entryDay),
+    values: startingValues(receipt, me.id, startingDay(house, monthId, today)),
     toFields: (values) => receiptFields(values, house.currency),
-    done: t('bazar.done', { returnObjects: true }),
     onClose,
   })
   const { control } = form
   const { itemsPrice, mismatched, handleTotalTyped } = useItemsTotal(form)
-  const sources = SOURCES.map((value) => ({
-    value,
-    label: t(`bazar.source.${value}`),
-  }))
+  const paidFrom = useController({ control, name: 'paidFrom' }).field
 
   return (
     <EntrySheet
@@ -59,46 +56,20 @@ export const ReceiptForm = ({ receipt, onClose }: Props) => {
         onChange={handleTotalTyped}
         onSubmitEditing={() => void actions.save()}
       />
-      <Controller
+      <MemberField
         control={control}
-        name="shopperId"
-        render={({ field }) => (
-          <MemberChooser
-            label={t('bazar.shopper')}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        name="shopperIds"
+        label={t('bazar.shopper')}
+        required={t('money.chooseMember')}
       />
-      <Controller
-        control={control}
-        name="date"
-        render={({ field }) => (
-          <DayChooser
-            monthId={monthId}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="paidFrom"
-        render={({ field }) => (
-          <Section
-            title={t('bazar.paidFrom')}
-            footer={
-              field.value === 'pocket' ? t('bazar.pocketHint') : undefined
-            }
-          >
-            <Chips
-              label={t('bazar.paidFrom')}
-              options={sources}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Section>
-        )}
+      <EntryDayField control={control} entry={receipt} />
+      <ChoiceField
+        label={t('bazar.paidFrom')}
+        hint={paidFrom.value === 'pocket' ? t('bazar.pocketHint') : undefined}
+        choices={SOURCES}
+        wordFor={(source) => t(`bazar.source.${source}`)}
+        value={paidFrom.value}
+        onChange={paidFrom.onChange}
       />
       <ItemsEditor form={form} />
     </EntrySheet>

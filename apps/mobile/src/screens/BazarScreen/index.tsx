@@ -7,7 +7,7 @@ import {
 } from '@mess/shared/ledger/receipts'
 import { totalsOf } from '@mess/shared/ledger/totals'
 import type { Receipt } from '@mess/shared/ledger/rows'
-import { useMemo, useState } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { Chips } from '../../components/Chips'
@@ -21,7 +21,7 @@ import { useHouse } from '../../hooks/useHouse'
 import { FilterPanel } from './FilterPanel'
 import { ReceiptSheet } from './ReceiptSheet'
 
-export const BazarScreen = () => {
+export const BazarScreen = (): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { books, monthId } = useHouse()
@@ -70,9 +70,7 @@ export const BazarScreen = () => {
     </>
   )
 
-  const describe = ({ shopperId, amount, paidFrom, items }: Receipt) => ({
-    memberId: shopperId,
-    amount,
+  const describe = ({ paidFrom, items }: Receipt) => ({
     details: [
       paidFrom === 'pocket' && t('bazar.source.pocket'),
       items.map(({ name }) => name).join(', '),
@@ -82,6 +80,7 @@ export const BazarScreen = () => {
   return (
     <>
       <EntryList
+        table="bazar"
         entries={shown}
         order={order}
         controls={controls}

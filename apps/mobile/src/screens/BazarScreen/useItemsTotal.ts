@@ -12,13 +12,11 @@ export const useItemsTotal = ({
   clearErrors,
 }: UseFormReturn<ReceiptValues>) => {
   const { currency } = useHouse().house
-  const [total, items, itemName, itemPrice] = useWatch({
+  const [total, items, draft] = useWatch({
     control,
-    name: ['total', 'items', 'itemName', 'itemPrice'],
+    name: ['total', 'items', 'draft'],
   })
-  const itemsPrice = priceOfItems(
-    itemsOf({ items, itemName, itemPrice }, currency),
-  )
+  const itemsPrice = priceOfItems(itemsOf({ items, draft }, currency))
   const amount = parseAmount(total, { currency }).value
   const differs = amount !== undefined && amount !== itemsPrice
   const typedOver = useRef(differs)

@@ -1,17 +1,20 @@
 import { note } from '@mess/shared/commands/fields'
+import { parseAmount } from '@mess/shared/input/amount'
+import { startingDay } from '@mess/shared/ledger/entryDays'
 import type { Hundredths } from '@mess/shared/ledger/money'
 import { activeMembers } from '@mess/shared/ledger/roster'
 import type { Deposit } from '@mess/shared/ledger/rows'
-import { Controller, useController } from 'react-hook-form'
+import type { ReactElement } from 'react'
+import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AmountField } from '../../components/AmountField'
-import { Chips } from '../../components/Chips'
-import { DayChooser } from '../../components/DayChooser'
+import { ChoiceField } from '../../components/ChoiceField'
+import { EntryDayField } from '../../components/EntryDayField'
 import { EntrySheet } from '../../components/EntrySheet'
-import { MemberChooser } from '../../components/MemberChooser'
 import { FormField } from '../../components/FormField'
-import { Section } from '../../components/Section'
+import { MemberField } from '../../components/MemberField'
 import { useEntryForm } from '../../hooks/useEntryForm'
+import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { depositFields, startingValues } from './helpers'
 
@@ -27,22 +30,28 @@ interface Props {
   onClose: () => void
 }
 
-export const DepositForm = ({ deposit, memberId, amount, onClose }: Props) => {
+export const DepositForm = ({
+  deposit,
+  memberId,
+  amount,
+  onClose,
+}: Props): ReactElement => {
   const { t } = useTranslation()
-  const { books, house, me, entryDay } = useHouse()
+  const format = useFormat()
+  const { books, house, me, monthId, today, entryDay } = useHouse()
   // The manager mostly records other people's money, so nobody is assumed.
   const isAlone = activeMembers(books.members).length === 1
-  const { form, monthId, actions } = useEntryForm({
+  const { form, actions } = useEntryForm({
     table: 'deposits',
     entry: deposit,
     values: startingValues(
       deposit,
-      memberId ?? (isAlone ? me.id : ''),
-      entryDay,
+      memberId ?? (isAlone ? me.id : undefined),
+      // Settling a statement belongs to that statement's month.
+      amount ? entryDay : startingDay(house, monthId, today),
       amount,
     ),
     toFields: (values) => depositFields(values, house.currency),
-    done: t('money.done', { returnObjects: true }),
     onClose,
   })
   const { control } = form
@@ -51,10 +60,11 @@ export const DepositForm = ({ deposit, memberId, amount, onClose }: Props) => {
     name: 'kind',
   }).field
   const isAdjustment = kind === 'adjustment'
-  const kinds = KINDS.map((value) => ({
-    value,
-    label: t(`money.kinds.${value}`),
-  }))
+  const [typed, memberIds] = useWatch({
+    control,
+    name: ['amount', 'memberIds'],
+  })
+  const each = parseAmount(typed, { ...house, allowNegative: true }).value
 
   const handleKind = (next: Deposit['kind']) => {
     setKind(next)
@@ -67,6 +77,15 @@ export const DepositForm = ({ deposit, memberId, amount, onClose }: Props) => {
     <EntrySheet
       title={t(deposit ? 'money.edit' : 'money.add')}
       actions={actions}
+      summary={
+        each && memberIds.length > 1
+          ? t('money.each', {
+              count: memberIds.length,
+              amount: format.money(each),
+              total: format.money(each * memberIds.length),
+            })
+          : undefined
+      }
       onClose={onClose}
     >
       <AmountField
@@ -77,43 +96,24 @@ export const DepositForm = ({ deposit, memberId, amount, onClose }: Props) => {
         allowNegative={isAdjustment}
         onSubmitEditing={handleSubmit}
       />
-      <Controller
+      <MemberField
         control={control}
-        name="memberId"
-        rules={{ required: t('money.chooseMember') }}
-        render={({ field, fieldState }) => (
-          <MemberChooser
-            error={fieldState.error?.message}
-            label={t('money.member')}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        name="memberIds"
+        pick={deposit ? 'one' : 'either'}
+        label={t('money.member')}
+        required={t('money.chooseMember')}
       />
-      <Controller
-        control={control}
-        name="date"
-        render={({ field }) => (
-          <DayChooser
-            monthId={monthId}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <Section
-        title={t('money.kind')}
-        footer={
+      <EntryDayField control={control} entry={deposit} />
+      <ChoiceField
+        label={t('money.kind')}
+        hint={
           kind === 'carryForward' ? undefined : t(`money.kindHints.${kind}`)
         }
-      >
-        <Chips
-          label={t('money.kind')}
-          options={kinds}
-          value={kind}
-          onChange={handleKind}
-        />
-      </Section>
+        choices={KINDS}
+        wordFor={(one) => t(`money.kinds.${one}`)}
+        value={kind}
+        onChange={handleKind}
+      />
       <FormField
         control={control}
         name="note"

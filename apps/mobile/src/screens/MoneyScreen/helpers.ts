@@ -1,31 +1,35 @@
 import { amountText, parseAmount } from '@mess/shared/input/amount'
 import type { Day } from '@mess/shared/ledger/dates'
+import type { FieldsOf } from '@mess/shared/ledger/moneyEntries'
 import type { Deposit } from '@mess/shared/ledger/rows'
 
-export interface DepositValues extends Pick<
-  Deposit,
-  'date' | 'memberId' | 'kind'
-> {
+export interface DepositValues extends Pick<Deposit, 'date' | 'kind'> {
+  memberIds: string[]
   amount: string
   note: string
 }
 
 export const startingValues = (
   deposit: Deposit | undefined,
-  memberId: string,
+  memberId: string | undefined,
   date: Day,
   amount = deposit?.amount,
 ): DepositValues => ({
   amount: amount ? amountText(amount) : '',
   date: deposit?.date ?? date,
-  memberId: deposit?.memberId ?? memberId,
+  memberIds: [deposit?.memberId ?? memberId ?? []].flat(),
   kind: deposit?.kind ?? 'cash',
   note: deposit?.note ?? '',
 })
 
-export const depositFields = (values: DepositValues, currency: string) => ({
-  ...values,
-  amount:
-    parseAmount(values.amount, { currency, allowNegative: true }).value ?? 0,
-  note: values.note.trim() || null,
-})
+/** A deposit of the same amount for each person. */
+export const depositFields = (
+  { memberIds, amount, note, ...rest }: DepositValues,
+  currency: string,
+): FieldsOf<'deposits'>[] =>
+  memberIds.map((memberId) => ({
+    ...rest,
+    memberId,
+    amount: parseAmount(amount, { currency, allowNegative: true }).value ?? 0,
+    note: note.trim() || null,
+  }))

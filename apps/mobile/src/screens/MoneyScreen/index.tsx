@@ -1,53 +1,35 @@
-import { ledgerOf } from '@mess/shared/ledger/books'
-import { creditOf } from '@mess/shared/ledger/figures'
-import type { Deposit } from '@mess/shared/ledger/rows'
-import { totalsOf } from '@mess/shared/ledger/totals'
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { EntryList } from '../../components/EntryList'
-import { useFormat } from '../../hooks/useFormat'
-import { useHouse } from '../../hooks/useHouse'
-import { DepositSheet } from './DepositSheet'
+import { Chips } from '../../components/Chips'
+import { Deposits } from './Deposits'
+import { SpecialMeals } from './SpecialMeals'
+import { Utilities } from './Utilities'
 
-export const MoneyScreen = () => {
+const LISTS = {
+  deposits: Deposits,
+  utilities: Utilities,
+  specialMeals: SpecialMeals,
+}
+type ListName = keyof typeof LISTS
+
+export const MoneyScreen = (): ReactElement => {
   const { t } = useTranslation()
-  const format = useFormat()
-  const { books, monthId } = useHouse()
-  const [open, setOpen] = useState<{ deposit?: Deposit } | null>(null)
-  const { cash, refund } = totalsOf(books, monthId)
-
-  const describe = (deposit: Deposit) => ({
-    memberId: deposit.memberId,
-    amount: creditOf(deposit),
-    details: [
-      deposit.kind !== 'cash' && t(`money.kinds.${deposit.kind}`),
-      deposit.note,
-    ],
-  })
-
+  const [shown, setShown] = useState<ListName>('deposits')
+  const List = LISTS[shown]
   return (
-    <>
-      <EntryList
-        entries={ledgerOf(books, monthId).deposits}
-        total={{
-          label: t('money.depositedIn', { month: format.month(monthId) }),
-          amount: cash,
-          hint: refund
-            ? t('money.refunded', { amount: format.money(refund) })
-            : undefined,
-        }}
-        describe={describe}
-        empty={{
-          icon: 'credit-card',
-          title: t('money.emptyTitle'),
-          text: t('money.emptyText'),
-        }}
-        addLabel={t('money.add')}
-        onOpen={(deposit) => setOpen({ deposit })}
-      />
-      {open && (
-        <DepositSheet deposit={open.deposit} onClose={() => setOpen(null)} />
-      )}
-    </>
+    <List
+      header={
+        <Chips
+          scroll
+          label={t('money.list')}
+          options={(Object.keys(LISTS) as ListName[]).map((value) => ({
+            value,
+            label: t(`money.lists.${value}`),
+          }))}
+          value={shown}
+          onChange={setShown}
+        />
+      }
+    />
   )
 }

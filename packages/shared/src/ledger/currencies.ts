@@ -1,0 +1,1 @@
+export const CURRENCIES = ['৳', '₹', 'Rs', '$', '€', '£', 'RM', '₦', '₱', '¥']
