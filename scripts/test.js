@@ -3,10 +3,21 @@
 import { build } from './lib/build.js'
 import { ensureChromium } from './lib/chromium.js'
 import { install } from './lib/install.js'
+import { ensurePostgres, NO_POSTGRES, withPostgres } from './lib/postgres.js'
 import { APP, E2E, main, runTool, StepError } from './lib/run.js'
 
 const SUITES = {
-  unit: (args) => runTool('vitest', ['run', ...args]),
+  unit: (args) => runTool('vitest', ['run', '--project', 'unit', ...args]),
+  postgres: async (args) => {
+    const programs = ensurePostgres()
+    if (!programs && process.env.CI) throw new StepError(NO_POSTGRES)
+    if (!programs) return console.warn(`Skipping a suite. ${NO_POSTGRES}`)
+    await withPostgres(programs, (url) =>
+      runTool('vitest', ['run', '--project', 'postgres', ...args], {
+        env: { TEST_POSTGRES_URL: url },
+      }),
+    )
+  },
   screens: (args) => runTool('jest', args, { cwd: APP }),
   browser: async (args) => {
     const env = { CHROMIUM_PATH: ensureChromium() }

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 import { parseArgs } from 'node:util'
 import QRCode from 'qrcode'
+import { maintain } from './maintenance'
 import { startServer, type RunningServer, type ServerOptions } from './server'
 import {
   DEFAULT_DATA_DIR,
@@ -14,8 +15,14 @@ import { StartupError, messageOf } from './startupError'
 import { VERSION } from './version'
 
 const HELP = `Usage: meal-manager [--lan] [--demo]
+       meal-manager backup [file]
+       meal-manager restore <file>
 
 Serves the Meal Manager app and its API on one port.
+
+Commands:
+  backup      Copy the database, also while the server runs
+  restore     Put a backup in its place, with the server stopped
 
 Options:
   --lan       Open it to phones on the same Wi-Fi, and print a QR code
@@ -27,18 +34,25 @@ Environment:
   PORT        Port to listen on (${DEFAULT_PORT})
   HOST        Address to listen on (127.0.0.1)
   DATA_DIR    Folder of the database (${DEFAULT_DATA_DIR})
+  DATABASE_URL  PostgreSQL to use instead
   PUBLIC_URL  Address that join links point to`
 
-const readFlags = (): Flags & { help?: boolean; version?: boolean } => {
+interface Arguments {
+  values: Flags & { help?: boolean; version?: boolean }
+  positionals: string[]
+}
+
+const readArguments = (): Arguments => {
   try {
     return parseArgs({
+      allowPositionals: true,
       options: {
         lan: { type: 'boolean' },
         demo: { type: 'boolean' },
         help: { type: 'boolean', short: 'h' },
         version: { type: 'boolean', short: 'v' },
       },
-    }).values
+    })
   } catch (error) {
     throw new StartupError(`${messageOf(error)}. See --help.`)
   }
@@ -46,12 +60,12 @@ const readFlags = (): Flags & { help?: boolean; version?: boolean } => {
 
 const announce = async (
   { url, publicUrl }: RunningServer,
-  { dataDir, lan }: ServerOptions,
+  { dataDir, databaseUrl, lan }: ServerOptions,
 ): Promise<void> => {
   console.log(`Meal Manager is running at ${url}`)
   console.log(
     dataDir
-      ? `Data is kept in ${dataDir}`
+      ? `Data is kept in ${databaseUrl ? 'PostgreSQL' : dataDir}`
       : 'This is the demo: nothing is saved.',
   )
   if (!lan) return console.log('Add --lan to open it to phones on your Wi-Fi.')
@@ -71,11 +85,14 @@ const fail = (error: unknown): void => {
 }
 
 const main = async (): Promise<void> => {
-  const flags = readFlags()
+  const { values: flags, positionals } = readArguments()
   if (flags.help) return console.log(HELP)
   if (flags.version) return console.log(VERSION)
 
   const options = readSettings(process.env, flags)
+  if (positionals.length)
+    return console.log(await maintain(positionals, options))
+
   const web = fileURLToPath(new URL('./web', import.meta.url))
   const server = await startServer({
     ...options,

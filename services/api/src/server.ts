@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net'
 import type { AccountOptions } from './accountSettings'
 import { lanUrl, localUrl } from './addresses'
 import { buildApp } from './app'
-import { openStore } from './db/open'
+import { openStore, type StoreOptions } from './db/open'
 import { seedDemo } from './demo/seed'
 import type { Api } from './routes/api'
 import { demoRoute } from './routes/demo'
@@ -12,15 +12,14 @@ import { StartupError, codeOf, messageOf } from './startupError'
 /** How long requests under way may take to finish once the server is stopping. */
 const GRACE_MS = 5000
 
-export interface ServerOptions extends AccountOptions {
+export interface ServerOptions extends StoreOptions, AccountOptions {
   /** 0 takes any free port. */
   port: number
   host: string
-  /** Null keeps everything in memory. */
-  dataDir: string | null
+
   /** The folder of the app's web export. */
   webRoot?: string
-  /** Seeds a house and offers the stand-in sign-in. It never touches `dataDir`. */
+  /** Seeds a house and offers the stand-in sign-in. It runs in memory. */
   demo?: boolean
   publicUrl?: string
   /** Without `publicUrl`, gives out this computer's address on the Wi-Fi. */
@@ -64,9 +63,9 @@ export const startServer = async (
   options: ServerOptions,
 ): Promise<RunningServer> => {
   const { host, webRoot, demo = false } = options
-  const store = await openStore(demo ? null : options.dataDir)
+  const store = await openStore(demo ? { dataDir: null } : options)
   try {
-    const services = createServices(store.db)
+    const services = createServices(store)
     let publicUrl = options.publicUrl ?? null
     const app = await buildApp(services, {
       webRoot,
@@ -81,7 +80,10 @@ export const startServer = async (
     return {
       url: localUrl(host, port),
       publicUrl,
-      close: () => (closing ??= drain(app).finally(store.close)),
+      close: () =>
+        (closing ??= drain(app)
+          .then(() => services.writer.settled())
+          .finally(store.close)),
     }
   } catch (error) {
     await store.close()

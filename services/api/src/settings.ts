@@ -32,21 +32,24 @@ const publicUrlOf = (text: string | undefined): string | undefined => {
   )
 }
 
+const databaseUrlOf = (text: string | undefined): string | undefined => {
+  if (!text || /^postgres(ql)?:\/\//.test(text)) return text || undefined
+  throw new StartupError(
+    'DATABASE_URL must look like postgres://user:password@host/database.',
+  )
+}
+
 export const readSettings = (
   env: NodeJS.ProcessEnv,
   { lan = false, demo = false }: Flags,
 ): ServerOptions => {
-  if (env.DATABASE_URL && !demo) {
-    throw new StartupError(
-      'DATABASE_URL is set, but PostgreSQL is not supported yet. Unset it to keep the data in DATA_DIR.',
-    )
-  }
   const publicUrl = publicUrlOf(env.PUBLIC_URL)
   return {
     ...readAccountSettings(env, publicUrl),
     port: portOf(env.PORT),
     host: lan ? '0.0.0.0' : env.HOST || '127.0.0.1',
     dataDir: demo ? null : resolve(env.DATA_DIR || DEFAULT_DATA_DIR),
+    databaseUrl: demo ? undefined : databaseUrlOf(env.DATABASE_URL),
     publicUrl,
     lan,
     demo,

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto'
-import { mkdtemp, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
-import { expect, it, onTestFinished } from 'vitest'
+import { expect, it } from 'vitest'
 import { seeded, times } from './support/chance'
+import { newDatabase } from './support/databases'
 import { caller, signUp } from './support/http'
 import { spawnServer } from './support/process'
 import { reckon } from './support/reckoning'
@@ -113,9 +111,8 @@ const runsFor = (month) => {
 }
 
 it('a full month for 60 people, with writes retried at random, is right to the hundredth and survives a kill', async () => {
-  const dataDir = await mkdtemp(join(tmpdir(), 'full-month-'))
-  onTestFinished(() => rm(dataDir, { recursive: true, force: true }))
-  let server = await spawnServer(dataDir)
+  const database = await newDatabase({ lasting: true })
+  let server = await spawnServer(database)
   const { token } = await signUp(server.url, 'Mitu')
   const api = () => caller(server.url, token)
 
@@ -171,13 +168,13 @@ it('a full month for 60 people, with writes retried at random, is right to the h
   const inFlight = runs.slice(half, half + 20).map(([write]) => send(write))
   await Promise.any(inFlight)
   await Promise.all([server.kill(), Promise.allSettled(inFlight)])
-  server = await spawnServer(dataDir)
+  server = await spawnServer(database)
   await sendAll(runs.slice(half))
   await sendAll(retries())
   expect(await balances()).toMatchObject(expected)
 
   await server.kill()
-  server = await spawnServer(dataDir)
+  server = await spawnServer(database)
   expect(await balances()).toMatchObject(expected)
   await sendAll(retries())
   expect(await balances()).toMatchObject(expected)

@@ -1,24 +1,11 @@
 import { randomUUID } from 'node:crypto'
-import { once } from 'node:events'
-import { expect, it, onTestFinished } from 'vitest'
-import WebSocket from 'ws'
+import { expect, it } from 'vitest'
+import { listenAt } from './support/socket'
 import { MONTH, eventually, openHouse, serveWorld } from './support/world'
 
 const world = serveWorld()
 
-/** Joins a house's room and waits for the first answer, or for the close. */
-const listen = async (token, houseId) => {
-  const socket = new WebSocket(`${world.url.replace('http', 'ws')}/ws`)
-  onTestFinished(() => socket.terminate())
-  const messages = []
-  socket.on('message', (data) => messages.push(JSON.parse(String(data))))
-  await once(socket, 'open')
-  socket.send(JSON.stringify({ type: 'auth', token }))
-  socket.send(JSON.stringify({ type: 'join', houseId }))
-  await Promise.race([once(socket, 'message'), once(socket, 'close')])
-  const changes = () => messages.filter(({ type }) => type === 'change')
-  return { messages, changes }
-}
+const listen = (token, houseId) => listenAt(world.url, token, houseId)
 
 const addDeposit = (house, key = randomUUID()) =>
   world.manager.must('POST', `${house.month}/deposits`, house.deposit(), {

@@ -47,7 +47,8 @@ const CODES_BY_STATUS: Record<number, ErrorCode[]> = {
   413: ['too_large'],
   429: ['too_fast'],
   500: ['server_error'],
-  503: ['unreachable', 'google_unreachable'],
+  503: ['unreachable', 'google_unreachable', 'database_unavailable'],
+  507: ['database_full'],
 }
 
 const STATUS = new Map(

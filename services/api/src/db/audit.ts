@@ -10,6 +10,7 @@ const PAGE_EVENTS = 50
 
 export interface AuditFilter extends Omit<AuditQuery, 'memberId'> {
   memberIds?: string[]
+  before: number
 }
 
 export const auditPage = async (
@@ -32,11 +33,11 @@ export const auditPage = async (
       'audit',
     ])
     .where('house_id', '=', houseId)
+    .where('seq', '<', before)
     .where('action', 'is not', null)
   if (memberIds) query = query.where('member_id', 'in', memberIds)
   if (monthId) query = query.where('month_id', '=', monthId)
   if (entityId) query = query.where('entity_id', '=', entityId)
-  if (before !== undefined) query = query.where('seq', '<', before)
 
   const records = await query
     .orderBy('seq', 'desc')

@@ -16,9 +16,11 @@ import {
   HOUSE_TABLES,
   MONTH_TABLES,
   type MonthRow,
+  type MonthTable,
 } from '@mess/shared/ledger/rows'
-import { rowsById, rowsOfHouse, rowsOfMonth } from './rows'
+import { rowsById, rowsOfHouse, rowsOfMonth, type Housed } from './rows'
 import type { Db } from './schema'
+import { liveMonthIds } from '@mess/shared/ledger/months'
 
 /** A house's own tables, with no month loaded. */
 export const loadHouse = async (
@@ -51,38 +53,59 @@ export const loadLedger = async (
   return ledger
 }
 
-/** `books` holding the month rows that a command asks for, and no others. */
+export interface Wish {
+  books: Books
+  reads: readonly Read[]
+}
+
+/** Ready for the rows of any month that can change, and holding none yet. */
+const withEmptyMonths = (books: Books): Books => ({
+  ...books,
+  ledgers: Object.fromEntries(
+    liveMonthIds(Object.values(books.months)).map((id) => [id, EMPTY_LEDGER]),
+  ),
+})
+
+/** Each house's books by its id, with the month rows asked for and no others. */
 export const loadReads = async (
   db: Db,
-  books: Books,
-  reads: readonly Read[],
-): Promise<Books> => {
-  const houseId = books.house.id
-  let next = withLedger(
-    { ...books, ledgers: {} },
-    books.house.currentMonthId,
-    EMPTY_LEDGER,
+  wishes: readonly Wish[],
+): Promise<Map<string, Books>> => {
+  const houses = new Map(
+    wishes.map(({ books }) => [books.house.id, withEmptyMonths(books)]),
   )
-  for (const read of reads) {
-    if ('monthId' in read) {
-      next = withLedger(
-        next,
-        read.monthId,
-        await loadLedger(db, houseId, read.monthId),
-      )
-      continue
-    }
-    const rows = await rowsById(db, houseId, read.table, read.ids)
-    for (const [monthId, own] of groupBy<MonthRow>(
-      rows,
-      (row) => row.monthId,
-    )) {
-      next = withLedger(
-        next,
-        monthId,
-        putInLedger(ledgerOf(next, monthId), read.table, own),
-      )
+  const update = (
+    houseId: string,
+    monthId: MonthId,
+    change: (ledger: Ledger) => Ledger,
+  ): void => {
+    const books = houses.get(houseId) as Books
+    const ledger = change(ledgerOf(books, monthId))
+    houses.set(houseId, withLedger(books, monthId, ledger))
+  }
+
+  const wanted = new Map<MonthTable, Housed<string>[]>()
+  for (const { books, reads } of wishes) {
+    const houseId = books.house.id
+    for (const read of reads) {
+      if ('monthId' in read) {
+        const whole = await loadLedger(db, houseId, read.monthId)
+        update(houseId, read.monthId, () => whole)
+        continue
+      }
+      const ids = wanted.get(read.table) ?? []
+      for (const id of read.ids) ids.push([houseId, id])
+      wanted.set(read.table, ids)
     }
   }
-  return next
+
+  for (const [table, ids] of wanted) {
+    const found = await rowsById(db, table, ids)
+    for (const [houseId, housed] of groupBy(found, ([id]) => id)) {
+      const rows = housed.map(([, row]): MonthRow => row)
+      for (const [monthId, own] of groupBy(rows, (row) => row.monthId))
+        update(houseId, monthId, (ledger) => putInLedger(ledger, table, own))
+    }
+  }
+  return houses
 }

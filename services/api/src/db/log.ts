@@ -1,6 +1,7 @@
 import type { Change, ChangePage, Head } from '@mess/shared/api/protocol'
 import type { Rows } from '@mess/shared/ledger/rows'
 import type { ChangeRecord, Db } from './schema'
+import { isPostgres } from './dialect'
 
 const PAGE_CHANGES = 200
 const PAGE_CHARACTERS = 2_000_000
@@ -18,6 +19,7 @@ const FEED_COLUMNS = [
 
 export const changeOf = (
   record: Pick<ChangeRecord, (typeof FEED_COLUMNS)[number]>,
+  rows = JSON.parse(record.rows) as Rows,
 ): Change => ({
   entity: record.entity,
   id: record.entity_id,
@@ -26,7 +28,7 @@ export const changeOf = (
   mark: record.mark,
   previous: record.previous,
   commandId: record.command_id,
-  rows: JSON.parse(record.rows) as Rows,
+  rows,
 })
 
 export const readHead = (db: Db, houseId: string): Promise<Head | undefined> =>
@@ -36,71 +38,78 @@ export const readHead = (db: Db, houseId: string): Promise<Head | undefined> =>
     .where('house_id', '=', houseId)
     .executeTakeFirst()
 
-export const startLog = async (db: Db, houseId: string): Promise<void> => {
+/**
+ * Holds those of the houses that exist until the transaction ends, taking them
+ * in one order so that two processes never wait for each other. On SQLite the
+ * transaction holds the only connection already.
+ */
+export const lockHouses = async (
+  db: Db,
+  houseIds: string[],
+): Promise<Map<string, Head>> => {
+  const heads = await db
+    .selectFrom('heads')
+    .select(['house_id', 'seq', 'mark'])
+    .where('house_id', 'in', houseIds)
+    .orderBy('house_id')
+    .$if(isPostgres(db), (query) => query.forUpdate())
+    .execute()
+  return new Map(heads.map(({ house_id, ...head }) => [house_id, head]))
+}
+
+/** Moves each house to its last record. A house's first record starts its log. */
+export const moveHeads = async (
+  db: Db,
+  records: ChangeRecord[],
+): Promise<void> => {
+  const last = new Map(
+    records.map(({ house_id, seq, mark }) => [
+      house_id,
+      { house_id, seq, mark },
+    ]),
+  )
   await db
     .insertInto('heads')
-    .values({ house_id: houseId, seq: 0, mark: '' })
-    .onConflict((conflict) => conflict.column('house_id').doNothing())
+    .values([...last.values()])
+    .onConflict((conflict) =>
+      conflict.column('house_id').doUpdateSet(({ ref }) => ({
+        seq: ref('excluded.seq'),
+        mark: ref('excluded.mark'),
+      })),
+    )
     .execute()
 }
 
-/** Holds the house until the transaction ends. Undefined if there is none. */
-export const lockHouse = (db: Db, houseId: string): Promise<Head | undefined> =>
-  db
-    .updateTable('heads')
-    .set(({ ref }) => ({ seq: ref('seq') }))
-    .where('house_id', '=', houseId)
-    .returning(['seq', 'mark'])
-    .executeTakeFirst()
-
-export const appendChange = async (
+export const appendChanges = async (
   db: Db,
-  record: ChangeRecord,
+  records: ChangeRecord[],
 ): Promise<void> => {
-  await db.insertInto('changes').values(record).execute()
-  await db
-    .updateTable('heads')
-    .set({ seq: record.seq, mark: record.mark })
-    .where('house_id', '=', record.house_id)
-    .execute()
+  await db.insertInto('changes').values(records).execute()
 }
 
-export const changeByKey = (
+/** The changes that were made under any of these users' keys. */
+export const changesByKey = (
   db: Db,
-  userId: string,
-  key: string,
-): Promise<ChangeRecord | undefined> =>
+  keys: Pick<ChangeRecord, 'user_id' | 'command_id'>[],
+): Promise<ChangeRecord[]> =>
   db
     .selectFrom('changes')
     .selectAll()
-    .where('user_id', '=', userId)
-    .where('command_id', '=', key)
-    .executeTakeFirst()
-
-export const markAt = async (
-  db: Db,
-  houseId: string,
-  seq: number,
-): Promise<string | undefined> => {
-  const found = await db
-    .selectFrom('changes')
-    .select('mark')
-    .where('house_id', '=', houseId)
-    .where('seq', '=', seq)
-    .executeTakeFirst()
-  return found?.mark
-}
+    .where((where) => where.or(keys.map((key) => where.and(key))))
+    .execute()
 
 /** The next changes after `since`: at least one if any, and never a huge page. */
 export const changesAfter = async (
   db: Db,
   houseId: string,
   since: number,
+  until?: number,
 ): Promise<Omit<ChangePage, 'diverged'>> => {
   const later = db
     .selectFrom('changes')
     .where('house_id', '=', houseId)
     .where('seq', '>', since)
+    .$if(until !== undefined, (query) => query.where('seq', '<=', until ?? 0))
     .orderBy('seq')
   const sizes = await later
     .select('size')
@@ -116,5 +125,8 @@ export const changesAfter = async (
   const records = count
     ? await later.select(FEED_COLUMNS).limit(count).execute()
     : []
-  return { changes: records.map(changeOf), more: count < sizes.length }
+  return {
+    changes: records.map((record) => changeOf(record)),
+    more: count < sizes.length,
+  }
 }

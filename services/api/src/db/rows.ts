@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely'
 import type { Rows, Tables } from '@mess/shared/ledger/rows'
 import { WRITE_ORDER, codecOf, type Stored, type TableName } from './codec'
 import type { Db } from './schema'
+import { groupBy } from '@mess/shared/ledger/books'
 
 /** Keeps a statement well below either database's limit on parameters. */
 const BATCH = 500
@@ -12,7 +13,7 @@ const batches = <Item>(items: readonly Item[]): Item[][] =>
   )
 
 /** The database as the codec sees it. */
-export const rowTables = (db: Db): Kysely<Record<string, Stored>> =>
+const rowTables = (db: Db): Kysely<Record<string, Stored>> =>
   db as unknown as Kysely<Record<string, Stored>>
 
 const select = (db: Db, houseId: string, name: TableName) =>
@@ -38,32 +39,48 @@ export const rowsOfMonth = async <Name extends TableName>(
   return (await query.execute()).map(codecOf(name).decode)
 }
 
+/** A row, or a row's id, with the house that it is in. */
+export type Housed<Value> = [houseId: string, value: Value]
+
 export const rowsById = async <Name extends TableName>(
   db: Db,
-  houseId: string,
   name: Name,
-  ids: readonly string[],
-): Promise<Tables[Name][]> => {
+  ids: readonly Housed<string>[],
+): Promise<Housed<Tables[Name]>[]> => {
+  const { table, decode } = codecOf(name)
   const found: Stored[] = []
   for (const batch of batches(ids)) {
-    const query = select(db, houseId, name).where('id', 'in', batch)
+    const byHouse = [...groupBy(batch, ([houseId]) => houseId)]
+    const query = rowTables(db)
+      .selectFrom(table)
+      .selectAll()
+      .where((where) =>
+        where.or(
+          byHouse.map(([houseId, own]) =>
+            where('house_id', '=', houseId).and(
+              'id',
+              'in',
+              own.map(([, id]) => id),
+            ),
+          ),
+        ),
+      )
     found.push(...(await query.execute()))
   }
-  return found.map(codecOf(name).decode)
+  return found.map((stored) => [String(stored.house_id), decode(stored)])
 }
 
 const upsert = async <Name extends TableName>(
   db: Db,
-  houseId: string,
   name: Name,
-  rows: readonly Tables[Name][],
+  rows: readonly Housed<Tables[Name]>[],
 ): Promise<void> => {
   const { table, columns, encode } = codecOf(name)
   const replaced = columns.filter((column) => column !== 'id')
   for (const batch of batches(rows)) {
     await rowTables(db)
       .insertInto(table)
-      .values(batch.map((row) => ({ house_id: houseId, ...encode(row) })))
+      .values(batch.map(([house_id, row]) => ({ house_id, ...encode(row) })))
       .onConflict((conflict) =>
         conflict
           .columns(['house_id', 'id'])
@@ -77,11 +94,15 @@ const upsert = async <Name extends TableName>(
   }
 }
 
+/** Writes the rows of several houses, with one statement a table. */
 export const writeRows = async (
   db: Db,
-  houseId: string,
-  rows: Rows,
+  houses: readonly Housed<Rows>[],
 ): Promise<void> => {
-  for (const name of WRITE_ORDER)
-    await upsert(db, houseId, name, rows[name] ?? [])
+  for (const name of WRITE_ORDER) {
+    const housed = houses.flatMap(([houseId, rows]) =>
+      (rows[name] ?? []).map((row): Housed<typeof row> => [houseId, row]),
+    )
+    if (housed.length) await upsert(db, name, housed)
+  }
 }

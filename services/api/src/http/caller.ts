@@ -3,7 +3,7 @@ import * as z from 'zod'
 import { KEY_HEADER, MADE_AT_HEADER } from '@mess/shared/api/protocol'
 import * as field from '@mess/shared/commands/fields'
 import type { Db } from '../db/schema'
-import type { Author } from '../services/commit'
+import type { Author } from '../services/replies'
 import { authenticate, type Caller } from '../services/sessions'
 
 /** Guards every route of `scope`, before its body is read or checked. */

@@ -7,6 +7,7 @@ import type {
 } from 'fastify'
 import type { ZodTypeProvider } from 'fastify-type-provider-zod'
 import * as z from 'zod'
+import { anyHouseId } from '../services/membership'
 
 /** Fastify, with each request typed by its route's schemas. */
 export type Api = FastifyInstance<
@@ -19,5 +20,4 @@ export type Api = FastifyInstance<
 
 export const HOUSE_PATH = '/houses/:houseId'
 
-/** A malformed id is a house that is not found, so any text passes here. */
-export const houseParams = z.object({ houseId: z.string().toLowerCase() })
+export const houseParams = z.object({ houseId: anyHouseId })

@@ -1,12 +1,15 @@
 import type { FastifyRequest } from 'fastify'
 import * as z from 'zod'
 import * as field from '@mess/shared/commands/fields'
+import type { Books } from '@mess/shared/ledger/books'
+import type { MonthId } from '@mess/shared/ledger/dates'
 import { callerOf } from '../http/caller'
-import { readAsMember, type Visit } from '../services/membership'
+import { booksFor, visit, type Visitor } from '../services/membership'
 import {
   balances,
   history,
   houseDetails,
+  liveMonthsOf,
   memberList,
   missedChanges,
   snapshot,
@@ -34,33 +37,43 @@ const changesQuery = z.object({
 const auditQuery = z.object({
   memberId: filter(field.reference),
   monthId: filter(field.monthId),
-  entityId: filter(z.string().max(200)),
+  entityId: filter(z.string().regex(/^[\w./-]{1,200}$/)),
   before: filter(seq),
 })
 
+type HouseRequest = FastifyRequest & { params: z.output<typeof houseParams> }
+type MonthRequest = FastifyRequest & { params: z.output<typeof monthParams> }
+
+const visitorOf = (request: HouseRequest): Visitor => ({
+  userId: callerOf(request).user.id,
+  houseId: request.params.houseId,
+})
+
 export const reportRoutes = (api: Api, services: Services): void => {
-  const { cache } = services
-  const read = <Result>(
-    request: FastifyRequest & { params: { houseId: string } },
-    report: (visit: Visit) => Result | Promise<Result>,
-  ): Promise<Result> =>
-    readAsMember(
-      services,
-      { userId: callerOf(request).user.id, houseId: request.params.houseId },
-      report,
-    )
+  const { db } = services
+  const booksOf = (request: HouseRequest): Promise<Books> =>
+    booksFor(services, visitorOf(request))
+  const ofMonth =
+    <Result>(report: (books: Books, monthId: MonthId) => Result) =>
+    async (request: MonthRequest): Promise<Result> => {
+      const { monthId } = request.params
+      const books = await booksFor(services, visitorOf(request), () => [
+        monthId,
+      ])
+      return report(books, monthId)
+    }
 
   api.get(
     HOUSE_PATH,
     { schema: { summary: 'The house', params: houseParams } },
-    (request) => read(request, houseDetails),
+    (request) => visit(services, visitorOf(request), houseDetails),
   )
   api.get(
     `${HOUSE_PATH}/members`,
     {
       schema: { summary: 'Its members, in roster order', params: houseParams },
     },
-    (request) => read(request, memberList),
+    async (request) => memberList(await booksOf(request)),
   )
   api.get(
     `${HOUSE_PATH}/snapshot`,
@@ -70,15 +83,13 @@ export const reportRoutes = (api: Api, services: Services): void => {
         params: houseParams,
       },
     },
-    (request) => read(request, (visit) => snapshot(cache, visit)),
+    async (request) =>
+      snapshot(await booksFor(services, visitorOf(request), liveMonthsOf)),
   )
   api.get(
     `${HOUSE_PATH}/months/:monthId`,
     { schema: { summary: 'A whole month', params: monthParams } },
-    (request) =>
-      read(request, (visit) =>
-        wholeMonth(cache, visit, request.params.monthId),
-      ),
+    ofMonth(wholeMonth),
   )
   api.get(
     `${HOUSE_PATH}/months/:monthId/balances`,
@@ -88,8 +99,7 @@ export const reportRoutes = (api: Api, services: Services): void => {
         params: monthParams,
       },
     },
-    (request) =>
-      read(request, (visit) => balances(cache, visit, request.params.monthId)),
+    ofMonth(balances),
   )
   api.get(
     `${HOUSE_PATH}/changes`,
@@ -100,7 +110,7 @@ export const reportRoutes = (api: Api, services: Services): void => {
         querystring: changesQuery,
       },
     },
-    (request) => read(request, (visit) => missedChanges(visit, request.query)),
+    async (request) => missedChanges(db, await booksOf(request), request.query),
   )
   api.get(
     `${HOUSE_PATH}/audit`,
@@ -111,6 +121,6 @@ export const reportRoutes = (api: Api, services: Services): void => {
         querystring: auditQuery,
       },
     },
-    (request) => read(request, (visit) => history(visit, request.query)),
+    async (request) => history(db, await booksOf(request), request.query),
   )
 }

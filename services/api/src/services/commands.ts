@@ -1,12 +1,13 @@
 import type { Reply } from '@mess/shared/api/protocol'
 import type { Call, Facts } from '@mess/shared/commands/define'
 import { commandOf } from '@mess/shared/commands/registry'
-import { loadReads } from '../db/books'
+import { memberOfUser } from '@mess/shared/ledger/roster'
 import { ownPremiumUntil } from '../db/directory'
 import type { Db } from '../db/schema'
-import { commit, type Author } from './commit'
+
 import { newInvite } from './invites'
 import { admit } from './membership'
+import type { Author } from './replies'
 import type { Services } from './services'
 
 const factsFor = async (
@@ -26,26 +27,25 @@ export const runCommand = (
   author: Author,
   houseId: string,
   { name, input }: Call,
-): Promise<Reply> =>
-  commit(services, {
+): Promise<Reply> => {
+  const command = commandOf(name)
+  const userId = author.user.id
+  return services.writer.make({
     ...author,
     name,
     houseId,
     request: [houseId, input],
-    decide: async (db, head, now) => {
-      const command = commandOf(name)
-      const userId = author.user.id
-      const visit = await admit(db, services.cache, { userId, houseId }, head)
-      const reads = command.reads?.(input, visit.books) ?? []
-      const books = await loadReads(db, visit.books, reads)
+    isShareable: command.offline,
+    reads: (books) =>
+      (memberOfUser(books, userId)?.active && command.reads?.(input, books)) ||
+      [],
+    decide: async (db, books, now) => {
+      const admission = admit(books, userId)
       const facts = await factsFor(db, name, userId)
-      const context = {
-        books,
-        actor: visit.actor,
-        now,
-        commandId: author.key,
-        facts,
-      }
-      return { books, outcome: command.decide(context, input) }
+      return command.decide(
+        { ...admission, now, commandId: author.key, facts },
+        input,
+      )
     },
   })
+}

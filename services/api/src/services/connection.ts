@@ -11,8 +11,8 @@ import {
   refusalOfZod,
   type Problem,
 } from '@mess/shared/commands/refusal'
-import { readAsMember } from './membership'
-import type { Listener } from './rooms'
+import { anyHouseId, booksFor } from './membership'
+import type { Listener } from './room'
 import type { Services } from './services'
 import { authenticate } from './sessions'
 
@@ -22,7 +22,7 @@ const MAX_UNSENT_BYTES = 16 * 1_048_576
 
 const clientMessage = z.discriminatedUnion('type', [
   z.object({ type: z.literal('auth'), token: z.string() }),
-  z.object({ type: z.literal('join'), houseId: z.string().toLowerCase() }),
+  z.object({ type: z.literal('join'), houseId: anyHouseId }),
 ])
 
 const parse = (text: string): ClientMessage => {
@@ -91,32 +91,32 @@ export class Connection {
       tokenHash,
       send: (text) => this.sendText(text),
       dismiss: (code) => this.dismiss(problem(code)),
+      recheck: () => this.enqueue(() => this.recheck()),
     }
     rooms.connect(listener)
     this.signedIn = { listener, token }
   }
 
-  /** Enters the room while the head is held, so no change can fall between. */
-  private announce(
+  private async announce(
     type: 'joined' | 'head',
     listener: Listener,
     houseId: string,
   ): Promise<void> {
-    return readAsMember(
-      this.services,
-      { userId: listener.userId, houseId },
-      ({ books: { seq, mark } }) => {
-        this.services.rooms.join(listener, houseId)
-        this.send({ type, houseId, seq, mark })
-      },
-    )
+    const { userId } = listener
+    const { seq, mark } = await booksFor(this.services, { userId, houseId })
+    this.send({ type, houseId, seq, mark })
+    this.services.rooms.join(listener, houseId, seq)
   }
 
   private async beat(): Promise<void> {
-    if (!this.signedIn) throw new Refusal('unauthenticated')
     if (!this.isAnswering) return this.socket.terminate()
     this.isAnswering = false
     this.socket.ping()
+    await this.recheck()
+  }
+
+  private async recheck(): Promise<void> {
+    if (!this.signedIn) throw new Refusal('unauthenticated')
     const { listener, token } = this.signedIn
     await authenticate(this.services.db, token)
     for (const houseId of this.services.rooms.housesOf(listener)) {

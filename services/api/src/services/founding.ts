@@ -10,12 +10,11 @@ import {
 } from '@mess/shared/commands/founding'
 import { Refusal } from '@mess/shared/commands/refusal'
 import { cleanCode } from '@mess/shared/input/invite'
-import { emptyBooks } from '@mess/shared/ledger/books'
-import type { House } from '@mess/shared/ledger/rows'
+
 import { houseWithCode, houseWithToken } from '../db/directory'
 import type { Db } from '../db/schema'
-import { commit, earlierReply, type Author, type Intent } from './commit'
 import { newInvite } from './invites'
+import { earlierReply, recordsUnder, type Author, type Intent } from './replies'
 import { derivedUuid } from './secrets'
 import type { Services } from './services'
 
@@ -32,23 +31,15 @@ export const createHouse = (
   author: Author,
   input: NewHouse,
 ): Promise<Reply> => {
-  // A retry then waits on the same lock as the first try, and makes no second house.
+  // A retry that overtakes the first try then collides with it, and makes no second house.
   const houseId = derivedUuid(author.user.id, author.key)
-  return commit(services, {
+  return services.writer.make({
     ...author,
     name: 'house.create',
     houseId,
     request: input,
-    decide: async (db, _head, now) => {
-      const outcome = foundHouse(
-        houseId,
-        input,
-        newcomerOf(author),
-        await newInvite(db),
-        now,
-      )
-      return { books: emptyBooks(outcome.rows.house?.[0] as House), outcome }
-    },
+    decide: async (db, _books, now) =>
+      foundHouse(houseId, input, newcomerOf(author), await newInvite(db), now),
   })
 }
 
@@ -68,21 +59,23 @@ export const acceptInvitation = async (
     throw new Refusal('invitation_required', { field: 'code' })
   const intent: Intent = { ...author, name: 'house.join', request: invitation }
   // A retry gets its reply even if the invite has been replaced since.
-  const earlier = await earlierReply(services.db, intent)
+  const earlier = earlierReply(
+    await recordsUnder(services.db, [author]),
+    intent,
+  )
   if (earlier) return earlier
 
   const houseId = await services.joinLimit.attempt(
     { account: author.user.id, address },
     () => invitedTo(services.db, invitation),
   )
-  return commit(services, {
+  return services.writer.make({
     ...intent,
     houseId,
-    decide: async (db, head, now) => {
+    decide: async (db, books, now) => {
       const stillStands = (await invitedTo(db, invitation)) === houseId
-      if (!head || !stillStands) throw new Refusal('house_not_found')
-      const books = await services.cache.at(db, houseId, head)
-      return { books, outcome: joinHouse(books, newcomerOf(author), now) }
+      if (!books || !stillStands) throw new Refusal('house_not_found')
+      return joinHouse(books, newcomerOf(author), now)
     },
   })
 }

@@ -7,7 +7,7 @@ import type {
 } from '@mess/shared/api/protocol'
 import { isManager, may } from '@mess/shared/commands/access'
 import { Refusal } from '@mess/shared/commands/refusal'
-import { ledgerOf } from '@mess/shared/ledger/books'
+import { ledgerOf, type Books } from '@mess/shared/ledger/books'
 import { toInstant, type MonthId } from '@mess/shared/ledger/dates'
 import { figuresOf, type Figures } from '@mess/shared/ledger/figures'
 import {
@@ -26,20 +26,20 @@ import {
   currentRowOf,
   inJoiningOrder,
 } from '@mess/shared/ledger/roster'
-import { PERMISSIONS, type Member } from '@mess/shared/ledger/rows'
+import { PERMISSIONS, type Invite, type Member } from '@mess/shared/ledger/rows'
 import { auditPage } from '../db/audit'
-import { changesAfter, markAt } from '../db/log'
+import { changesAfter } from '../db/log'
 import { rowsOfHouse } from '../db/rows'
-import type { BooksCache } from './booksCache'
+
+import type { Db } from '../db/schema'
 import type { Visit } from './membership'
 
 // What a member can read of their house.
 
-export const houseDetails = async ({
-  db,
-  books,
-  actor,
-}: Visit): Promise<HouseDetails> => {
+export const houseDetails = async (
+  { db, books, actor }: Visit,
+  unstored?: Invite,
+): Promise<HouseDetails> => {
   const { house } = books
   const { pricingMode, fixedRate } = openMonthOf(books)
   const manager = activeMembers(books.members).find(
@@ -52,82 +52,69 @@ export const houseDetails = async ({
     managerId: manager?.userId ?? null,
   }
   if (!may(house, actor, 'managePeople')) return details
-  const [invite] = await rowsOfHouse(db, house.id, 'invites')
+  const invite = unstored ?? (await rowsOfHouse(db, house.id, 'invites'))[0]
   return { ...details, joinToken: invite?.token }
 }
 
-export const memberList = ({ books }: Visit): Member[] =>
+export const memberList = (books: Books): Member[] =>
   inJoiningOrder(books.members).map((member) =>
     member.active && isManager(books.house, member)
       ? { ...member, permissions: [...PERMISSIONS] }
       : member,
   )
 
-export const snapshot = async (
-  cache: BooksCache,
-  { db, books }: Visit,
-): Promise<Snapshot> => {
-  const ids = liveMonthIds(Object.values(books.months))
-  const loaded = await cache.withMonths(db, books, ids)
-  const ledgers = ids.map(
-    (id) => [id, packLedger(ledgerOf(loaded, id))] as const,
-  )
-  return { ...packHouse(loaded), ledgers: Object.fromEntries(ledgers) }
-}
+export const liveMonthsOf = (books: Books): MonthId[] =>
+  liveMonthIds(Object.values(books.months))
 
-export const wholeMonth = async (
-  cache: BooksCache,
-  { db, books }: Visit,
-  monthId: MonthId,
-): Promise<MonthReply> => {
+export const snapshot = (books: Books): Snapshot => ({
+  ...packHouse(books),
+  ledgers: Object.fromEntries(
+    liveMonthsOf(books).map((id) => [id, packLedger(ledgerOf(books, id))]),
+  ),
+})
+
+export const wholeMonth = (books: Books, monthId: MonthId): MonthReply => {
   const month = books.months[monthId]
   if (!month) throw new Refusal('month_not_found')
-  const loaded = await cache.withMonths(db, books, [monthId])
-  return {
-    seq: books.seq,
-    month,
-    ledger: packLedger(ledgerOf(loaded, monthId)),
-  }
+  return { seq: books.seq, month, ledger: packLedger(ledgerOf(books, monthId)) }
 }
 
-export const balances = async (
-  cache: BooksCache,
-  { db, books }: Visit,
+export const balances = (
+  books: Books,
   monthId: MonthId,
-): Promise<Figures & { seq: number }> => {
-  if (!books.months[monthId]) {
-    const today = todayIn(books.house, toInstant(Date.now()))
-    throw new Refusal(
-      takesEntries(books.house, monthId, today)
-        ? 'month_not_open'
-        : 'month_not_found',
-    )
-  }
-  const figures = figuresOf(
-    await cache.withMonths(db, books, [monthId]),
-    monthId,
-  )
-  if (!figures) throw new Refusal('month_not_open')
-  return { seq: books.seq, ...figures }
+): Figures & { seq: number } => {
+  const figures = figuresOf(books, monthId)
+  if (figures) return { seq: books.seq, ...figures }
+  const today = todayIn(books.house, toInstant(Date.now()))
+  const exists =
+    books.months[monthId] || takesEntries(books.house, monthId, today)
+  throw new Refusal(exists ? 'month_not_open' : 'month_not_found')
 }
+
+// The log only grows, so read up to the books' `seq` it needs no snapshot.
 
 export const missedChanges = async (
-  { db, books }: Visit,
+  db: Db,
+  { house, seq, mark: latest }: Books,
   { since, mark }: { since: number; mark?: string },
 ): Promise<ChangePage> => {
-  const houseId = books.house.id
-  const isOtherHistory =
-    since > 0 && !!mark && mark !== (await markAt(db, houseId, since))
-  if (since > books.seq || isOtherHistory)
-    return { changes: [], more: false, diverged: true }
-  return { ...(await changesAfter(db, houseId, since)), diverged: false }
+  const none = { changes: [], more: false }
+  if (since > seq) return { ...none, diverged: true }
+  const page =
+    since === seq ? none : await changesAfter(db, house.id, since, seq)
+  const markThen = page.changes[0]?.previous ?? latest
+  return since > 0 && mark && mark !== markThen
+    ? { ...none, diverged: true }
+    : { ...page, diverged: false }
 }
 
 /** A member's history includes what they did before taking over a name's row. */
 export const history = (
-  { db, books }: Visit,
-  { memberId, ...filter }: AuditQuery,
+  db: Db,
+  books: Books,
+  { memberId, before = Infinity, ...rest }: AuditQuery,
 ): Promise<AuditPage> => {
+  const filter = { ...rest, before: Math.min(before, books.seq + 1) }
   if (!memberId) return auditPage(db, books.house.id, filter)
   const merged = Object.keys(books.members).filter(
     (id) => currentRowOf(books, id)?.id === memberId,

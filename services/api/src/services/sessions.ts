@@ -47,7 +47,8 @@ export const authenticate = async (db: Db, token: string): Promise<Caller> => {
   const found = await userOfSession(db, tokenHash, toInstant(now))
   if (!found) throw new Refusal('unauthenticated')
   if (found.expires_at < toInstant(now + IDLE_MS - DAY_MS)) {
-    await extendSession(db, tokenHash, toInstant(now + IDLE_MS))
+    // With a full disk people can still read, and the next request tries again.
+    await extendSession(db, tokenHash, toInstant(now + IDLE_MS)).catch(() => {})
   }
   return { user: userOf(found), tokenHash }
 }

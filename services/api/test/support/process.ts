@@ -15,7 +15,7 @@ const freePort = async () => {
 }
 
 /** The server as a process of its own, so that a test can kill it. */
-export const spawnServer = async (dataDir) => {
+export const spawnServer = async ({ dataDir, databaseUrl }) => {
   const port = await freePort()
   const child = spawn(process.execPath, ['--import', 'tsx', CLI], {
     // The caller's own settings stay out: they could name a real database.
@@ -24,6 +24,7 @@ export const spawnServer = async (dataDir) => {
       HOST: '127.0.0.1',
       PORT: String(port),
       DATA_DIR: dataDir,
+      DATABASE_URL: databaseUrl,
     },
     stdio: ['ignore', 'ignore', 'inherit'],
   })

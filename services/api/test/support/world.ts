@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { afterAll, beforeAll, vi } from 'vitest'
-import { startServer } from '../../src/server'
+import { newDatabase, serve } from './databases'
 import { signUp } from './http'
 
 export const MONTH = '2026-03'
@@ -12,7 +12,7 @@ export const TOMORROW = '2026-03-16'
  * A server and three accounts for one test file. The clock starts at noon in
  * Dhaka in the middle of a month, so no test depends on the day that it runs.
  */
-export const serveWorld = () => {
+export const serveWorld = (options = {}) => {
   const world = {}
   let server
   beforeAll(async () => {
@@ -21,7 +21,8 @@ export const serveWorld = () => {
       now: new Date(`${TODAY}T06:00:00Z`),
       shouldAdvanceTime: true,
     })
-    server = await startServer({ port: 0, host: '127.0.0.1', dataDir: null })
+    world.store = await newDatabase()
+    server = await serve({ ...world.store, ...options })
     world.url = server.url
     world.manager = await signUp(server.url, 'Mitu')
     world.member = await signUp(server.url, 'Rafi')
