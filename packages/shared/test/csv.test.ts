@@ -22,7 +22,7 @@ describe('a cell', () => {
 })
 
 describe('a month', () => {
-  it('has balances, meals, receipts and deposits, without the trash', () => {
+  it('has balances, meals and every money entry, without the trash', () => {
     const items = [
       { name: '=1+1' },
       { name: 'চাল, ডাল', price: 9950 },
@@ -42,6 +42,20 @@ describe('a month', () => {
         { memberId: 'B', amount: 10_000 },
         { memberId: 'B', amount: 2500, kind: 'refund', note: 'Change' },
       ],
+      utilities: [
+        { name: 'Gas', amount: 10_000 },
+        { name: 'Cook', amount: 5, deleted: true },
+      ],
+      specialMeals: [
+        {
+          label: 'Feast',
+          totalCost: 9000,
+          participants: [
+            { memberId: 'A', portions: 1 },
+            { memberId: 'C', portions: 0.5 },
+          ],
+        },
+      ],
     })
     expect(monthCsv(books, MONTH, words.csv).split('\r\n')).toEqual([
       '\uFEFFHouse,মেস ৩বি',
@@ -51,10 +65,10 @@ describe('a month', () => {
       '',
       'Balances',
       'Member,Meals,Deposits,Meal cost,Utility share,Special share,Balance',
-      'A,4,0,200,0,0,-200',
-      'B,0.5,75,25,0,0,50',
-      'C,0,0,0,0,0,0',
-      'Total,4.5,75,225,0,0,-150',
+      'A,4,0,200,33.34,60,-293.34',
+      'B,0.5,75,25,33.33,0,16.67',
+      'C,0,0,0,33.33,30,-63.33',
+      'Total,4.5,75,225,100,90,-340',
       '',
       'Meals',
       'Date,Member,Breakfast,Lunch,Dinner,Total',
@@ -69,6 +83,15 @@ describe('a month', () => {
       'Date,Member,Kind,Amount,Note',
       '2027-03-01,B,Cash,100,',
       '2027-03-01,B,Refund,-25,Change',
+      '',
+      'Utilities',
+      'Date,Name,Amount',
+      '2027-03-01,Gas,100',
+      '',
+      'Special meals',
+      'Date,Name,Member,Portions,Share',
+      '2027-03-01,Feast,A,1,60',
+      '2027-03-01,Feast,C,0.5,30',
       '',
     ])
   })

@@ -7,9 +7,11 @@ import { openHouse, serveWorld } from './support/world'
 const world = serveWorld()
 const { below, pick, shuffled } = seeded(20_250_301)
 
-const MONTHS = times(13, (i) =>
-  new Date(Date.UTC(2025, 2 + i)).toISOString().slice(0, 7),
-)
+/** The last `count` months, up to the one that the test's clock is in. */
+const lastMonths = (count) =>
+  times(count, (i) =>
+    new Date(Date.UTC(2026, 3 - count + i)).toISOString().slice(0, 7),
+  )
 const NOT_CARRIED_INTO = '2025-11'
 const EVENTS = {
   '2025-04': { joins: true },
@@ -26,7 +28,7 @@ const someRate = () => 4001 + below(2000)
 const someAmount = () => 1 + below(200_000)
 const idsOf = (people) => people.map(({ id }) => id)
 
-const inventEntries = (monthId, present) => {
+const inventEntries = (monthId, present, rounds) => {
   const days = times(14, (i) => `${monthId}-${String(i + 1).padStart(2, '0')}`)
   const entry = (fields) => ({ id: randomUUID(), date: pick(days), ...fields })
   const deposit = (kind, amount) =>
@@ -55,8 +57,10 @@ const inventEntries = (monthId, present) => {
       deposit('refund', someAmount()),
       deposit('adjustment', pick([1, -1]) * someAmount()),
     ],
-    utilities: [entry({ name: 'Gas', amount: someAmount() })],
-    specialMeals: [
+    utilities: times(rounds, () =>
+      entry({ name: 'Gas', amount: someAmount() }),
+    ),
+    specialMeals: times(rounds, () =>
       entry({
         label: 'Feast',
         totalCost: someAmount(),
@@ -64,7 +68,7 @@ const inventEntries = (monthId, present) => {
           .slice(1)
           .map((memberId) => ({ memberId, portions: pick([0.5, 1, 1.5]) })),
       }),
-    ],
+    ),
   }
 }
 
@@ -107,11 +111,15 @@ const settlement = ({ memberId, amount }, monthId) => ({
   amount: Math.abs(amount),
 })
 
-it('thirteen months of a changing house are right to the hundredth, and stay so once closed', async () => {
+/** Runs a house through `months`, and checks each as it closes and at the end. */
+const runMonths = async (
+  months,
+  { calculated = [], mealless = [], rounds = 1 } = {},
+) => {
   const { must } = world.manager
   let rate = someRate()
   const house = await openHouse(world, {
-    firstMonth: MONTHS[0],
+    firstMonth: months[0],
     fixedRate: rate,
   })
   const people = [house.managerId, house.memberId].map((id) => ({
@@ -130,8 +138,9 @@ it('thirteen months of a changing house are right to the hundredth, and stay so 
   while (people.length < 6) await join()
 
   const expected = new Map()
+  let pricingMode = 'fixed'
   let opening = { openingCash: 0, carried: [] }
-  for (const [i, monthId] of MONTHS.entries()) {
+  for (const [i, monthId] of months.entries()) {
     const { joins, leaves, settles, reprices } = EVENTS[monthId] ?? {}
     if (joins) await join()
     const { openingCash, carried } = opening
@@ -142,7 +151,9 @@ it('thirteen months of a changing house are right to the hundredth, and stay so 
         present.includes(id) || owed.some(({ memberId }) => memberId === id),
     )
 
-    const entries = inventEntries(monthId, present)
+    const entries = inventEntries(monthId, present, rounds)
+    if (mealless.includes(monthId))
+      entries.cells = entries.cells.map((cell) => ({ ...cell, count: 0 }))
     if (settles) entries.deposits.push(settlement(owed[0], monthId))
     await enterMonth(`${house.path}/months/${monthId}`, entries)
 
@@ -159,11 +170,17 @@ it('thirteen months of a changing house are right to the hundredth, and stay so 
       await must('PATCH', house.path, { fixedRate: rate, monthId })
     }
 
+    const mode = calculated.includes(monthId) ? 'calculated' : 'fixed'
+    if (mode !== pricingMode) {
+      pricingMode = mode
+      await must('PATCH', house.path, { pricingMode, fixedRate: rate, monthId })
+    }
+
     const figures = reckon({
       ...entries,
       deposits: [...carried, ...entries.deposits],
       sharers: leaves?.shares ? present : idsOf(active()),
-      rate,
+      rate: mode === 'fixed' ? rate : null,
       roster,
       openingCash,
     })
@@ -171,10 +188,10 @@ it('thirteen months of a changing house are right to the hundredth, and stay so 
     const { seq, ...actual } = await house.balances(monthId)
     expect(actual, monthId).toMatchObject(figures)
 
-    const next = MONTHS[i + 1]
+    const next = months[i + 1]
     if (!next) break
     const carryForward = next !== NOT_CARRIED_INTO
-    const fixedRate = i % 3 === 0 ? someRate() : undefined
+    const fixedRate = i % 3 === 0 && mode === 'fixed' ? someRate() : undefined
     await must('POST', `${house.path}/months`, {
       id: next,
       carryForward,
@@ -185,11 +202,35 @@ it('thirteen months of a changing house are right to the hundredth, and stay so 
     opening = handOver(figures, carryForward)
   }
 
-  expect(expected.size).toBe(13)
+  expect(expected.size).toBe(months.length)
   for (const [monthId, figures] of expected) {
     expect(
       await house.balances(monthId),
       `${monthId} at the end`,
     ).toMatchObject(figures)
   }
+}
+
+it('thirteen months of a changing house are right to the hundredth, and stay so once closed', async () => {
+  await runMonths(lastMonths(13))
 }, 60_000)
+
+it('so are twenty-four that mix both pricing modes, with several bills and special meals each', async () => {
+  await runMonths(lastMonths(24), {
+    calculated: [
+      '2024-04',
+      '2024-05',
+      '2024-08',
+      '2024-11',
+      '2024-12',
+      '2025-01',
+      '2025-04',
+      '2025-07',
+      '2025-10',
+      '2025-11',
+      '2026-02',
+    ],
+    mealless: ['2024-09', '2024-12'],
+    rounds: 3,
+  })
+}, 120_000)

@@ -10,9 +10,9 @@ import {
   type Ledger,
 } from './books'
 import type { MonthId } from './dates'
-import { creditOf, figuresOf, type Figures } from './figures'
+import { creditOf, figuresOf, specialShares, type Figures } from './figures'
 import { sumBy, type Hundredths } from './money'
-import { distinctNames } from './roster'
+import { distinctNames, rosterOf, type Place } from './roster'
 import { SLOTS } from './rows'
 
 /** The file's headings, in the reader's language. */
@@ -25,6 +25,7 @@ type Table = CsvCell[][]
 interface Source {
   figures: Figures
   ledger: Ledger
+  roster: Place[]
   words: CsvWords
   nameOf: (memberId: string) => string
 }
@@ -147,7 +148,35 @@ const deposits = ({ ledger, words, nameOf }: Source): Table => [
     ]),
 ]
 
-/** A month as four tables with a blank line between; null if it has no figures. */
+const utilities = ({ ledger, words }: Source): Table => [
+  [words.utilities],
+  [words.date, words.name, words.amount],
+  ...liveEntries(ledger.utilities)
+    .sort(byDate)
+    .map(({ date, name, amount }) => [date, name, money(amount)]),
+]
+
+/** One row a participant, so that the shares sum to what the meals cost. */
+const specialMeals = ({ ledger, roster, words, nameOf }: Source): Table => [
+  [words.specialMeals],
+  [words.date, words.name, words.member, words.portions, words.share],
+  ...liveEntries(ledger.specialMeals)
+    .sort(byDate)
+    .flatMap((meal) => {
+      const shares = specialShares(meal, roster)
+      return meal.participants.map(({ memberId, portions }) => [
+        meal.date,
+        meal.label,
+        nameOf(memberId),
+        portions,
+        money(shares.get(memberId)),
+      ])
+    }),
+]
+
+const TABLES = [balances, meals, receipts, deposits, utilities, specialMeals]
+
+/** A month as tables with a blank line between; null if it has no figures. */
 export const monthCsv = (
   books: Books,
   monthId: MonthId,
@@ -159,6 +188,7 @@ export const monthCsv = (
   const source: Source = {
     figures,
     ledger: ledgerOf(books, monthId),
+    roster: rosterOf(books, monthId),
     words,
     nameOf: (id) => names[id] ?? '',
   }
@@ -167,10 +197,7 @@ export const monthCsv = (
     [words.month, monthId],
     [words.currency, books.house.currency],
     [words.rate, money(figures.mealRate)],
-    ...[balances, meals, receipts, deposits].flatMap((table) => [
-      [],
-      ...table(source),
-    ]),
+    ...TABLES.flatMap((table) => [[], ...table(source)]),
   ])
 }
 

@@ -25,9 +25,9 @@ const specialShare = ({ totalCost, participants }, id, roster) => {
   return own.down + (BigInt(ahead.length) < spare ? 1n : 0n)
 }
 
-/** The balances reply of a month at a fixed rate. */
+/** The balances reply of a month at a fixed `rate`, or without one at what the food cost. */
 export const reckon = ({
-  rate,
+  rate: fixedRate,
   roster,
   sharers = roster,
   openingCash = 0,
@@ -41,6 +41,11 @@ export const reckon = ({
     total(entries.filter(keep), ({ amount }) => amount)
   const halves = (some) => total(some, ({ count }) => count * 2)
   const bills = amounts(utilities)
+  const food = amounts(bazar)
+  const realRate = halves(cells)
+    ? Number(nearest(2n * food, halves(cells)))
+    : null
+  const rate = fixedRate ?? realRate
   const heads = BigInt(sharers.length)
 
   const members = roster.map((id) => {
@@ -50,7 +55,7 @@ export const reckon = ({
       amounts(own, ({ kind }) => kind !== 'refund') -
       amounts(own, ({ kind }) => kind === 'refund') +
       amounts(bazar, (r) => r.shopperId === id && r.paidFrom === 'pocket')
-    const mealCost = nearest(eaten * BigInt(rate), 2n)
+    const mealCost = nearest(eaten * BigInt(rate ?? 0), 2n)
     const place = BigInt(sharers.indexOf(id))
     const utility =
       place < 0n ? 0n : bills / heads + (place < bills % heads ? 1n : 0n)
@@ -68,14 +73,13 @@ export const reckon = ({
     }
   })
 
-  const food = amounts(bazar)
   const other = bills + total(specialMeals, ({ totalCost }) => totalCost)
   return {
     mealRate: rate,
     totalMeals: Number(halves(cells)) / 2,
     houseBalance: Number(total(members, (m) => m.deposits) - food - other),
     mealSurplus: Number(total(members, (m) => m.mealCost) - food),
-    breakEvenRate: Number(nearest(2n * food, halves(cells))),
+    breakEvenRate: realRate,
     cashInHand: Number(
       BigInt(openingCash) +
         amounts(deposits, ({ kind }) => kind === 'cash') -
