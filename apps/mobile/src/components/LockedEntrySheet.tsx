@@ -7,7 +7,7 @@ import { Sheet } from './Sheet'
 interface Props {
   title: string
   /** Why there is no form. */
-  reason: string
+  reason?: string
   /** A permission that would open the form, and that can be asked for. */
   requestable?: Permission
   onClose: () => void
@@ -27,7 +27,7 @@ export const LockedEntrySheet = ({
       {requestable ? (
         <RequestAccess permission={requestable} />
       ) : (
-        <Banner icon="lock" text={reason} />
+        reason && <Banner icon="lock" text={reason} />
       )}
     </Sheet>
   )

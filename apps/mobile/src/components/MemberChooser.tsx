@@ -4,6 +4,7 @@ import { PeopleChooser } from './PeopleChooser'
 interface Props {
   label: string
   value: string
+  wrap?: boolean
   error?: string
   onChange: (memberId: string) => void
 }

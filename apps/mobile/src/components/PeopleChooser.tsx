@@ -20,6 +20,8 @@ interface Props {
   value: readonly string[]
   /** How many may be chosen. `either` starts at one, and offers several. */
   pick?: 'one' | 'either' | 'several'
+  /** Shows every chip at once, for a sheet that asks nothing else. */
+  wrap?: boolean
   error?: string
   onChange: (memberIds: string[]) => void
 }
@@ -29,6 +31,7 @@ export const PeopleChooser = ({
   label,
   value,
   pick = 'one',
+  wrap,
   error,
   onChange,
 }: Props): ReactElement => {
@@ -109,7 +112,7 @@ export const PeopleChooser = ({
         />
       )}
       <Chips
-        scroll={!isSeveral && people.length > MOST_WRAPPED}
+        scroll={!wrap && !isSeveral && people.length > MOST_WRAPPED}
         label={label}
         options={[...chosenElsewhere, ...found]}
         value={isSeveral ? value : value[0]}

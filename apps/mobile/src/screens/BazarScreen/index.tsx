@@ -10,20 +10,25 @@ import type { Receipt } from '@mess/shared/ledger/rows'
 import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
+import { Card } from '../../components/Card'
 import { Chips } from '../../components/Chips'
 import {
   ENTRY_ORDERS,
   EntryList,
   type EntryOrder,
 } from '../../components/EntryList'
+import { Icon } from '../../components/Icon'
+import { Row } from '../../components/Row'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
+import { useHouseNavigation } from '../../navigation/routes'
 import { FilterPanel } from './FilterPanel'
 import { ReceiptSheet } from './ReceiptSheet'
 
 export const BazarScreen = (): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
+  const navigation = useHouseNavigation()
   const { books, monthId } = useHouse()
   const [open, setOpen] = useState<{ receipt?: Receipt } | null>(null)
   const { bazar, pocketBazar } = totalsOf(books, monthId)
@@ -83,6 +88,16 @@ export const BazarScreen = (): ReactElement => {
         table="bazar"
         entries={shown}
         order={order}
+        header={
+          <Card>
+            <Row
+              title={t('plan.open')}
+              left={<Icon name="clipboard" size={20} tone="accentText" />}
+              chevron
+              onPress={() => navigation.navigate('BazarPlan')}
+            />
+          </Card>
+        }
         controls={controls}
         total={
           filter

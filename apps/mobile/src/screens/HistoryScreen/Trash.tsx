@@ -1,6 +1,15 @@
 import { may, receiptNeed } from '@mess/shared/commands/access'
 import { byDate, ledgerOf } from '@mess/shared/ledger/books'
-import type { Deposit, Receipt } from '@mess/shared/ledger/rows'
+import {
+  amountOf,
+  MONEY_TABLES,
+  moneyIn,
+  subjectOf,
+  type MoneyEntry,
+  type MoneyTable,
+} from '@mess/shared/ledger/moneyEntries'
+import { liveMonthIds } from '@mess/shared/ledger/months'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
@@ -12,48 +21,62 @@ import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { useMake } from '../../hooks/useMake'
 
-type Trashed = Receipt | Deposit
+interface Trashed {
+  table: MoneyTable
+  entry: MoneyEntry
+}
 
-const isReceipt = (entry: Trashed): entry is Receipt => 'shopperId' in entry
+const NOUNS = {
+  bazar: 'bazar.receipt',
+  deposits: 'money.deposit',
+  utilities: 'costs.utilities.one',
+  specialMeals: 'costs.special.one',
+} as const
 
-export const Trash = () => {
+export const Trash = (): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { make, report } = useMake()
   const { books, house, me, names } = useHouse()
   const month = format.month(house.currentMonthId)
-  const { bazar, deposits } = ledgerOf(books, house.currentMonthId)
-  const entries = [...Object.values(bazar), ...Object.values(deposits)]
-    .filter((entry) => entry.deleted)
-    .sort((a, b) => byDate(b, a))
+  // Entries of a month that waits can be deleted too.
+  const entries = liveMonthIds(Object.values(books.months))
+    .flatMap((monthId) =>
+      MONEY_TABLES.flatMap((table) =>
+        Object.values(moneyIn(ledgerOf(books, monthId), table))
+          .filter((entry) => entry.deleted)
+          .map((entry): Trashed => ({ table, entry })),
+      ),
+    )
+    .sort((a, b) => byDate(b.entry, a.entry))
 
-  const mayRestore = (entry: Trashed): boolean =>
-    may(house, me, isReceipt(entry) ? receiptNeed(me, entry) : 'manager')
-  const restore = async (entry: Trashed): Promise<void> => {
-    const name = isReceipt(entry) ? 'bazar.restore' : 'deposits.restore'
+  const mayRestore = ({ entry }: Trashed): boolean =>
+    may(house, me, 'shopperId' in entry ? receiptNeed(me, entry) : 'manager')
+  const restore = async ({ table, entry }: Trashed): Promise<void> => {
     const input = { monthId: entry.monthId, id: entry.id }
-    report(await make([{ name, input }], t('history.trash.restored')))
+    const done = t('history.trash.restored', {
+      name: subjectOf(entry, names),
+      amount: format.money(amountOf(entry)),
+    })
+    report(await make([{ name: `${table}.restore`, input }], done))
   }
-  const row = (entry: Trashed) => {
-    const [kind, memberId] = isReceipt(entry)
-      ? [t('bazar.receipt'), entry.shopperId]
-      : [
-          entry.kind === 'cash'
-            ? t('money.deposit')
-            : t(`money.kinds.${entry.kind}`),
-          entry.memberId,
-        ]
+  const row = (trashed: Trashed): ReactElement => {
+    const { table, entry } = trashed
+    const kind =
+      'kind' in entry && entry.kind !== 'cash'
+        ? t(`money.kinds.${entry.kind}`)
+        : t(NOUNS[table])
     return (
       <Row
-        key={entry.id}
-        title={`${kind} · ${format.money(entry.amount)}`}
-        subtitle={`${names[memberId] ?? ''} · ${format.day(entry.date)}`}
+        key={`${table} ${entry.id}`}
+        title={`${kind} · ${format.money(amountOf(entry))}`}
+        subtitle={`${subjectOf(entry, names)} · ${format.day(entry.date)}`}
         right={
-          mayRestore(entry) && (
+          mayRestore(trashed) && (
             <Button
               kind="plain"
               label={t('history.trash.restore')}
-              onPress={() => restore(entry)}
+              onPress={() => restore(trashed)}
             />
           )
         }

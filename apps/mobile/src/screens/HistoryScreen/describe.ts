@@ -3,6 +3,8 @@ import type { CommandName } from '@mess/shared/commands/registry'
 import type {
   AccessRequest,
   CashCount,
+  Duty,
+  Grant,
   Member,
   Month,
   Notice,
@@ -102,12 +104,24 @@ const describers = (
       )
     },
     'bazarNote.set': () => say('note', changes()),
-    'duties.set': () => say('duty', changes(), { day: format.day(entityId) }),
+    'duties.set': () => {
+      const chosen = (after as Duty).memberId
+      return say(chosen ? 'duty' : 'dutyCleared', changes(), {
+        day: format.day(entityId),
+        name: chosen && nameOf(chosen),
+      })
+    },
     'notices.post': () => say('posted', values('text')),
     'notices.setPinned': () =>
       say((after as Notice).pinned ? 'pinned' : 'unpinned', values('text')),
     'notices.read': () => say('read'),
-    'premium.grant': () => say('premium', values('memberIds')),
+    'premium.grant': () =>
+      say(
+        (after as Grant).productId === 'premium.family'
+          ? 'premiumFamily'
+          : 'premium',
+        values('memberIds'),
+      ),
   }
 }
 

@@ -1,10 +1,13 @@
 import { amountText, parseAmount } from '@mess/shared/input/amount'
+import { openFigures } from '@mess/shared/ledger/figures'
 import { openMonthOf } from '@mess/shared/ledger/months'
 import { PRICING_MODES } from '@mess/shared/ledger/rows'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AmountField } from '../../components/AmountField'
+import { Card } from '../../components/Card'
 import { Chips } from '../../components/Chips'
+import { Row } from '../../components/Row'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
@@ -17,6 +20,7 @@ export const RateSheet = ({ onClose }: { onClose: () => void }) => {
   const format = useFormat()
   const { books, house } = useHouse()
   const month = openMonthOf(books)
+  const figures = openFigures(books)
   const { monthId, failure, save } = useSave(
     t('months.books.rateDone'),
     onClose,
@@ -64,7 +68,19 @@ export const RateSheet = ({ onClose }: { onClose: () => void }) => {
       {isFixed ? (
         <AmountField control={control} name="rate" label={t('houses.rate')} />
       ) : (
-        <Text variant="caption">{t('houses.calculatedHint')}</Text>
+        <Card>
+          <Row
+            title={t('costs.pricing.rate')}
+            subtitle={t('costs.pricing.working', {
+              bazar: format.money(figures.totals.bazar),
+              meals: t('statement.meals', {
+                count: figures.totalMeals,
+                meals: format.count(figures.totalMeals),
+              }),
+            })}
+            right={<Text strong>{format.money(figures.breakEvenRate)}</Text>}
+          />
+        </Card>
       )}
       <RatePreview pricingMode={pricingMode} fixedRate={fixedRate} />
     </FormSheet>

@@ -12,9 +12,9 @@ export const useSave = (done: string, onClose: () => void) => {
   const [monthId] = useState(useHouse().house.currentMonthId)
   const [failure, setFailure] = useState<string>()
 
-  const save = async (call: TypedCall): Promise<void> => {
+  const save = async (call: TypedCall, said = done): Promise<void> => {
     setFailure(undefined)
-    const refusal = await make([call], done)
+    const refusal = await make([call], said)
     if (refusal) setFailure(problemText(refusal))
     else onClose()
   }

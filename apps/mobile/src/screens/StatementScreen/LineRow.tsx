@@ -19,7 +19,6 @@ export const LineRow = ({ line, onOpen }: Props) => {
   const what = lineTitle(line)
   const amount = signed(line.amount)
   const balance = format.money(line.balance)
-  const opens = line.kind !== 'special' && line.kind !== 'utilities'
 
   return (
     <Row
@@ -36,7 +35,7 @@ export const LineRow = ({ line, onOpen }: Props) => {
           </Text>
         </View>
       }
-      onPress={opens ? () => onOpen(line) : undefined}
+      onPress={() => onOpen(line)}
     />
   )
 }

@@ -1,7 +1,9 @@
 import type { StatementLine } from '@mess/shared/ledger/statement'
 import { ReceiptSheet } from '../BazarScreen/ReceiptSheet'
 import { DepositSheet } from '../MoneyScreen/DepositSheet'
+import { SpecialMealSheet } from '../MoneyScreen/SpecialMealSheet'
 import { TodaySheet } from '../TodaySheet'
+import { BillsSheet } from './BillsSheet'
 
 interface Props {
   line: StatementLine
@@ -14,5 +16,8 @@ export const LineSheet = ({ line, onClose }: Props) => {
     return <DepositSheet deposit={line.deposit} onClose={onClose} />
   if ('receipt' in line)
     return <ReceiptSheet receipt={line.receipt} onClose={onClose} />
+  if ('special' in line)
+    return <SpecialMealSheet meal={line.special} onClose={onClose} />
+  if (line.kind === 'utilities') return <BillsSheet onClose={onClose} />
   return <TodaySheet date={line.date} onClose={onClose} />
 }

@@ -74,6 +74,8 @@ export const useChatShare = () => {
 
   const shareSummary = (figures: Figures): Promise<void> => {
     const { totals } = figures
+    const isEstimate =
+      !isClosed && books.months[monthId]?.pricingMode === 'calculated'
     const rows = rowsToShow(figures.members, books.members, '').sort(
       (a, b) => Math.abs(b.balance) - Math.abs(a.balance),
     )
@@ -87,7 +89,10 @@ export const useChatShare = () => {
       amount ? [pair(label, format.money(amount))] : []
     return share([
       [
-        pair(t('balances.rate'), format.money(figures.mealRate)),
+        pair(
+          t(isEstimate ? 'costs.pricing.rate' : 'balances.rate'),
+          format.money(figures.mealRate),
+        ),
         pair(t('balances.meals'), format.count(figures.totalMeals)),
         pair(t('balances.deposits'), format.money(totals.deposits)),
         pair(t('balances.bazar'), format.money(totals.bazar)),

@@ -24,7 +24,7 @@ export const useWording = () => {
     kind === 'meals'
       ? t('statement.mealsAtRate', {
           meals: meals(statement.meals),
-          rate: format.money(statement.mealRate ?? 0),
+          rate: format.money(statement.mealRate),
         })
       : t(`statement.hints.${kind}`)
 
@@ -35,6 +35,7 @@ export const useWording = () => {
   }
 
   const lineDetail = (line: StatementLine): string | null => {
+    if (line.kind === 'special') return t('statement.specialMeal')
     if (line.kind !== 'pocket')
       return 'deposit' in line ? line.deposit.note : null
     const names = line.receipt.items.map((item) => item.name)

@@ -1,0 +1,47 @@
+import * as field from '@mess/shared/commands/fields'
+import type { ReactElement } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { FormField } from '../../components/FormField'
+import { FormSheet } from '../../components/FormSheet'
+import { useHouse } from '../../hooks/useHouse'
+import { useSave } from '../HouseBooks/useSave'
+
+interface Props {
+  onClose: () => void
+}
+
+export const NoteSheet = ({ onClose }: Props): ReactElement => {
+  const { t } = useTranslation()
+  const { books } = useHouse()
+  const { failure, save } = useSave(t('plan.note.done'), onClose)
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: { text: books.notes.bazar?.text ?? '' },
+  })
+  const { isDirty } = formState
+  const submit = handleSubmit((input) =>
+    isDirty ? save({ name: 'bazarNote.set', input }) : onClose(),
+  )
+
+  return (
+    <FormSheet
+      title={t('plan.note.title')}
+      submitLabel={t('common.save')}
+      dirty={isDirty}
+      failure={failure}
+      onSubmit={async () => void (await submit())}
+      onClose={onClose}
+    >
+      <FormField
+        autoFocus
+        multiline
+        numberOfLines={6}
+        control={control}
+        name="text"
+        rule={field.note}
+        label={t('plan.note.label')}
+        hint={t('plan.note.hint')}
+      />
+    </FormSheet>
+  )
+}

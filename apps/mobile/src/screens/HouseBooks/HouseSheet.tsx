@@ -1,0 +1,60 @@
+import * as field from '@mess/shared/commands/fields'
+import { CURRENCIES } from '@mess/shared/ledger/currencies'
+import { useState, type ReactElement } from 'react'
+import { useController, useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { FormField } from '../../components/FormField'
+import { FormSheet } from '../../components/FormSheet'
+import { PickerField } from '../../components/PickerField'
+import { useHouse } from '../../hooks/useHouse'
+import { useSave } from './useSave'
+
+interface Props {
+  onClose: () => void
+}
+
+export const HouseSheet = ({ onClose }: Props): ReactElement => {
+  const { t } = useTranslation()
+  const [before] = useState(useHouse().house)
+  const { failure, save } = useSave(t('costs.house.done'), onClose)
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: { name: before.name, currency: before.currency },
+  })
+  const symbol = useController({ control, name: 'currency' }).field
+  const symbols = [...new Set([...CURRENCIES, before.currency])]
+
+  const submit = handleSubmit(({ name, currency }) => {
+    const input = {
+      name: name === before.name ? undefined : name,
+      currency: currency === before.currency ? undefined : currency,
+    }
+    return input.name || input.currency
+      ? save({ name: 'house.edit', input })
+      : onClose()
+  })
+
+  return (
+    <FormSheet
+      title={t('costs.house.edit')}
+      submitLabel={t('common.save')}
+      dirty={formState.isDirty}
+      failure={failure}
+      onSubmit={async () => void (await submit())}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        name="name"
+        rule={field.name}
+        label={t('houses.name')}
+      />
+      <PickerField
+        label={t('houses.currency')}
+        hint={t('costs.house.currencyHint')}
+        options={symbols.map((value) => ({ value, label: value }))}
+        value={symbol.value}
+        onChange={symbol.onChange}
+      />
+    </FormSheet>
+  )
+}
