@@ -50,6 +50,17 @@ export const joinByLink = async (manager: Page, joiner: Page) => {
   await expect(joiner.getByRole('heading', { name: 'Flat 3B' })).toBeVisible()
 }
 
+export const addPeople = async (page: Page, names: string[]) => {
+  await openScreen(page, 'People')
+  await button(page, 'Paste a list of names').click()
+  await page
+    .getByRole('dialog')
+    .getByRole('textbox')
+    .fill(names.join('\r\n\r\n'))
+  await button(page, /^Add \d+ p/).click()
+  await goBack(page)
+}
+
 export const todaysCell = (page: Page, name: string, slot: string) => {
   const today = new Intl.DateTimeFormat('en', {
     weekday: 'short',

@@ -39,6 +39,7 @@ const booksOf = (cells: MealCell[], members = [member('a'), member('b')]) =>
       usual: { breakfast: 0, lunch: 1, dinner: 1 },
     },
     members: Object.fromEntries(members.map((one) => [one.id, one])),
+    months: { [MONTH]: {} },
     ledgers: { [MONTH]: putInLedger(EMPTY_LEDGER, 'meals', cells) },
   }) as unknown as Books
 
@@ -70,6 +71,22 @@ describe('unfilledDays', () => {
       ...typedDay('a', 3, 0),
     ])
     expect(unfilledDays(books, MONTH, day(4))).toEqual([day(3)])
+  })
+
+  it("does not take one member's own meals for the whole house's", () => {
+    const books = booksOf(
+      [...typedDay('a', 1, 1), ...typedDay('b', 1, 1), ...typedDay('a', 2, 1)],
+      [member('a'), member('b'), member('c')],
+    )
+    expect(unfilledDays(books, MONTH, day(3))).toEqual([day(2)])
+  })
+
+  it('watches a later month from its first day', () => {
+    const books = { ...booksOf([]), months: { '2026-12': {}, [MONTH]: {} } }
+    expect(unfilledDays(books as unknown as Books, MONTH, day(3))).toEqual([
+      day(1),
+      day(2),
+    ])
   })
 
   it('skips days on which everyone is away', () => {

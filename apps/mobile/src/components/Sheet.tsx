@@ -3,18 +3,32 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet'
-import { useCallback, useState, type ReactNode } from 'react'
+import {
+  useCallback,
+  useEffect,
+  useId,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { focusClearance } from '../platform/scrolling'
+import { useAppDispatch } from '../store/store'
+import { sheetClosed, sheetOpened } from '../store/ui'
 import { scrim } from '../theme/colors'
-import { MARGIN, MAX_WIDTH } from '../theme/metrics'
+import { MARGIN, MAX_WIDTH, TARGET } from '../theme/metrics'
 import { makeStyles } from '../theme/useTheme'
 import { Button } from './Button'
 import { IconButton } from './IconButton'
 import { SheetContext } from './sheetContext'
 import { Text } from './Text'
+import { ToastBar } from './ToastBar'
 import { useSheet } from './useSheet'
+
+/** The height of a field's label above it, or of its error below. */
+const FIELD_NOTE = 48
 
 interface Props {
   title: string
@@ -32,7 +46,7 @@ export const Sheet = ({
   footer,
   children,
   dirty = false,
-}: Props) => {
+}: Props): ReactElement => {
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
@@ -43,6 +57,13 @@ export const Sheet = ({
   )
   const [footerHeight, setFooterHeight] = useState(0)
   const topInset = insets.top + 8
+  const dispatch = useAppDispatch()
+  const id = useId()
+
+  useEffect(() => {
+    dispatch(sheetOpened(id))
+    return () => void dispatch(sheetClosed(id))
+  }, [dispatch, id])
 
   const renderBackdrop = useCallback(
     ({ style }: BottomSheetBackdropProps) => (
@@ -83,6 +104,10 @@ export const Sheet = ({
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
             stickyHeaderIndices={[0]}
+            style={focusClearance({
+              top: TARGET + FIELD_NOTE,
+              bottom: footerHeight + FIELD_NOTE,
+            })}
           >
             <View>
               <View style={styles.header}>
@@ -125,6 +150,7 @@ export const Sheet = ({
               footer
             )}
           </View>
+          <ToastBar sheetId={id} />
         </View>
       </SheetContext>
     </BottomSheetModal>

@@ -10,11 +10,18 @@ const SHOWN_MS = 6000
 /** Above the tab bar, and beside the floating add button. */
 const TAB_BAR_ROOM = 72
 
-export const ToastBar = (): ReactElement | null => {
+interface ToastBarProps {
+  /** Set for the bar of a sheet, which covers the app's own. */
+  sheetId?: string
+}
+
+export const ToastBar = ({ sheetId }: ToastBarProps): ReactElement | null => {
   const styles = useStyles()
   const dispatch = useAppDispatch()
   const { bottom } = useSafeAreaInsets()
-  const toast = useAppSelector((state) => state.ui.toast)
+  const toast = useAppSelector(({ ui }) =>
+    ui.toastSheetId === (sheetId ?? null) ? ui.toast : null,
+  )
 
   useEffect(() => {
     if (!toast) return
@@ -28,7 +35,13 @@ export const ToastBar = (): ReactElement | null => {
     toast.action?.onPress()
   }
   return (
-    <View role="alert" style={[styles.bar, { bottom: bottom + TAB_BAR_ROOM }]}>
+    <View
+      role="alert"
+      style={[
+        styles.bar,
+        sheetId ? styles.overTitle : { bottom: bottom + TAB_BAR_ROOM },
+      ]}
+    >
       <Text tone="card" style={styles.text}>
         {toast.text}
       </Text>
@@ -59,6 +72,8 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: 14,
     backgroundColor: colors.text,
   },
+  // There it hides no control, and moves none from under a thumb.
+  overTitle: { top: 0, right: 52, maxWidth: '100%' },
   text: {
     flex: 1,
     fontSize: 14,

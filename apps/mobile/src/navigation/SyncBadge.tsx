@@ -9,13 +9,14 @@ export const SyncBadge = (): ReactElement | null => {
   const count = useAppSelector((state) => state.sync.pending.length)
   const online = useAppSelector((state) => state.sync.online)
   if (online && !count) return null
+  const offline = count
+    ? t('dashboard.offlinePending', { count })
+    : t('dashboard.offline')
   return (
     <View testID="sync-badge" style={styles.badge}>
       <Badge
         tone="warning"
-        label={
-          count ? t('dashboard.pending', { count }) : t('dashboard.offline')
-        }
+        label={online ? t('dashboard.pending', { count }) : offline}
       />
     </View>
   )

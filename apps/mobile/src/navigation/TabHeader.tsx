@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Avatar } from '../components/Avatar'
-import { IconButton } from '../components/IconButton'
 import { OtherMonthBanner } from '../components/OtherMonthBanner'
 import { Text } from '../components/Text'
 import { useFormat } from '../hooks/useFormat'
 import { useHouse } from '../hooks/useHouse'
-import { useNotSavedCount } from '../hooks/useNotSavedCount'
 import { openHouse } from '../store/connection'
 import { makeStyles } from '../theme/useTheme'
-import { useHouseNavigation } from './routes'
+import { Bell } from './Bell'
 import { SyncBadge } from './SyncBadge'
 
 interface TabHeaderProps {
@@ -23,10 +21,8 @@ export const TabHeader = ({ title }: TabHeaderProps): ReactElement => {
   const { t } = useTranslation()
   const styles = useStyles()
   const format = useFormat()
-  const navigation = useHouseNavigation()
   const { house, monthId } = useHouse()
   const { top } = useSafeAreaInsets()
-  const notSaved = useNotSavedCount()
   return (
     <>
       <View style={[styles.header, { paddingTop: top }]}>
@@ -47,14 +43,11 @@ export const TabHeader = ({ title }: TabHeaderProps): ReactElement => {
           </Text>
         </View>
         <SyncBadge />
-        <IconButton
-          icon="bell"
-          label={t('dashboard.attention')}
-          badge={notSaved}
-          onPress={() => navigation.navigate('NotSaved')}
-        />
+        <Bell />
       </View>
-      <OtherMonthBanner />
+      <View style={styles.banner}>
+        <OtherMonthBanner offersWaiting={title !== undefined} />
+      </View>
     </>
   )
 }
@@ -74,6 +67,8 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // Fills the banner's round corners, so that it reads as a strip of the header.
+  banner: { backgroundColor: colors.warningTint },
   titles: { flex: 1, marginLeft: 4 },
   pressed: { opacity: 0.7 },
 }))

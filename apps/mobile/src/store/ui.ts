@@ -11,11 +11,21 @@ export interface Toast {
 interface UiState {
   theme: ThemeChoice
   toast: Toast | null
+  /** The open sheets, the topmost last. */
+  sheetIds: string[]
+  /** The sheet that was on top when the toast came, and so shows it. */
+  toastSheetId: string | null
   /** The month on show, where it is not the open one. */
   monthId: MonthId | null
 }
 
-const initialState: UiState = { theme: 'system', toast: null, monthId: null }
+const initialState: UiState = {
+  theme: 'system',
+  toast: null,
+  sheetIds: [],
+  toastSheetId: null,
+  monthId: null,
+}
 
 export const ui = createSlice({
   name: 'ui',
@@ -29,8 +39,18 @@ export const ui = createSlice({
     },
     toastSet: (state, { payload }: PayloadAction<Toast | null>) => {
       state.toast = payload
+      state.toastSheetId = state.sheetIds.at(-1) ?? null
+    },
+    sheetOpened: (state, { payload }: PayloadAction<string>) => {
+      state.sheetIds.push(payload)
+    },
+    sheetClosed: (state, { payload }: PayloadAction<string>) => {
+      state.sheetIds = state.sheetIds.filter((id) => id !== payload)
+      if (state.toastSheetId === payload)
+        state.toastSheetId = state.sheetIds.at(-1) ?? null
     },
   },
 })
 
-export const { monthViewed, themeChosen, toastSet } = ui.actions
+export const { monthViewed, sheetClosed, sheetOpened, themeChosen, toastSet } =
+  ui.actions

@@ -69,7 +69,9 @@ export const answerRequest = defineCommand({
     demand(context, 'manager')
     const request = books.requests[id]
     if (!request) throw new Refusal('entry_not_found')
-    if (request.status !== 'pending') throw new Refusal('request_settled')
+    const isSecondThought = approve && request.status === 'denied'
+    if (request.status !== 'pending' && !isSecondThought)
+      throw new Refusal('request_settled')
     const answered = { ...request, updatedAt: now }
     if (!approve)
       return requestOutcome(context, { ...answered, status: 'denied' })

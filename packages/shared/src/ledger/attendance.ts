@@ -64,27 +64,39 @@ export const headcountOn = (books: Books, date: Day): Pattern => {
 }
 
 /**
- * The past days of a month, from its first count on, that look forgotten:
- * usual meals were due, and nobody put one down. A 0 alone does not settle a
- * day, since one member's time away says nothing about the others.
+ * The past days of a month that look forgotten: most of those who usually eat
+ * have no count at all, or some have none and nobody ate. One member's own
+ * entry says nothing about the others.
+ * A house's first month is watched from its first count on.
  */
 export const unfilledDays = (
   books: Books,
   monthId: MonthId,
   today: Day,
 ): Day[] => {
-  const totals = Object.values(ledgerOf(books, monthId).meals).map((cells) =>
-    totalsByDay(cells),
-  )
+  const { meals } = ledgerOf(books, monthId)
+  const everyone = inJoiningOrder(books.members).filter(({ listed }) => listed)
+  const totalOf = ({ id }: Member, day: Day): number | undefined =>
+    meals[id] && totalsByDay(meals[id])[day]
+  const hasCount = (member: Member, day: Day): boolean =>
+    totalOf(member, day) !== undefined
+  const isDue = (member: Member, day: Day): boolean =>
+    SLOTS.some((slot) => usualOf(books.house, member, day)[slot] > 0)
+
   const days = daysOf(monthId).filter((day) => day < today)
-  const first = days.findIndex((day) => totals.some((byDay) => day in byDay))
+  const first = Object.keys(books.months).some((id) => id < monthId)
+    ? 0
+    : days.findIndex((day) => everyone.some((one) => hasCount(one, day)))
   if (first < 0) return []
-  return days
-    .slice(first)
-    .filter(
-      (day) =>
-        !totals.some((byDay) => byDay[day]) && usualFill(books, day).length > 0,
+  return days.slice(first).filter((day) => {
+    const due = everyone.filter((member) => isDue(member, day))
+    const blank = due.filter(
+      (one) => !hasCount(one, day) && livedThereOn(books.house, one, day),
     )
+    const counted = due.filter((member) => hasCount(member, day))
+    const someoneAte = everyone.some((member) => totalOf(member, day))
+    return blank.length > (someoneAte ? counted.length : 0)
+  })
 }
 
 /** One serving of a meal for a member, even if they usually skip it or are away. */

@@ -1,11 +1,13 @@
 import type { MemberFigures } from '@mess/shared/ledger/figures'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Avatar } from '../../components/Avatar'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { Card } from '../../components/Card'
+import { IconButton } from '../../components/IconButton'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
+import { useHouseNavigation } from '../../navigation/routes'
+import { pressedStyle } from '../../theme/metrics'
 import { standingOf } from './helpers'
 
 /** Figures are spread into props, so only a row whose numbers changed redraws. */
@@ -13,16 +15,23 @@ interface Props extends MemberFigures {
   name: string
   isOwn: boolean
   isFormer: boolean
+  /** Whether the month has such costs, so that every row has the same columns. */
+  showsUtilities: boolean
+  showsSpecials: boolean
 }
 
 export const BalanceRow = memo(function BalanceRow({
   name,
   isOwn,
   isFormer,
+  showsUtilities,
+  showsSpecials,
+  memberId,
   ...row
 }: Props) {
   const { t } = useTranslation()
   const format = useFormat()
+  const navigation = useHouseNavigation()
   const { word, tone } = standingOf(row.balance)
 
   const part = (label: string, value: string) => (
@@ -33,40 +42,56 @@ export const BalanceRow = memo(function BalanceRow({
   )
 
   return (
-    <View accessible testID={`balance-${name}`} style={styles.row}>
-      <Card padded>
-        <View style={styles.top}>
-          <Avatar name={name} />
-          <View style={styles.name}>
-            <Text strong>{isOwn ? t('common.you', { name }) : name}</Text>
-            {isFormer && <Text variant="caption">{t('balances.former')}</Text>}
+    <View style={styles.row}>
+      <Pressable
+        role="button"
+        testID={`balance-${name}`}
+        onPress={() => navigation.navigate('Statement', { memberId })}
+        style={({ pressed }) => pressed && pressedStyle}
+      >
+        <Card padded>
+          <View style={styles.top}>
+            <View style={styles.name}>
+              <Text strong>{isOwn ? t('common.you', { name }) : name}</Text>
+              {isFormer && (
+                <Text variant="caption">{t('balances.former')}</Text>
+              )}
+            </View>
+            <View style={styles.balance}>
+              <Text variant="heading" tone={tone}>
+                {t(`common.${word}`)}
+              </Text>
+              <Text variant="title" tone={tone}>
+                {format.money(Math.abs(row.balance))}
+              </Text>
+            </View>
           </View>
-          <View style={styles.balance}>
-            <Text variant="heading" tone={tone}>
-              {t(`common.${word}`)}
-            </Text>
-            <Text variant="title" tone={tone}>
-              {format.money(Math.abs(row.balance))}
-            </Text>
+          <View style={styles.parts}>
+            {part(t('balances.deposits'), format.money(row.deposits))}
+            {part(t('balances.meals'), format.count(row.meals))}
+            {part(t('balances.mealCost'), format.money(row.mealCost))}
+            {showsUtilities &&
+              part(t('balances.utilityShare'), format.money(row.utilityShare))}
+            {showsSpecials &&
+              part(t('balances.specialShare'), format.money(row.specialShare))}
           </View>
-        </View>
-        <View style={styles.parts}>
-          {part(t('balances.deposits'), format.money(row.deposits))}
-          {part(t('balances.meals'), format.count(row.meals))}
-          {part(t('balances.mealCost'), format.money(row.mealCost))}
-          {row.utilityShare !== 0 &&
-            part(t('balances.utilityShare'), format.money(row.utilityShare))}
-          {row.specialShare !== 0 &&
-            part(t('balances.specialShare'), format.money(row.specialShare))}
-        </View>
-      </Card>
+        </Card>
+      </Pressable>
+      <View style={styles.chart}>
+        <IconButton
+          icon="bar-chart-2"
+          label={t('balances.stats', { name })}
+          onPress={() => navigation.navigate('MemberStats', { memberId })}
+        />
+      </View>
     </View>
   )
 })
 
 const styles = StyleSheet.create({
   row: { marginTop: 8 },
-  top: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  top: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingEnd: 34 },
+  chart: { position: 'absolute', top: 15, end: 4 },
   name: { flex: 1, minWidth: 0 },
   balance: { alignItems: 'flex-end' },
   parts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },

@@ -1,6 +1,6 @@
 import type { Figures } from '@mess/shared/ledger/figures'
 import type { Hundredths } from '@mess/shared/ledger/money'
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
@@ -9,85 +9,102 @@ import { Section } from '../../components/Section'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
+import { useHouseNavigation, type TabRoutes } from '../../navigation/routes'
+import { useSurplusWords } from './useSurplusWords'
 
 interface Props {
   figures: Figures
 }
 
-export const HouseTotals = ({ figures }: Props) => {
+export const HouseTotals = ({ figures }: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
-  const { books, monthId } = useHouse()
+  const navigation = useHouseNavigation()
+  const { books, monthId, isClosed } = useHouse()
   const [showsAll, setShowsAll] = useState(false)
   const isFixed = books.months[monthId]?.pricingMode === 'fixed'
-  const isShort = figures.mealSurplus < 0
+  const surplus = useSurplusWords(figures, isFixed)
+  const { totals, totalMeals, mealRate } = figures
+  const worked = isClosed ? 'rateFinal' : 'rateEstimate'
+  const rateHint = isFixed
+    ? 'rateFixed'
+    : mealRate === null
+      ? 'rateNone'
+      : worked
 
-  const money = (amount: Hundredths | null, isBad = (amount ?? 0) < 0) => (
+  const money = (
+    amount: Hundredths | null,
+    isBad = (amount ?? 0) < 0,
+  ): ReactElement => (
     <Text strong tone={isBad ? 'owes' : 'text'}>
       {format.money(amount)}
     </Text>
+  )
+  const total = (
+    name: 'meals' | 'deposits' | 'bazar' | 'utilities' | 'specialMeals',
+    value: ReactElement,
+    screen: keyof TabRoutes,
+  ): ReactElement => (
+    <Row
+      key={name}
+      title={t(`balances.${name}`)}
+      subtitle={t(`balances.${name}Hint`)}
+      right={value}
+      chevron
+      onPress={() => navigation.popTo('Tabs', { screen })}
+    />
   )
 
   return (
     <Section title={t('balances.house', { month: format.month(monthId) })}>
       <Card>
         <Row
+          title={t('balances.rate')}
+          subtitle={t(`balances.${rateHint}`, {
+            bazar: format.money(totals.bazar),
+            meals: format.count(totalMeals),
+          })}
+          right={money(mealRate)}
+        />
+        {isFixed && (
+          <Row
+            title={t('balances.breakEven')}
+            subtitle={t('balances.breakEvenHint')}
+            right={money(figures.breakEvenRate)}
+          />
+        )}
+        <Row
+          title={surplus.title}
+          subtitle={surplus.hint}
+          right={money(Math.abs(figures.mealSurplus), surplus.isAlarming)}
+        />
+        <Row
           title={t('balances.cash')}
           subtitle={t('balances.cashHint')}
           right={money(figures.cashInHand)}
         />
-        <Row
-          title={t(isShort ? 'balances.shortfall' : 'balances.surplus')}
-          subtitle={t(
-            isShort ? 'balances.shortfallHint' : 'balances.surplusHint',
-          )}
-          right={money(Math.abs(figures.mealSurplus), isShort)}
-        />
-        <Row
-          title={t('balances.rate')}
-          subtitle={t(
-            isFixed ? 'balances.rateFixed' : 'balances.rateCalculated',
-          )}
-          right={money(figures.mealRate)}
-        />
-        <Row
-          title={t('balances.breakEven')}
-          subtitle={t('balances.breakEvenHint')}
-          right={money(figures.breakEvenRate)}
-        />
-        {showsAll && (
+        {showsAll && [
+          total(
+            'meals',
+            <Text strong>{format.count(totalMeals)}</Text>,
+            'Meals',
+          ),
+          total('deposits', money(totals.deposits), 'Money'),
+          total('bazar', money(totals.bazar), 'Bazar'),
+          total('utilities', money(totals.utilities), 'Money'),
+          total('specialMeals', money(totals.specialMeals), 'Money'),
           <Row
-            title={t('balances.meals')}
-            subtitle={t('balances.mealsHint')}
-            right={<Text strong>{format.count(figures.totalMeals)}</Text>}
-          />
-        )}
-        {showsAll && (
-          <Row
-            title={t('balances.deposits')}
-            subtitle={t('balances.depositsHint')}
-            right={money(figures.totals.deposits)}
-          />
-        )}
-        {showsAll && (
-          <Row
-            title={t('balances.bazar')}
-            subtitle={t('balances.bazarHint')}
-            right={money(figures.totals.bazar)}
-          />
-        )}
-        {showsAll && (
-          <Row
+            key="houseBalance"
             title={t('balances.houseBalance')}
             subtitle={t('balances.houseBalanceHint')}
             right={money(figures.houseBalance)}
-          />
-        )}
+          />,
+        ]}
         <Button
           kind="plain"
           label={t(showsAll ? 'balances.fewerTotals' : 'balances.allTotals')}
           onPress={() => setShowsAll(!showsAll)}
-        />{' '}
+        />
       </Card>
     </Section>
   )

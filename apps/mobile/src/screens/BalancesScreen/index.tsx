@@ -1,30 +1,22 @@
 import { figuresOf, type MemberFigures } from '@mess/shared/ledger/figures'
-import { useMemo, useState } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-  FlatList,
-  Pressable,
-  StyleSheet,
-  type ListRenderItem,
-} from 'react-native'
+import { FlatList, StyleSheet, type ListRenderItem } from 'react-native'
 import { Card } from '../../components/Card'
 import { OtherMonthBanner } from '../../components/OtherMonthBanner'
 import { Screen } from '../../components/Screen'
 import { Section } from '../../components/Section'
 import { Toggle } from '../../components/Toggle'
 import { useHouse } from '../../hooks/useHouse'
-import { useHouseNavigation } from '../../navigation/routes'
-import { pressedStyle } from '../../theme/metrics'
 import { useListStyles } from '../../theme/useListStyles'
 import { MonthExports } from '../StatementScreen/MonthExports'
 import { BalanceRow } from './BalanceRow'
 import { rowsToShow } from './helpers'
 import { HouseTotals } from './HouseTotals'
 
-export const BalancesScreen = () => {
+export const BalancesScreen = (): ReactElement => {
   const { t } = useTranslation()
   const listStyles = useListStyles()
-  const navigation = useHouseNavigation()
   const { books, me, names, monthId } = useHouse()
   const [debtorsFirst, setDebtorsFirst] = useState(false)
   const figures = figuresOf(books, monthId)
@@ -34,20 +26,14 @@ export const BalancesScreen = () => {
   }, [figures, books.members, me.id, debtorsFirst])
 
   const renderRow: ListRenderItem<MemberFigures> = ({ item }) => (
-    <Pressable
-      role="button"
-      onPress={() =>
-        navigation.navigate('Statement', { memberId: item.memberId })
-      }
-      style={({ pressed }) => pressed && pressedStyle}
-    >
-      <BalanceRow
-        {...item}
-        name={names[item.memberId] ?? ''}
-        isOwn={item.memberId === me.id}
-        isFormer={!books.members[item.memberId]?.active}
-      />
-    </Pressable>
+    <BalanceRow
+      {...item}
+      name={names[item.memberId] ?? ''}
+      isOwn={item.memberId === me.id}
+      isFormer={!books.members[item.memberId]?.active}
+      showsUtilities={!!figures?.totals.utilities}
+      showsSpecials={!!figures?.totals.specialMeals}
+    />
   )
 
   if (!figures)
@@ -67,6 +53,7 @@ export const BalancesScreen = () => {
       renderItem={renderRow}
       ListHeaderComponent={
         <>
+          <OtherMonthBanner />
           <HouseTotals figures={figures} />
           <Section
             title={t('balances.members')}

@@ -1,3 +1,5 @@
+import { isManager } from '@mess/shared/commands/access'
+import { monthOf } from '@mess/shared/ledger/dates'
 import { waitingMonthId } from '@mess/shared/ledger/months'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -6,21 +8,23 @@ import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { useNotSavedCount } from '../../hooks/useNotSavedCount'
 import { useHouseNavigation } from '../../navigation/routes'
-import { useAppDispatch, useAppSelector } from '../../store/store'
-import { monthViewed } from '../../store/ui'
+import { useAppSelector } from '../../store/store'
 
 export const Alerts = (): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const navigation = useHouseNavigation()
-  const { house, today, monthId } = useHouse()
-  const dispatch = useAppDispatch()
+  const { house, me, today, monthId } = useHouse()
   const waitingId = waitingMonthId(house, today)
   const count = useNotSavedCount()
   const wasRestored = useAppSelector((state) => state.sync.dropped !== null)
   const review = {
     label: t('dashboard.review'),
     onPress: () => navigation.navigate('NotSaved'),
+  }
+  const close = {
+    label: t('dashboard.closeBooks'),
+    onPress: () => navigation.navigate('MonthSwitch'),
   }
   return (
     <>
@@ -31,13 +35,13 @@ export const Alerts = (): ReactElement => {
       {waitingId && monthId === house.currentMonthId && (
         <Banner
           icon="calendar"
-          text={t('dashboard.monthOver', { month: format.month(monthId) })}
-          action={{
-            label: t('dashboard.enterWaiting', {
-              month: format.month(waitingId),
-            }),
-            onPress: () => dispatch(monthViewed(waitingId)),
-          }}
+          text={t(
+            waitingId === monthOf(today)
+              ? 'dashboard.monthOver'
+              : 'dashboard.monthsBehind',
+            { month: format.month(monthId), next: format.month(waitingId) },
+          )}
+          action={isManager(house, me) ? close : undefined}
         />
       )}
     </>

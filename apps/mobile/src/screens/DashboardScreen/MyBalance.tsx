@@ -47,14 +47,16 @@ export const MyBalance = ({
           </Text>
         </View>
         <Text variant="caption" tone="muted">
-          {t('dashboard.working', {
-            count: mine.meals,
-            deposits: money(mine.deposits),
-            cost: money(mine.mealCost),
-            meals: count(mine.meals),
-          })}
-          {otherCosts > 0 &&
-            t('dashboard.otherCosts', { amount: money(otherCosts) })}
+          {t(
+            otherCosts > 0 ? 'dashboard.workingWithCosts' : 'dashboard.working',
+            {
+              count: mine.meals,
+              deposits: money(mine.deposits),
+              cost: money(mine.mealCost),
+              meals: count(mine.meals),
+              other: money(otherCosts),
+            },
+          )}
         </Text>
         {covered > 0 && (
           <Text variant="caption" tone="muted">

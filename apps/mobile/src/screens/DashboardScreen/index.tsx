@@ -12,10 +12,13 @@ import { Stat } from '../../components/Stat'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { useHouseNavigation } from '../../navigation/routes'
+import { BazarToday } from '../BazarPlanScreen/BazarToday'
 import { ReceiptSheet } from '../BazarScreen/ReceiptSheet'
 import { ClaimPrompt } from '../Housemates/ClaimPrompt'
 import { PendingRequests } from '../Housemates/PendingRequests'
 import { DepositSheet } from '../MoneyScreen/DepositSheet'
+import { NoticeBanner } from '../NoticesScreen/NoticeBanner'
+import { PremiumOffer } from '../PremiumScreen/PremiumOffer'
 import { TodaySheet } from '../TodaySheet'
 import { MissedDays } from '../TodaySheet/MissedDays'
 import { MyMeals } from '../TodaySheet/MyMeals'
@@ -26,9 +29,6 @@ import { HouseLinks } from './HouseLinks'
 import { MyBalance } from './MyBalance'
 import { QuickAction } from './QuickAction'
 import { useStyles } from './styles'
-import { BazarToday } from '../BazarPlanScreen/BazarToday'
-import { NoticeBanner } from '../NoticesScreen/NoticeBanner'
-import { PremiumOffer } from '../PremiumScreen/PremiumOffer'
 
 export const DashboardScreen = (): ReactElement => {
   const { t } = useTranslation()
@@ -43,7 +43,11 @@ export const DashboardScreen = (): ReactElement => {
   const figures = figuresOf(books, monthId)
   const mine = figures?.members.find(({ memberId }) => memberId === me.id)
   const headcount = headcountOn(books, today)
+  const mealsToday = sumBy(SLOTS, (slot) => headcount[slot])
   const isFixed = books.months[monthId]?.pricingMode !== 'calculated'
+  const calculatedLabel = isClosed
+    ? 'dashboard.finalRate'
+    : 'dashboard.estimatedRate'
   const isFirstMonth = Object.keys(books.months).every(
     (id) => id >= house.currentMonthId,
   )
@@ -53,12 +57,7 @@ export const DashboardScreen = (): ReactElement => {
   const openToday = (): void => setSheet({})
   const addDeposit = (): void => setSheet('deposit')
   const closeSheet = (): void => setSheet(null)
-  const mealStep: Step = {
-    name: 'meals',
-    isDone: !!figures?.totalMeals,
-    onPress: openToday,
-  }
-  const managerSteps: Step[] = [
+  const steps: Step[] = [
     {
       name: 'people',
       isDone: Object.keys(books.members).length > 1,
@@ -69,6 +68,11 @@ export const DashboardScreen = (): ReactElement => {
       isDone: !!figures?.totals.deposits,
       onPress: addDeposit,
     },
+    {
+      name: 'meals',
+      isDone: !!figures?.totalMeals || mealsToday > 0,
+      onPress: openToday,
+    },
   ]
 
   return (
@@ -77,7 +81,7 @@ export const DashboardScreen = (): ReactElement => {
       <NoticeBanner />
       <PendingRequests />
       <ClaimPrompt />
-      <MissedDays onOpen={(date) => setSheet({ date })} />
+      {!isClosed && <MissedDays onOpen={(date) => setSheet({ date })} />}
       {mine && (
         <MyBalance
           mine={mine}
@@ -88,16 +92,14 @@ export const DashboardScreen = (): ReactElement => {
       <View style={styles.row}>
         {figures && (
           <Stat
-            label={t(
-              isFixed ? 'dashboard.fixedRate' : 'dashboard.estimatedRate',
-            )}
+            label={t(isFixed ? 'dashboard.fixedRate' : calculatedLabel)}
             value={money(figures.mealRate)}
             onPress={openBalances}
           />
         )}
         <Stat
           label={t('dashboard.mealsToday')}
-          value={count(sumBy(SLOTS, (slot) => headcount[slot]))}
+          value={count(mealsToday)}
           onPress={openToday}
         />
       </View>
@@ -108,15 +110,13 @@ export const DashboardScreen = (): ReactElement => {
           {manages && <QuickAction kind="addDeposit" onPress={addDeposit} />}
         </View>
       )}
-      {figures && isFirstMonth && (
-        <FirstSteps
-          steps={manages ? [...managerSteps, mealStep] : [mealStep]}
-        />
-      )}
+      {figures && isFirstMonth && manages && <FirstSteps steps={steps} />}
       {!isClosed && <MyMeals />}
       {!isClosed && <BazarToday />}
 
-      {figures && <HouseFund figures={figures} onPress={openBalances} />}
+      {figures && (
+        <HouseFund figures={figures} isFixed={isFixed} onPress={openBalances} />
+      )}
       <HouseLinks />
       <PremiumOffer />
       {sheet === 'receipt' && <ReceiptSheet onClose={closeSheet} />}

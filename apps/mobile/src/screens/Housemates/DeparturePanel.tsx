@@ -8,6 +8,9 @@ import { Toggle } from '../../components/Toggle'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { useMake } from '../../hooks/useMake'
+import { openHouse } from '../../store/connection'
+import { useAppDispatch } from '../../store/store'
+import { toastSet } from '../../store/ui'
 import { MARGIN } from '../../theme/metrics'
 import { Confirmation } from './Confirmation'
 import type { PanelProps } from './panel'
@@ -17,6 +20,7 @@ import { useBalanceWords } from './useBalanceWords'
 /** Removing someone, or leaving when the member is the reader. */
 export const DeparturePanel = ({ member, name, onDone }: PanelProps) => {
   const { t } = useTranslation()
+  const dispatch = useAppDispatch()
   const format = useFormat()
   const { books, house, me } = useHouse()
   const { make, report } = useMake()
@@ -44,6 +48,11 @@ export const DeparturePanel = ({ member, name, onDone }: PanelProps) => {
 
   const handleDone = async () => {
     onDone()
+    if (verb === 'leave') {
+      // Said last, over the word that anyone gets who loses a house.
+      await openHouse(null)
+      dispatch(toastSet({ text: t('housemates.leave.done', about) }))
+    }
     if (regenerates)
       report(await make([{ name: 'invite.regenerate', input: {} }]))
   }

@@ -1,3 +1,4 @@
+import { nameMatcher } from '@mess/shared/input/search'
 import type { Member } from '@mess/shared/ledger/rows'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -20,13 +21,13 @@ export const NameChips = ({ label, people, value, onChange }: Props) => {
   const { t } = useTranslation()
   const { names } = useHouse()
   const [search, setSearch] = useState('')
-  const wanted = search.trim().toLowerCase()
+  const isSought = nameMatcher(search)
   const matches = people
     .map(({ id, displayName }) => ({
       value: id,
       label: names[id] ?? displayName,
     }))
-    .filter((option) => option.label.toLowerCase().includes(wanted))
+    .filter((option) => isSought(option.label))
   const hidden = matches.length - MOST_SHOWN
 
   return (

@@ -1,22 +1,26 @@
+import type { Problem } from '@mess/shared/commands/refusal'
 import type { AccessRequest } from '@mess/shared/ledger/rows'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Avatar } from '../../components/Avatar'
 import { Button } from '../../components/Button'
 import { Row } from '../../components/Row'
 import { useHouse } from '../../hooks/useHouse'
+import { useMake } from '../../hooks/useMake'
+import { useAppDispatch } from '../../store/store'
+import { toastSet } from '../../store/ui'
 import { MARGIN } from '../../theme/metrics'
-import { ProblemNote } from './ProblemNote'
-import { useAttempt } from './useAttempt'
 
 interface Props {
   request: AccessRequest
 }
 
-export const RequestRow = ({ request }: Props) => {
+export const RequestRow = ({ request }: Props): ReactElement => {
   const { t } = useTranslation()
   const { names } = useHouse()
-  const { attempt, problem } = useAttempt()
+  const dispatch = useAppDispatch()
+  const { make, report } = useMake()
   const { id, memberId, permission, claimedId } = request
   const name = names[memberId] ?? ''
   const wish = {
@@ -25,21 +29,40 @@ export const RequestRow = ({ request }: Props) => {
   }
   const pair = { joiner: name, name: names[claimedId ?? ''] }
 
-  const answer = (approve: boolean) =>
-    attempt(
-      { name: 'requests.answer', input: { id, approve } },
-      t(`housemates.requests.${approve ? 'granted' : 'denied'}`, wish),
-    )
-  const handleApprove = () =>
+  const approval = (): Promise<Problem | null> =>
     claimedId === null
-      ? answer(true)
-      : attempt(
-          {
-            name: 'members.takeOver',
-            input: { nameId: claimedId, joinerId: memberId },
-          },
+      ? make(
+          [{ name: 'requests.answer', input: { id, approve: true } }],
+          t('housemates.requests.granted', wish),
+        )
+      : make(
+          [
+            {
+              name: 'members.takeOver',
+              input: { nameId: claimedId, joinerId: memberId },
+            },
+          ],
           t('housemates.samePerson.done', pair),
         )
+  const handleApprove = (): Promise<void> => approval().then(report)
+
+  // Only its author can reopen a request, so the way back from a denial is yes.
+  const handleDeny = async (): Promise<void> => {
+    const problem = await make([
+      { name: 'requests.answer', input: { id, approve: false } },
+    ])
+    if (problem) return report(problem)
+    const action = {
+      label: t('housemates.requests.approveInstead'),
+      onPress: handleApprove,
+    }
+    dispatch(
+      toastSet({
+        text: t('housemates.requests.denied', wish),
+        action: permission ? action : undefined,
+      }),
+    )
+  }
 
   const title = permission
     ? t('housemates.requests.permission', wish)
@@ -56,13 +79,12 @@ export const RequestRow = ({ request }: Props) => {
         left={<Avatar name={name} />}
       />
       <View style={styles.body}>
-        <ProblemNote problem={problem} />
         <View style={styles.answers}>
           <View style={styles.answer}>
             <Button
               kind="secondary"
               label={t('housemates.requests.deny')}
-              onPress={() => answer(false)}
+              onPress={handleDeny}
             />
           </View>
           <View style={styles.answer}>

@@ -15,7 +15,7 @@ interface Props {
 export const SharingToggle = ({ member }: Props) => {
   const { t } = useTranslation()
   const format = useFormat()
-  const { books, house } = useHouse()
+  const { books, house, names } = useHouse()
   const { attempt, problem } = useAttempt()
   const figures = openFigures(books).members.find(
     ({ memberId }) => memberId === member.id,
@@ -31,10 +31,18 @@ export const SharingToggle = ({ member }: Props) => {
           })}
           value={member.sharesUtilities}
           onChange={(sharesUtilities) =>
-            void attempt({
-              name: 'members.edit',
-              input: { id: member.id, sharesUtilities },
-            })
+            void attempt(
+              {
+                name: 'members.edit',
+                input: { id: member.id, sharesUtilities },
+              },
+              t(
+                sharesUtilities
+                  ? 'housemates.shares.on'
+                  : 'housemates.shares.off',
+                { name: names[member.id] },
+              ),
+            )
           }
         />
       </Card>

@@ -20,6 +20,8 @@ interface CellProps extends CellAddress, CellActions {
   holdLabel: string
   count: number | null
   text: string
+  isLocked: boolean
+  isClosed: boolean
   /** Set while the server has yet to take the count. */
   pendingText?: string
 }
@@ -31,12 +33,15 @@ export const Cell = memo(function Cell({
   holdLabel,
   count,
   text,
+  isLocked,
+  isClosed,
   pendingText,
   onTap,
   onHold,
   ...at
 }: CellProps) {
   const styles = useStyles()
+  const eatenTone = isClosed ? 'text' : 'accentText'
   const wasHeld = useRef(false)
   const handleHold = (): void => {
     wasHeld.current = true
@@ -68,13 +73,14 @@ export const Cell = memo(function Cell({
         <View
           style={[
             styles.tile,
-            count === 0 && styles.tileZero,
-            !!count && styles.tileEaten,
+            isLocked && styles.tileLocked,
+            count === 0 && !isClosed && styles.tileZero,
+            !!count && (isClosed ? styles.tileZero : styles.tileEaten),
             pressed && styles.tilePressed,
           ]}
         >
           {count !== null && (
-            <Label strong tone={count ? 'accentText' : 'muted'}>
+            <Label strong tone={count ? eatenTone : 'muted'}>
               {text}
             </Label>
           )}

@@ -34,12 +34,14 @@ export const Frame = ({
 }: FrameProps): ReactElement => {
   const styles = useStyles()
   const sideways = useRef<ScrollView>(null)
+  const vertical = useRef<ScrollView>(null)
   const [start] = useState({ x: startX, y: 0 })
   const [scrollX] = useState(() => new Animated.Value(startX))
   const pinned = [styles.pinned, { transform: [{ translateX: scrollX }] }]
 
   useImperativeHandle(ref, () => ({
     scrollTo: (x) => sideways.current?.scrollTo({ x }),
+    toTop: () => vertical.current?.scrollTo({ y: 0, animated: false }),
   }))
 
   const handleSideways = useMemo(
@@ -58,6 +60,7 @@ export const Frame = ({
     <Animated.ScrollView
       ref={sideways}
       horizontal
+      keyboardShouldPersistTaps="handled"
       bounces={false}
       overScrollMode="never"
       contentOffset={start}
@@ -70,7 +73,9 @@ export const Frame = ({
           <Animated.View style={pinned}>{corner}</Animated.View>
         </View>
         <ScrollView
+          ref={vertical}
           nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           scrollEventThrottle={16}
           onScroll={handleVertical}

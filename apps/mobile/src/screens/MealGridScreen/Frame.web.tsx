@@ -47,6 +47,7 @@ export const Frame = ({
   useImperativeHandle(ref, () => ({
     scrollTo: (left) =>
       scroller.current?.scrollTo({ left, behavior: 'smooth' }),
+    toTop: () => scroller.current?.scrollTo({ top: 0 }),
   }))
 
   const handleScroll = ({ currentTarget }: UIEvent): void =>

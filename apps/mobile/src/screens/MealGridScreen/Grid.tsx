@@ -1,12 +1,14 @@
 import { headcountOn } from '@mess/shared/ledger/attendance'
 import { ledgerOf, type ById } from '@mess/shared/ledger/books'
-import { daysOf } from '@mess/shared/ledger/dates'
+import { daysOf, type Day } from '@mess/shared/ledger/dates'
 import { totalOfCells } from '@mess/shared/ledger/meals'
 import { sumBy } from '@mess/shared/ledger/money'
 import type { MealCell } from '@mess/shared/ledger/rows'
-import { useMemo, useRef, type ReactElement } from 'react'
+import { specialLabels } from '@mess/shared/ledger/specialDays'
+import { useEffect, useMemo, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { usePendingIds } from '../../hooks/usePendingIds'
@@ -18,13 +20,18 @@ import { DAY_WIDTH, ROW_HEIGHT, type Scroller } from './layout'
 import { MemberRow } from './MemberRow'
 import { MonthTotal } from './MonthTotal'
 import { NameCell } from './NameCell'
+import { SpecialName, SpecialRow } from './SpecialRow'
 import { useStyles } from './styles'
 import { useCellWords } from './useCellWords'
+import type { IsLocked } from './useLocks'
 import { useMemberIds } from './useMemberIds'
 import { useViewport, type Size } from './useViewport'
 
 interface GridProps extends CellActions {
   size: Size
+  query: string
+  isLocked: IsLocked
+  onOpenDay?(date: Day): void
 }
 
 const NO_CELLS: ById<MealCell> = {}
@@ -32,28 +39,36 @@ const NO_CELLS: ById<MealCell> = {}
 const hasPending = (cells: ById<MealCell>, ids: ReadonlySet<string>): boolean =>
   ids.size > 0 && Object.values(cells).some((cell) => ids.has(cell.commandId))
 
-export const Grid = ({ size, ...actions }: GridProps): ReactElement => {
+export const Grid = ({
+  size,
+  query,
+  onOpenDay,
+  ...actions
+}: GridProps): ReactElement => {
   const { t } = useTranslation()
   const styles = useStyles()
   const format = useFormat()
   const words = useCellWords()
   const pendingIds = usePendingIds()
   const view = useHouse()
-  const { books, me, names, today, monthId, entryDay } = view
-  const memberIds = useMemberIds(view)
+  const { books, me, names, today, monthId, entryDay, isClosed } = view
+  const memberIds = useMemberIds(view, query)
   const scroller = useRef<Scroller>(null)
+  useEffect(() => scroller.current?.toTop(), [query])
 
   const month = useMemo(() => daysOf(monthId), [monthId])
   const viewport = useViewport(size, month.length, month.indexOf(entryDay))
   const { from, to } = viewport.days
   const days = useMemo(() => month.slice(from, to), [month, from, to])
 
-  const { meals } = ledgerOf(books, monthId)
+  const { meals, specialMeals } = ledgerOf(books, monthId)
+  const specials = specialLabels(specialMeals)
+  const specialRows = !query && Object.keys(specials).length > 0 ? 1 : 0
   const rows = memberIds
     .slice(viewport.rows.from, viewport.rows.to)
     .map((id, offset) => ({
       id,
-      index: viewport.rows.from + offset,
+      index: specialRows + viewport.rows.from + offset,
       name: names[id] ?? '',
       cells: meals[id] ?? NO_CELLS,
     }))
@@ -64,10 +79,12 @@ export const Grid = ({ size, ...actions }: GridProps): ReactElement => {
           key={date}
           date={date}
           isToday={date === today}
+          isSpecial={date in specials}
+          onOpen={onOpenDay}
           {...headcountOn(books, date)}
         />
       )),
-    [books, days, today],
+    [books, days, today, specials, onOpenDay],
   )
 
   return (
@@ -75,23 +92,29 @@ export const Grid = ({ size, ...actions }: GridProps): ReactElement => {
       <Frame
         ref={scroller}
         bodyWidth={month.length * DAY_WIDTH}
-        bodyHeight={memberIds.length * ROW_HEIGHT}
+        bodyHeight={(specialRows + memberIds.length) * ROW_HEIGHT}
         startX={viewport.homeX}
         onScroll={viewport.onScroll}
         corner={
           <MonthTotal total={sumBy(Object.values(meals), totalOfCells)} />
         }
         dates={<View style={styles.dates}>{dates}</View>}
-        names={rows.map(({ id, index, name, cells }) => (
-          <NameCell
-            key={id}
-            index={index}
-            name={name}
-            isMe={id === me.id}
-            total={totalOfCells(cells)}
-          />
-        ))}
+        names={
+          <>
+            {specialRows > 0 && <SpecialName />}
+            {rows.map(({ id, index, name, cells }) => (
+              <NameCell
+                key={id}
+                index={index}
+                name={name}
+                isMe={id === me.id}
+                total={totalOfCells(cells)}
+              />
+            ))}
+          </>
+        }
       >
+        {specialRows > 0 && <SpecialRow days={days} labels={specials} />}
         {rows.map(({ id, ...row }) => (
           <MemberRow
             key={id}
@@ -100,12 +123,18 @@ export const Grid = ({ size, ...actions }: GridProps): ReactElement => {
             memberId={id}
             days={days}
             words={words}
+            isClosed={isClosed}
             pendingIds={
               hasPending(row.cells, pendingIds) ? pendingIds : undefined
             }
           />
         ))}
       </Frame>
+      {memberIds.length === 0 && (
+        <Text role="status" tone="muted" style={styles.nobody}>
+          {t('today.nobodyFound')}
+        </Text>
+      )}
       {viewport.homeSide && (
         <HomePill
           label={

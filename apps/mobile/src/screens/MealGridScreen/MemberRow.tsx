@@ -8,6 +8,7 @@ import { Cell, type CellActions } from './Cell'
 import { DAY_WIDTH, ROW_HEIGHT } from './layout'
 import { useStyles } from './styles'
 import type { CellWords } from './useCellWords'
+import type { IsLocked } from './useLocks'
 
 interface MemberRowProps extends CellActions {
   index: number
@@ -19,6 +20,8 @@ interface MemberRowProps extends CellActions {
   /** Left out unless one of this row's cells is in it, so other rows stay put. */
   pendingIds?: ReadonlySet<string>
   words: CellWords
+  isLocked: IsLocked
+  isClosed: boolean
 }
 
 export const MemberRow = memo(function MemberRow({
@@ -29,6 +32,8 @@ export const MemberRow = memo(function MemberRow({
   cells,
   pendingIds,
   words,
+  isLocked,
+  isClosed,
   ...actions
 }: MemberRowProps) {
   const styles = useStyles()
@@ -52,6 +57,8 @@ export const MemberRow = memo(function MemberRow({
                 {...actions}
                 label={words.label(name, at, text)}
                 holdLabel={words.hold}
+                isLocked={isLocked(at)}
+                isClosed={isClosed}
                 count={count}
                 text={text}
                 pendingText={isPending ? words.pending : undefined}

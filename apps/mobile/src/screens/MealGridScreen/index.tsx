@@ -1,23 +1,32 @@
 import type { CellAddress } from '@mess/shared/ledger/meals'
-import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
+import type { Day } from '@mess/shared/ledger/dates'
+import { useCallback, useState, type ReactElement } from 'react'
 import { View, type LayoutChangeEvent } from 'react-native'
-import { Text } from '../../components/Text'
 import { useHouse } from '../../hooks/useHouse'
-import { CountSheet } from './CountSheet'
+import { TodaySheet } from '../TodaySheet'
+import { CellSheet } from './CellSheet'
 import { Grid } from './Grid'
 import { useStyles } from './styles'
+import { Toolbar } from './Toolbar'
 import { useCellWriter } from './useCellWriter'
+import { useLocks } from './useLocks'
 import type { Size } from './useViewport'
 
 export const MealGridScreen = (): ReactElement => {
-  const { t } = useTranslation()
   const styles = useStyles()
-  const { house, entryDay } = useHouse()
+  const view = useHouse()
+  const { house, entryDay, isClosed } = view
+  const isLocked = useLocks(view)
   const { cycle } = useCellWriter()
   const [size, setSize] = useState<Size | null>(null)
   const [held, setHeld] = useState<CellAddress | null>(null)
+  const [openDay, setOpenDay] = useState<Day | null>(null)
+  const [query, setQuery] = useState<string | null>(null)
 
+  const handleTap = useCallback(
+    (at: CellAddress) => (isLocked(at) ? setHeld(at) : cycle(at)),
+    [isLocked, cycle],
+  )
   const handleLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
     // A hidden tab measures as nothing on the web.
     if (nativeEvent.layout.width > 0) setSize(nativeEvent.layout)
@@ -25,21 +34,25 @@ export const MealGridScreen = (): ReactElement => {
 
   return (
     <View style={styles.screen}>
-      <Text variant="caption" style={styles.hint}>
-        {t('meals.hint')}
-      </Text>
+      <Toolbar isClosed={isClosed} query={query} onQuery={setQuery} />
       <View style={styles.grid} onLayout={handleLayout}>
         {size && (
           // A new house or a new day opens on today again.
           <Grid
             key={`${house.id}/${entryDay}`}
             size={size}
-            onTap={cycle}
+            query={query ?? ''}
+            isLocked={isLocked}
+            onOpenDay={isClosed ? undefined : setOpenDay}
+            onTap={handleTap}
             onHold={setHeld}
           />
         )}
       </View>
-      {held && <CountSheet at={held} onClose={() => setHeld(null)} />}
+      {held && <CellSheet at={held} onClose={() => setHeld(null)} />}
+      {openDay && (
+        <TodaySheet date={openDay} onClose={() => setOpenDay(null)} />
+      )}
     </View>
   )
 }

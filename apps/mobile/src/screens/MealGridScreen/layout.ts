@@ -16,6 +16,7 @@ export const END_ROOM = 132
 
 export interface Scroller {
   scrollTo(x: number): void
+  toTop(): void
 }
 
 /** What the native and web frames both take. */

@@ -39,7 +39,7 @@ export const useCellWords = (): CellWords => {
           day: dayWord(date),
           value,
         }),
-      hold: t('meals.typeCount'),
+      hold: t('meals.details'),
       pending: t('common.pendingSync'),
     }
   }, [t, format])

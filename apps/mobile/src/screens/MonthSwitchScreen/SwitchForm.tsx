@@ -1,8 +1,7 @@
-import type { Day } from '@mess/shared/ledger/dates'
-import { useState } from 'react'
-import type { MonthId } from '@mess/shared/ledger/dates'
+import type { Day, MonthId } from '@mess/shared/ledger/dates'
 import { openFigures } from '@mess/shared/ledger/figures'
 import { openMonthOf } from '@mess/shared/ledger/months'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
@@ -14,13 +13,13 @@ import { Toggle } from '../../components/Toggle'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { useProblemText } from '../../hooks/useProblemText'
+import { TodaySheet } from '../TodaySheet'
+import { MissedDays } from '../TodaySheet/MissedDays'
 import { CarryPreview } from './CarryPreview'
 import { ConfirmSheet } from './ConfirmSheet'
 import { NewRate } from './NewRate'
 import { useMonthSwitch } from './useMonthSwitch'
 import { useWarnings } from './useWarnings'
-import { TodaySheet } from '../TodaySheet'
-import { MissedDays } from '../TodaySheet/MissedDays'
 
 interface Props {
   choices: [MonthId, ...MonthId[]]
@@ -47,7 +46,7 @@ export const SwitchForm = ({ choices }: Props) => {
     <>
       <Text tone="muted">{t('months.intro', { month })}</Text>
       {early && <Banner icon="lock" text={early} />}
-      <MissedDays onOpen={setMissedDay} />
+      <MissedDays monthId={house.currentMonthId} onOpen={setMissedDay} />
       {missedDay && (
         <TodaySheet date={missedDay} onClose={() => setMissedDay(null)} />
       )}

@@ -1,11 +1,13 @@
 import type { House } from '@mess/shared/ledger/rows'
 import { setStringAsync } from 'expo-clipboard'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
+import { IconButton } from '../../components/IconButton'
 import { Section } from '../../components/Section'
+import { Sheet } from '../../components/Sheet'
 import { Text } from '../../components/Text'
 import { shareText } from '../../platform/sharing'
 import { useAppDispatch } from '../../store/store'
@@ -19,10 +21,11 @@ interface Props {
   house: House
 }
 
-export const InviteCard = ({ house }: Props) => {
+export const InviteCard = ({ house }: Props): ReactElement => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const { link, whyMissing, retry } = useJoinLink(house)
+  const [showsCode, setShowsCode] = useState(false)
   const { code, name } = house
   const say = (text: string) => dispatch(toastSet({ text }))
 
@@ -44,54 +47,81 @@ export const InviteCard = ({ house }: Props) => {
     }
   }
 
+  const hint = t(
+    link && LOOPBACK.test(link) ? 'people.loopback' : 'people.inviteHint',
+  )
+  const houseId = (
+    <View style={styles.grow}>
+      <Text variant="heading">{t('people.houseId')}</Text>
+      <Text selectable variant="figure" style={styles.code}>
+        {code}
+      </Text>
+    </View>
+  )
   return (
-    <Section title={t('people.invite')} footer={t('people.inviteHint')}>
-      <Card padded>
-        <View>
-          <Text variant="heading">{t('people.houseId')}</Text>
-          <Text selectable variant="hero" style={styles.code}>
-            {code}
-          </Text>
+    <Section title={t('people.invite')} footer={hint}>
+      <Card padded style={styles.card}>
+        <View style={styles.line}>
+          {houseId}
+          <Button
+            icon="share"
+            label={t('people.share')}
+            onPress={handleShare}
+          />
         </View>
-        <View>
-          <Text variant="heading">{t('people.joinLink')}</Text>
+        <View style={styles.line}>
           {link ? (
-            <Text selectable testID="join-link">
+            <Text
+              selectable
+              variant="caption"
+              numberOfLines={1}
+              testID="join-link"
+              style={styles.grow}
+            >
               {link}
             </Text>
           ) : (
-            <Text tone="muted">{t(`people.${whyMissing}`)}</Text>
+            <Text variant="caption" style={styles.grow}>
+              {t(`people.${whyMissing}`)}
+            </Text>
           )}
-        </View>
-        {link && LOOPBACK.test(link) && <Banner text={t('people.loopback')} />}
-        {!link && whyMissing === 'linkFailed' && (
-          <Button kind="plain" label={t('common.retry')} onPress={retry} />
-        )}
-        <View style={styles.actions}>
-          <View style={styles.action}>
-            <Button
-              kind="secondary"
-              icon="copy"
-              label={t('people.copy')}
-              onPress={handleCopy}
+          {!link && whyMissing === 'linkFailed' && (
+            <IconButton
+              icon="refresh-cw"
+              label={t('common.retry')}
+              onPress={retry}
             />
-          </View>
-          <View style={styles.action}>
-            <Button
-              icon="share"
-              label={t('people.share')}
-              onPress={handleShare}
-            />
-          </View>
+          )}
+          <IconButton
+            icon="copy"
+            label={t('people.copy')}
+            onPress={handleCopy}
+          />
+          <Button
+            kind="plain"
+            label={t('people.qr')}
+            onPress={() => setShowsCode(true)}
+          />
         </View>
-        <InviteExtras link={link} />
       </Card>
+      {showsCode && (
+        <Sheet title={t('people.invite')} onClose={() => setShowsCode(false)}>
+          <Card padded>
+            <View style={styles.line}>{houseId}</View>
+            <Text selectable variant="caption">
+              {link ?? t(`people.${whyMissing}`)}
+            </Text>
+            <InviteExtras link={link} />
+          </Card>
+        </Sheet>
+      )}
     </Section>
   )
 }
 
 const styles = StyleSheet.create({
-  code: { letterSpacing: 4 },
-  actions: { flexDirection: 'row', gap: 8 },
-  action: { flex: 1 },
+  card: { gap: 0, paddingTop: 12, paddingBottom: 4 },
+  code: { letterSpacing: 2 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1 },
 })

@@ -1,21 +1,18 @@
 import { isManager } from '@mess/shared/commands/access'
-import type { Problem } from '@mess/shared/commands/refusal'
 import {
   PERMISSIONS,
   type Member,
   type Permission,
 } from '@mess/shared/ledger/rows'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Banner } from '../../components/Banner'
 import { Card } from '../../components/Card'
 import { Section } from '../../components/Section'
 import { Sheet } from '../../components/Sheet'
 import { Toggle } from '../../components/Toggle'
 import { useHouse } from '../../hooks/useHouse'
-import { useMake } from '../../hooks/useMake'
-import { useProblemText } from '../../hooks/useProblemText'
 import { MemberActions } from '../Housemates/MemberActions'
+import { ProblemNote } from '../Housemates/ProblemNote'
+import { useAttempt } from '../Housemates/useAttempt'
 
 interface Props {
   member: Member
@@ -26,25 +23,26 @@ interface Props {
 export const MemberSheet = ({ member, name, onClose }: Props) => {
   const { t } = useTranslation()
   const { house, me } = useHouse()
-  const { make } = useMake()
+  const { attempt, problem } = useAttempt()
   const mayGrant =
     isManager(house, me) && member.active && !isManager(house, member)
-  const problemText = useProblemText()
-  const [problem, setProblem] = useState<Problem | null>(null)
 
   const handleChange = async (permission: Permission, isGranted: boolean) => {
     const others = member.permissions.filter((one) => one !== permission)
     const permissions = isGranted ? [...others, permission] : others
-    setProblem(
-      await make([
-        { name: 'members.edit', input: { id: member.id, permissions } },
-      ]),
+    const done = t(isGranted ? 'people.granted' : 'people.withdrawn', {
+      name,
+      permission: t(`common.permissions.${permission}`),
+    })
+    await attempt(
+      { name: 'members.edit', input: { id: member.id, permissions } },
+      done,
     )
   }
 
   return (
     <Sheet title={name} onClose={onClose}>
-      {problem && <Banner icon="alert-circle" text={problemText(problem)} />}
+      <ProblemNote problem={problem} />
       {mayGrant && (
         <Section
           title={t('people.permissions')}

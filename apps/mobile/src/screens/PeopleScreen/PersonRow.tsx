@@ -1,9 +1,7 @@
 import type { Member } from '@mess/shared/ledger/rows'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { Avatar } from '../../components/Avatar'
-import { Badge } from '../../components/Badge'
 import { Row } from '../../components/Row'
 
 interface Props {
@@ -29,32 +27,22 @@ export const PersonRow = memo(function PersonRow({
   onOpen,
 }: Props) {
   const { t } = useTranslation()
-  const granted = member.permissions
-    .map((one) => t(`common.permissions.${one}`))
-    .join(', ')
+  const notes = [
+    member.role === 'manager' && t('common.permissions.manager'),
+    member.userId === null && t('people.nameOnly'),
+    ...(hasPermissions ? member.permissions : []).map((one) =>
+      t(`common.permissions.${one}`),
+    ),
+    isPending && t('common.pendingSync'),
+  ]
   return (
     <Row
       title={isOwn ? t('common.you', { name }) : name}
-      subtitle={hasPermissions ? granted : undefined}
+      subtitle={notes.filter(Boolean).join(' · ')}
       left={<Avatar name={name} />}
-      right={
-        <View style={styles.badges}>
-          {member.role === 'manager' && (
-            <Badge tone="accent" label={t('common.permissions.manager')} />
-          )}
-          {member.userId === null && <Badge label={t('people.nameOnly')} />}
-          {isPending && (
-            <Badge tone="warning" label={t('common.pendingSync')} />
-          )}
-        </View>
-      }
       position={{ first, last }}
       chevron={!!onOpen}
       onPress={onOpen && (() => onOpen(member.id))}
     />
   )
-})
-
-const styles = StyleSheet.create({
-  badges: { alignItems: 'flex-end', gap: 4, maxWidth: '40%' },
 })

@@ -1,11 +1,13 @@
 import { isManager, may } from '@mess/shared/commands/access'
+import { nameMatcher } from '@mess/shared/input/search'
 import { activeMembers } from '@mess/shared/ledger/roster'
 import type { Member } from '@mess/shared/ledger/rows'
-import { useMemo, useState } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native'
 import { Button } from '../../components/Button'
 import { Fab } from '../../components/Fab'
+import { Field } from '../../components/Field'
 import { RequestAccess } from '../../components/RequestAccess'
 import { Text } from '../../components/Text'
 import { useHouse } from '../../hooks/useHouse'
@@ -19,7 +21,9 @@ import { InviteCard } from './InviteCard'
 import { MemberSheet } from './MemberSheet'
 import { PersonRow } from './PersonRow'
 
-export const PeopleScreen = () => {
+const SEARCH_PAST = 12
+
+export const PeopleScreen = (): ReactElement => {
   const { t } = useTranslation()
   const listStyles = useListStyles()
   const { books, house, me, names } = useHouse()
@@ -27,6 +31,7 @@ export const PeopleScreen = () => {
   const [isAdding, setAdding] = useState(false)
   const [isPasting, setPasting] = useState(false)
   const [openId, setOpenId] = useState<string | null>(null)
+  const [query, setQuery] = useState('')
 
   const people = useMemo(
     () => [
@@ -35,6 +40,8 @@ export const PeopleScreen = () => {
     ],
     [books.members, me],
   )
+  const isSought = nameMatcher(query)
+  const found = people.filter(({ id }) => isSought(names[id]))
   const mayInvite = may(house, me, 'managePeople')
   const opened = openId ? books.members[openId] : undefined
 
@@ -48,7 +55,7 @@ export const PeopleScreen = () => {
         isPending={pendingIds.has(item.id)}
         hasPermissions={hasPermissions}
         first={index === 0}
-        last={index === people.length - 1}
+        last={index === found.length - 1}
         onOpen={mayInvite || item.id === me.id ? setOpenId : undefined}
       />
     )
@@ -58,27 +65,35 @@ export const PeopleScreen = () => {
     <>
       <FlatList
         {...listStyles}
-        data={people}
+        data={found}
+        keyboardShouldPersistTaps="handled"
         renderItem={renderRow}
         ListHeaderComponent={
           <>
             <PendingRequests />
-            {mayInvite && (
-              <Button
-                kind="secondary"
-                icon="list"
-                label={t('people.paste')}
-                onPress={() => setPasting(true)}
+            {mayInvite && <InviteCard house={house} />}
+            {(people.length > SEARCH_PAST || query !== '') && (
+              <Field
+                label={t('today.search')}
+                hint={found.length ? undefined : t('today.nobodyFound')}
+                autoCorrect={false}
+                returnKeyType="search"
+                value={query}
+                onChangeText={setQuery}
               />
             )}
-            {mayInvite ? (
-              <InviteCard house={house} />
-            ) : (
-              <RequestAccess permission="managePeople" />
-            )}
-            <Text variant="heading" role="heading" style={styles.heading}>
-              {t('people.count', { count: people.length })}
-            </Text>
+            <View style={styles.heading}>
+              <Text variant="heading" role="heading">
+                {t('people.count', { count: people.length })}
+              </Text>
+              {mayInvite && (
+                <Button
+                  kind="plain"
+                  label={t('people.paste')}
+                  onPress={() => setPasting(true)}
+                />
+              )}
+            </View>
           </>
         }
         ListFooterComponent={
@@ -90,7 +105,14 @@ export const PeopleScreen = () => {
 
               <FormerMembers onOpen={({ id }) => setOpenId(id)} />
             </View>
-          ) : null
+          ) : (
+            <View style={styles.footer}>
+              <Text variant="caption" style={styles.hint}>
+                {t('people.cannotInvite')}
+              </Text>
+              <RequestAccess permission="managePeople" />
+            </View>
+          )
         }
       />
       {mayInvite && (
@@ -110,7 +132,14 @@ export const PeopleScreen = () => {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: 4, paddingBottom: 8 },
+  heading: {
+    minHeight: 32,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingStart: 4,
+  },
   footer: { gap: 16 },
   hint: { paddingHorizontal: 4, paddingTop: 8 },
 })

@@ -1,21 +1,24 @@
-import { may } from '@mess/shared/commands/access'
-import { unfilledDays } from '@mess/shared/ledger/attendance'
-import type { Day } from '@mess/shared/ledger/dates'
-import { useMemo } from 'react'
+import { monthOf, type Day, type MonthId } from '@mess/shared/ledger/dates'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '../../components/Banner'
 import { useFormat } from '../../hooks/useFormat'
-import { useHouse } from '../../hooks/useHouse'
+import { useMissedDays } from './useMissedDays'
 
-export const MissedDays = ({ onOpen }: { onOpen: (date: Day) => void }) => {
+interface MissedDaysProps {
+  /** Leaves out the days of any other month. */
+  monthId?: MonthId
+  onOpen(date: Day): void
+}
+
+export const MissedDays = ({
+  monthId,
+  onOpen,
+}: MissedDaysProps): ReactElement | null => {
   const { t } = useTranslation()
   const format = useFormat()
-  const { books, house, me, today } = useHouse()
-  const mayFill = may(house, me, 'mealEdit')
-  const days = useMemo(
-    () =>
-      mayFill ? unfilledDays(books, books.house.currentMonthId, today) : [],
-    [books, mayFill, today],
+  const days = useMissedDays().filter(
+    (day) => !monthId || monthOf(day) === monthId,
   )
   const [first] = days
   if (!first) return null

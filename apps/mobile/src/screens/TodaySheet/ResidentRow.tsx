@@ -1,12 +1,16 @@
-import { dayInZone, type Day, type Instant } from '@mess/shared/ledger/dates'
+import { dayInZone, type Day } from '@mess/shared/ledger/dates'
 import type { Books } from '@mess/shared/ledger/books'
 import { cellAt, isAway, usualOf } from '@mess/shared/ledger/meals'
 import { SLOTS, type Member, type Slot } from '@mess/shared/ledger/rows'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { Badge } from '../../components/Badge'
+import { Icon } from '../../components/Icon'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
+import { useStampWords } from '../../hooks/useStampWords'
+import { pressedStyle } from '../../theme/metrics'
 import { Stepper, type Direction } from './Stepper'
 import { useStyles } from './styles'
 
@@ -17,6 +21,8 @@ interface Props {
   isMe: boolean
   date: Day
   onStep?: (member: Member, slot: Slot, direction: Direction) => unknown
+  /** Called for a tap on a row that has no `onStep`. */
+  onRefused: () => void
 }
 
 export const ResidentRow = ({
@@ -26,11 +32,13 @@ export const ResidentRow = ({
   isMe,
   date,
   onStep,
-}: Props) => {
-  const { t, i18n } = useTranslation()
+  onRefused,
+}: Props): ReactElement => {
+  const { t } = useTranslation()
   const styles = useStyles()
   const format = useFormat()
   const { timeZone } = books.house
+  const stampWords = useStampWords(timeZone)
   const usual = usualOf(books.house, member, date)
   const away = isAway(member, date)
   const meals = SLOTS.map((slot) => ({
@@ -39,23 +47,14 @@ export const ResidentRow = ({
     cell: cellAt(books, { memberId: member.id, date, slot }),
   }))
 
-  const timeOf = (instant: Instant): string => {
-    const day = dayInZone(instant, timeZone)
-    const time = new Date(instant).toLocaleTimeString(i18n.language, {
-      hour: 'numeric',
-      minute: '2-digit',
-      timeZone,
-    })
-    return day === date ? time : `${format.day(day)} ${time}`
-  }
-
-  return (
+  const row = (
     <View role="group" aria-label={name} style={styles.resident}>
       <View style={[styles.line, styles.inset]}>
         <Text strong style={styles.grow}>
           {isMe ? t('common.you', { name }) : name}
         </Text>
         {away && <Badge label={t('today.away')} />}
+        {!onStep && <Icon name="lock" size={14} tone="muted" />}
       </View>
       <View style={styles.meals}>
         {meals.map(({ slot, meal, cell }) => {
@@ -87,14 +86,30 @@ export const ResidentRow = ({
             tone="warning"
             style={styles.inset}
           >
-            {t('today.lowered', {
-              meal,
-              from: format.count(cell.loweredFrom),
-              time: timeOf(cell.updatedAt),
-            })}
+            {t(
+              dayInZone(cell.updatedAt, timeZone) === date
+                ? 'today.lowered'
+                : 'today.loweredOn',
+              {
+                meal,
+                from: format.count(cell.loweredFrom),
+                ...stampWords(cell.updatedAt),
+              },
+            )}
           </Text>
         ) : null,
       )}
     </View>
+  )
+  if (onStep) return row
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint={t('today.lockedHint')}
+      onPress={onRefused}
+      style={({ pressed }) => pressed && pressedStyle}
+    >
+      {row}
+    </Pressable>
   )
 }

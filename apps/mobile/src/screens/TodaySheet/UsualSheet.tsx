@@ -5,10 +5,10 @@ import { awayCells } from '@mess/shared/ledger/attendance'
 import { SLOTS, type House, type Member } from '@mess/shared/ledger/rows'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { MemberChooser } from '../../components/MemberChooser'
+import { RequestAccess } from '../../components/RequestAccess'
 import { Row } from '../../components/Row'
 import { Section } from '../../components/Section'
 import { Sheet } from '../../components/Sheet'
@@ -144,7 +144,8 @@ export const UsualSheet = ({ onClose }: { onClose: () => void }) => {
               />
             ))}
           </Card>
-          <Banner icon="lock" text={t('today.usual.locked')} />
+          <Text tone="muted">{t('today.usual.locked')}</Text>
+          <RequestAccess permission="mealEdit" />
         </>
       )}
       {isManager(house, me) && (

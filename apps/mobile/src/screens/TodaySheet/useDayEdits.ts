@@ -1,4 +1,4 @@
-import { may, mealNeed } from '@mess/shared/commands/access'
+import { may, mealNeed, type Need } from '@mess/shared/commands/access'
 import type { TypedCall } from '@mess/shared/commands/registry'
 import { servingOf, usualFill } from '@mess/shared/ledger/attendance'
 import type { Books } from '@mess/shared/ledger/books'
@@ -22,8 +22,18 @@ interface Outcome {
   undo?: (() => Promise<void>) | null
 }
 
-/** One day's edits. Their outcome is kept here, since the sheet covers the undo bar. */
-export const useDayEdits = (date: Day) => {
+export interface DayEdits {
+  outcome: Outcome | null
+  canFill: boolean
+  needFor(memberId: string): Need
+  mayEdit(memberId: string): boolean
+  fill(): Promise<void>
+  step(member: Member, slot: Slot, direction: Direction): Promise<void>
+  undo(): Promise<void>
+}
+
+/** One day's edits. The last one can be undone for as long as its day is on show. */
+export const useDayEdits = (date: Day): DayEdits => {
   const { t } = useTranslation()
   const format = useFormat()
   const problemText = useProblemText()

@@ -1,0 +1,5 @@
+import type { ViewStyle } from 'react-native'
+import type { Clearance } from './scrolling'
+
+export const focusClearance = ({ top, bottom }: Clearance): ViewStyle =>
+  ({ scrollPaddingTop: top, scrollPaddingBottom: bottom }) as ViewStyle
