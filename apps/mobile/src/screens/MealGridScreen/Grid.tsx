@@ -54,7 +54,7 @@ export const Grid = ({
   const { books, me, names, today, monthId, entryDay, isClosed } = view
   const memberIds = useMemberIds(view, query)
   const scroller = useRef<Scroller>(null)
-  useEffect(() => scroller.current?.toTop(), [query])
+  useEffect(() => void scroller.current?.toTop(), [query])
 
   const month = useMemo(() => daysOf(monthId), [monthId])
   const viewport = useViewport(size, month.length, month.indexOf(entryDay))

@@ -79,7 +79,7 @@ export const TodaySheet = ({ date: asked, onClose }: Props): ReactElement => {
       {(residents.length > SEARCH_PAST || query !== '') && (
         <Field
           label={t('today.search')}
-          value={query}
+          // Uncontrolled: a value reaches a sheet a frame late, and would drop letters.
           onChangeText={setQuery}
           autoCorrect={false}
           returnKeyType="search"
