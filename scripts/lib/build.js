@@ -2,6 +2,7 @@ import { mkdirSync, renameSync, rmSync } from 'node:fs'
 import { join } from 'node:path'
 import { install } from './install.js'
 import { readJson, ROOT, runExpo } from './run.js'
+import { writeServiceWorker } from './serviceWorker.js'
 import { whenStale } from './stale.js'
 
 export const CLI = join(ROOT, 'dist', 'cli.js')
@@ -53,6 +54,7 @@ const buildWeb = () =>
       name: 'web',
       inputs: [
         ...COMMON_INPUTS,
+        'scripts/lib/serviceWorker.js',
         ...[
           'app.config.ts',
           'assets',
@@ -65,7 +67,7 @@ const buildWeb = () =>
       ],
       outputs: ['dist/web/index.html'],
     },
-    () => {
+    async () => {
       console.log('Building the web app. The first time takes about a minute.')
       // Built aside, so that a running server keeps its files until the end.
       const draft = join(ROOT, '.cache', `web-${process.pid}`)
@@ -74,6 +76,7 @@ const buildWeb = () =>
           // The web app talks to the server that serves it.
           EXPO_PUBLIC_API_URL: undefined,
         })
+        await writeServiceWorker(draft)
         mkdirSync(join(ROOT, 'dist'), { recursive: true })
         rmSync(WEB, { recursive: true, force: true })
         renameSync(draft, WEB)

@@ -3,17 +3,25 @@ import { createClient, type Client } from '@mess/shared/api/client'
 import type { Session } from '@mess/shared/api/protocol'
 import { Refusal } from '@mess/shared/commands/refusal'
 import { IDLE_STATE, SyncEngine } from '@mess/shared/sync/engine'
-import { ownerPrefix } from '@mess/shared/sync/shelf'
+import { createQueue, ownerPrefix } from '@mess/shared/sync/shelf'
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { t } from 'i18next'
 import { phonePorts } from '../platform/ports'
-import { secrets } from '../platform/secrets'
 import { canChooseServer, defaultServer } from '../platform/server'
+import { onOtherTabWrite } from '../platform/tabs'
 import { accountChanged } from './account'
 import { store } from './store'
+import {
+  dropSession,
+  keepSession,
+  readSession,
+  SESSION_KEY,
+} from './storedSession'
 import { synced } from './sync'
 import { monthViewed, themeChosen, toastSet, type ThemeChoice } from './ui'
 
 interface Connection {
+  token: string
   client: Client
   engine: SyncEngine
   /** Where this user's last open house and list of houses are kept. */
@@ -21,10 +29,11 @@ interface Connection {
   listKey: string
 }
 
-const SESSION_KEY = 'session'
 const THEME_KEY = 'theme'
 
 let current: Connection | null = null
+/** One account has left the storage before the next takes it up. */
+const inTurn = createQueue()
 
 /** The signed-in user's client and sync engine. */
 export const connection = (): Connection => {
@@ -40,8 +49,8 @@ const disconnect = async (hasExpired: boolean): Promise<void> => {
   store.dispatch(synced(IDLE_STATE))
   store.dispatch(toastSet(null))
   store.dispatch(monthViewed(null))
-  await Promise.all([
-    secrets.removeItem(SESSION_KEY),
+  await Promise.allSettled([
+    dropSession(ended.token),
     ended.engine.stop({ forget: true }),
   ])
 }
@@ -51,7 +60,9 @@ const connect = async (server: string, session: Session): Promise<void> => {
     server,
     token: session.token,
     onUnauthenticated: () => {
-      if (current?.client === client) void disconnect(true)
+      void inTurn(async () => {
+        if (current?.client === client) await disconnect(true)
+      })
     },
   })
   const engine = new SyncEngine({
@@ -63,33 +74,53 @@ const connect = async (server: string, session: Session): Promise<void> => {
   })
   const owner = ownerPrefix(server, session.user.id)
   current = {
+    token: session.token,
     client,
     engine,
     houseKey: `house|${owner}`,
     listKey: `cache|${owner}houses`,
   }
-  const houseId = await AsyncStorage.getItem(current.houseKey)
+  const stored = await AsyncStorage.getItem(current.houseKey).catch(() => null)
+  const houseId = stored || null
   store.dispatch(
     accountChanged({ server, session, houseId, hasExpired: false }),
   )
   await engine.open(houseId)
 }
 
-export const signIn = async (
-  server: string,
-  session: Session,
-): Promise<void> => {
-  await secrets.setItem(SESSION_KEY, JSON.stringify({ server, session }))
-  await connect(server, session)
-}
+/** With full storage the user is still let in, until the app is closed. */
+export const signIn = (server: string, session: Session): Promise<void> =>
+  inTurn(async () => {
+    await disconnect(false)
+    const isKept = await keepSession({ server, session })
+    await connect(server, session)
+    if (!isKept) store.dispatch(toastSet({ text: t('sync.notRemembered') }))
+  })
 
 /** Unsent entries stay on the phone for this user's next sign-in. */
-export const signOut = async (): Promise<void> => {
-  const { client } = connection()
-  const ended = disconnect(false)
-  logOut(client).catch(() => {})
-  await ended
-}
+export const signOut = (): Promise<void> =>
+  inTurn(async () => {
+    const client = current?.client
+    await disconnect(false)
+    if (client) logOut(client).catch(() => {})
+  })
+
+/** Takes up the stored session, which the last run or another tab left. */
+const followStored = (): Promise<void> =>
+  inTurn(async () => {
+    const stored = await readSession()
+    if (stored?.session.token === current?.token) return
+    await disconnect(false)
+    if (!stored) return
+    await connect(
+      canChooseServer ? stored.server : defaultServer(),
+      stored.session,
+    )
+  })
+
+onOtherTabWrite((key) => {
+  if (key === null || key === SESSION_KEY) void followStored()
+})
 
 export const openHouse = async (houseId: string | null): Promise<void> => {
   const { engine, houseKey } = connection()
@@ -106,19 +137,10 @@ export const chooseTheme = (theme: ThemeChoice): void => {
 
 /** Picks up where the last run stopped, with no wait for the network. */
 export const restore = async (): Promise<void> => {
-  const [stored, theme] = await Promise.all([
-    secrets.getItem(SESSION_KEY).catch(() => null),
-    AsyncStorage.getItem(THEME_KEY),
-  ])
+  store.dispatch(accountChanged({ server: defaultServer() }))
+  const theme = await AsyncStorage.getItem(THEME_KEY).catch(() => null)
   if (theme) store.dispatch(themeChosen(theme as ThemeChoice))
-  if (stored) {
-    const { server, session } = JSON.parse(stored) as {
-      server: string
-      session: Session
-    }
-    await connect(canChooseServer ? server : defaultServer(), session)
-  } else {
-    store.dispatch(accountChanged({ server: defaultServer() }))
-  }
-  store.dispatch(accountChanged({ isRestored: true }))
+  await followStored().finally(() =>
+    store.dispatch(accountChanged({ isRestored: true })),
+  )
 }

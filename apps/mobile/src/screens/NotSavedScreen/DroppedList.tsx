@@ -1,4 +1,5 @@
 import type { Dropped } from '@mess/shared/sync/dropped'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
@@ -7,7 +8,7 @@ import { Text } from '../../components/Text'
 import { useMake } from '../../hooks/useMake'
 import { problemIn } from '../../hooks/useProblemText'
 import { connection } from '../../store/connection'
-import { describeDropped } from './describe'
+import { describeDropped } from './describeDropped'
 import { Summary } from './Summary'
 import { useWording } from './useWording'
 
@@ -15,7 +16,7 @@ interface Props {
   dropped: Dropped
 }
 
-export const DroppedList = ({ dropped }: Props) => {
+export const DroppedList = ({ dropped }: Props): ReactElement => {
   const { t } = useTranslation()
   const { report } = useMake()
   const wording = useWording()

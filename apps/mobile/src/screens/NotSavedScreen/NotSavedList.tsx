@@ -1,28 +1,34 @@
-import { dependantsOf, type OutboxEntry } from '@mess/shared/sync/outbox'
-import { StyleSheet, View } from 'react-native'
-import { describeCall } from './describe'
+import { groupRefused } from '@mess/shared/refused/groups'
+import type { OutboxEntry } from '@mess/shared/sync/outbox'
+import { useMemo, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Section } from '../../components/Section'
 import { RefusedCard } from './RefusedCard'
-import { useWording } from './useWording'
 
 interface Props {
   entries: readonly OutboxEntry[]
 }
 
+const PAGE = 20
+
 /** Needs no open house, so it also serves one that the user has lost. */
-export const NotSavedList = ({ entries }: Props) => {
-  const wording = useWording()
+export const NotSavedList = ({ entries }: Props): ReactElement => {
+  const { t } = useTranslation()
+  const groups = useMemo(() => groupRefused(entries), [entries])
+  const [shown, setShown] = useState(PAGE)
   return (
-    <View style={styles.list}>
-      {entries.map((entry) => (
-        <RefusedCard
-          key={entry.id}
-          entry={entry}
-          description={describeCall(wording, entry)}
-          dependants={dependantsOf(entries, entry).length}
-        />
+    <Section title={t('sync.heading')}>
+      {groups.slice(0, shown).map((group) => (
+        <RefusedCard key={group.causes[0].id} group={group} />
       ))}
-    </View>
+      {groups.length > shown && (
+        <Button
+          kind="plain"
+          label={t('sync.showMore')}
+          onPress={() => setShown(shown + PAGE)}
+        />
+      )}
+    </Section>
   )
 }
-
-const styles = StyleSheet.create({ list: { gap: 8 } })

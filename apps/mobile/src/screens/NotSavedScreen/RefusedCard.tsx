@@ -1,66 +1,94 @@
-import type { OutboxEntry } from '@mess/shared/sync/outbox'
+import type { RefusedGroup } from '@mess/shared/refused/groups'
+import { wayOn } from '@mess/shared/refused/ways'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
+import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
+import { RequestAccess } from '../../components/RequestAccess'
 import { Text } from '../../components/Text'
-import { problemIn, useProblemText } from '../../hooks/useProblemText'
-import { connection } from '../../store/connection'
-import { useAppDispatch } from '../../store/store'
-import { toastSet } from '../../store/ui'
-import type { Description } from './describe'
+import { useProblemText } from '../../hooks/useProblemText'
+import { makeStyles } from '../../theme/useTheme'
+import { describeCalls } from './describeGroup'
+import { DiscardButton } from './DiscardButton'
 import { Summary } from './Summary'
+import { useWaysOn } from './useWaysOn'
+import { useWording } from './useWording'
+import { WayOn } from './WayOn'
 
 interface Props {
-  entry: OutboxEntry
-  description: Description
-  /** How many other refused entries are retried or discarded with this one. */
-  dependants: number
+  group: RefusedGroup
 }
 
-export const RefusedCard = ({ entry, description, dependants }: Props) => {
+export const RefusedCard = ({ group }: Props): ReactElement => {
   const { t } = useTranslation()
-  const dispatch = useAppDispatch()
+  const styles = useStyles()
   const problemText = useProblemText()
+  const wording = useWording()
+  const steps = useWaysOn(group)
+  const { causes, dependants } = group
+  const { refusal } = causes[0]
+  const way = wayOn(wording.books, group)
 
-  const announce = async (work: Promise<void>, done: string) => {
-    const text = await work.then(
-      () => done,
-      (error) => problemText(problemIn(error)),
-    )
-    dispatch(toastSet({ text }))
+  const reason = (): string => {
+    if (way.kind === 'settled') return t('sync.settled')
+    if (way.kind === 'compare') return problemText('stale_version')
+    if (way.kind === 'move' || way.kind === 'late') {
+      return problemText('month_closed')
+    }
+    if (refusal?.code === 'house_not_found') return t('sync.removed')
+    return refusal ? problemText(refusal) : ''
   }
-  const handleRetry = () =>
-    announce(connection().engine.retry(entry.id), t('sync.retrying'))
-  const handleDiscard = () =>
-    announce(connection().engine.discard(entry.id), t('sync.discarded'))
+  const summaries = (calls: typeof dependants): ReactElement[] =>
+    describeCalls(wording, calls).map((description, index) => (
+      <Summary key={index} {...description} />
+    ))
 
   return (
-    <Card padded>
-      <Summary {...description} />
-      {entry.refusal && <Text tone="owes">{problemText(entry.refusal)}</Text>}
-      {dependants > 0 && (
-        <Text variant="caption">
-          {t('sync.dependants', { count: dependants })}
-        </Text>
-      )}
-      <View style={styles.actions}>
-        <View style={styles.action}>
+    <View testID="refused">
+      <Card padded>
+        {summaries(causes)}
+        <Text tone={way.kind === 'settled' ? 'muted' : 'owes'}>{reason()}</Text>
+        {dependants.length > 0 && (
+          <View style={styles.dependants}>
+            <Text variant="caption">
+              {t('sync.dependants', { count: dependants.length })}
+            </Text>
+            {summaries(dependants)}
+          </View>
+        )}
+        {steps.problem?.permission ? (
+          <RequestAccess permission={steps.problem.permission} />
+        ) : (
+          steps.problem && (
+            <Banner icon="alert-circle" text={problemText(steps.problem)} />
+          )
+        )}
+        <WayOn group={group} way={way} steps={steps} />
+        {way.kind === 'compare' && (
           <Button
-            kind="danger"
-            label={t('common.discard')}
-            onPress={handleDiscard}
+            kind="secondary"
+            label={t('sync.compare.keep')}
+            onPress={() => steps.discard(t('sync.compare.keptTheirs'))}
           />
-        </View>
-        <View style={styles.action}>
-          <Button label={t('common.retry')} onPress={handleRetry} />
-        </View>
-      </View>
-    </Card>
+        )}
+        {way.kind !== 'compare' && way.kind !== 'settled' && (
+          <DiscardButton
+            count={causes.length + dependants.length}
+            onDiscard={() => steps.discard(t('sync.discarded'))}
+          />
+        )}
+      </Card>
+    </View>
   )
 }
 
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: 8 },
-  action: { flex: 1 },
-})
+const useStyles = makeStyles((colors) => ({
+  dependants: {
+    gap: 8,
+    paddingStart: 12,
+    borderStartWidth: 2,
+    borderColor: colors.separator,
+  },
+}))

@@ -4,15 +4,17 @@ import { ledgerOf, type Books, type ById } from '@mess/shared/ledger/books'
 import type { MonthId } from '@mess/shared/ledger/dates'
 import type { Hundredths } from '@mess/shared/ledger/money'
 import {
-  ENTRY_TABLES,
   type Deposit,
   type EntryTable,
+  SLOTS,
+  type Member,
   type Permission,
   type Receipt,
   type SpecialMeal,
   type Utility,
 } from '@mess/shared/ledger/rows'
 import type { english } from '@mess/shared/locales/english'
+import { entryCommandOf } from '@mess/shared/refused/ways'
 import type { Dropped } from '@mess/shared/sync/dropped'
 import type { TFunction } from 'i18next'
 import type { Format } from '../../hooks/useFormat'
@@ -36,7 +38,11 @@ type Verb = keyof typeof english.sync.verbs
 type EntryFields = Partial<Receipt & Deposit & Utility & SpecialMeal>
 
 /** The fields worth showing, across the inputs of all other commands. */
-interface OtherFields {
+interface OtherFields extends Partial<
+  Pick<Member, 'usual' | 'away' | 'sharesUtilities'>
+> {
+  cash?: { amount: Hundredths }
+  note?: string
   id?: string
   ids?: string[]
   memberId?: string | null
@@ -50,8 +56,6 @@ interface OtherFields {
   cells?: Cell[]
   balances?: { memberId: string; amount: Hundredths }[]
 }
-
-const MAX_LINES = 6
 
 const TITLES: Partial<Record<CommandName, keyof typeof english.sync.commands>> =
   {
@@ -71,7 +75,7 @@ const TITLES: Partial<Record<CommandName, keyof typeof english.sync.commands>> =
     'notices.read': 'noticeRead',
   }
 
-const line = (...parts: (string | false | null | undefined)[]): string =>
+export const line = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ')
 
 export const describeCell = (
@@ -106,9 +110,32 @@ export const describeEntry = (
         entry.paidFrom === 'pocket' && t('sync.ownPocket'),
       ),
       entry.note ?? entry.items?.map(({ name }) => name).join(', ') ?? '',
+      ...(entry.participants ?? []).map(({ memberId, portions }) =>
+        line(names[memberId], format.count(portions)),
+      ),
     ].filter(Boolean),
   }
 }
+
+const planLines = (
+  { t, format }: Wording,
+  { usual, away, sharesUtilities }: OtherFields,
+): string[] => [
+  usual === null ? t('sync.houseUsual') : '',
+  ...(usual ? SLOTS : []).map((slot) =>
+    t('sync.usual', {
+      slot: t(`common.slots.${slot}`),
+      value: format.count(usual?.[slot] ?? 0),
+    }),
+  ),
+  away === null ? t('sync.notAway') : '',
+  away
+    ? t('sync.away', { from: format.day(away.from), to: format.day(away.to) })
+    : '',
+  sharesUtilities === undefined
+    ? ''
+    : t(sharesUtilities ? 'sync.shares' : 'sync.sharesNot'),
+]
 
 const linesOf = (wording: Wording, input: OtherFields): string[] => {
   const { t, format, names } = wording
@@ -120,8 +147,12 @@ const linesOf = (wording: Wording, input: OtherFields): string[] => {
       input.date && format.day(input.date),
       permissions?.map((one) => t(`common.permissions.${one}`)).join(', '),
       permissions?.length === 0 && t('sync.noPermissions'),
-      input.text,
+      input.text ?? input.note,
     ),
+    ...planLines(wording, input),
+    input.cash
+      ? t('sync.cash', { amount: format.money(input.cash.amount) })
+      : '',
     ...(input.cells ?? []).map((cell) => describeCell(wording, cell)),
     ...(input.people ?? []).map(({ displayName }) => displayName),
     ...(input.ids ?? []).map((id) => names[id] ?? ''),
@@ -137,9 +168,9 @@ export const describeCall = (
   { name, input }: Call,
 ): Description => {
   const { t, books } = wording
-  const [group, verb] = name.split('.')
-  const table = ENTRY_TABLES.find((one) => one === group)
-  if (table) {
+  const command = entryCommandOf(name)
+  if (command) {
+    const { table, verb } = command
     // An edit or a delete carries only what changes; the books have the rest.
     const ledger = books && ledgerOf(books, input.monthId as MonthId)
     const stored = ledger?.[table][input.id as string]
@@ -151,47 +182,8 @@ export const describeCall = (
     )
   }
   const title = TITLES[name as CommandName]
-  const lines = linesOf(wording, input)
-  const hidden = lines.length - MAX_LINES
   return {
     title: title ? t(`sync.commands.${title}`) : t('sync.otherChange'),
-    lines:
-      hidden > 1
-        ? [...lines.slice(0, MAX_LINES), t('sync.more', { count: hidden })]
-        : lines,
+    lines: linesOf(wording, input),
   }
-}
-
-export const describeDropped = (
-  known: Wording,
-  dropped: Dropped,
-): Description[] => {
-  const wording = { ...known, names: { ...dropped.members, ...known.names } }
-  const { t, format } = wording
-  const groups: Description[] = [
-    {
-      title: t('sync.commands.peopleAdded'),
-      lines: Object.values(dropped.members),
-    },
-    {
-      title: t('sync.commands.meals'),
-      lines: dropped.cells.map((cell) => describeCell(wording, cell)),
-    },
-  ]
-  return [
-    ...dropped.reopenedMonths.map((id) => ({
-      title: t('sync.dropped.month', { month: format.month(id) }),
-      lines: [],
-    })),
-    ...dropped.entries.map(({ table, row }) => {
-      const written = row.version > 1 ? 'edit' : 'add'
-      return describeEntry(
-        wording,
-        table,
-        row.deleted ? 'delete' : written,
-        row,
-      )
-    }),
-    ...groups.filter(({ lines }) => lines.length),
-  ]
 }

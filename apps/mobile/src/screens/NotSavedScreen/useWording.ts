@@ -12,8 +12,11 @@ import type { Wording } from './describe'
 const refusedNames = memoised((entries: readonly OutboxEntry[]) =>
   Object.fromEntries(
     entries
-      .filter(({ name }) => name === 'members.add')
-      .map(({ input }) => input as InputOf<'members.add'>)
+      .flatMap(({ name, input }) => {
+        if (name === 'members.add') return [input as InputOf<'members.add'>]
+        if (name !== 'members.addMany') return []
+        return (input as InputOf<'members.addMany'>).people
+      })
       .map(({ id, displayName }) => [id, displayName]),
   ),
 )
