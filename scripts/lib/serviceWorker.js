@@ -2,7 +2,12 @@ import { join } from 'node:path'
 import { StepError } from './run.js'
 
 /** The addresses that the server answers with the app. All others are its API. */
-const APP_PATHS = [/^\/(\?|$)/, /^\/app([/?]|$)/, /^\/join\//]
+const APP_PATHS = [
+  /^\/(\?|$)/,
+  /^\/app([/?]|$)/,
+  /^\/join\//,
+  /^\/reset([/?]|$)/,
+]
 
 /** Writes `sw.js`, which keeps every file of the web export for use offline. */
 export const writeServiceWorker = async (folder) => {

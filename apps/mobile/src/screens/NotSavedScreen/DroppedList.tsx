@@ -1,6 +1,7 @@
 import type { Dropped } from '@mess/shared/sync/dropped'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { Section } from '../../components/Section'
@@ -29,9 +30,11 @@ export const DroppedList = ({ dropped }: Props): ReactElement => {
     <Section title={t('sync.dropped.title')}>
       <Card padded>
         <Text tone="warning">{t('sync.dropped.text')}</Text>
-        {describeDropped(wording, dropped).map((description, index) => (
-          <Summary key={index} {...description} />
-        ))}
+        <View testID="dropped" style={styles.list}>
+          {describeDropped(wording, dropped).map((description, index) => (
+            <Summary key={index} {...description} />
+          ))}
+        </View>
         <Button
           kind="secondary"
           label={t('sync.dropped.dismiss')}
@@ -41,3 +44,5 @@ export const DroppedList = ({ dropped }: Props): ReactElement => {
     </Section>
   )
 }
+
+const styles = StyleSheet.create({ list: { gap: 12 } })
