@@ -184,6 +184,32 @@ for (const [choice, amount] of [
   })
 }
 
+test('two people open one receipt: the 450 is shown, and outlasts the new date', async ({
+  page,
+  baseURL,
+}) => {
+  const mess = await newMess(baseURL)
+  const id = await mess.addReceipt(40000)
+  await mess.asha.open(page)
+  await openReceipt(page, '400')
+  await page.getByRole('radio', { name: 'Sun, Mar 2', exact: true }).click()
+  await mess.asha.make('PATCH', `/months/${mess.monthId}/bazar/${id}`, {
+    baseVersion: 1,
+    amount: 45000,
+  })
+  await expect(page.getByText('৳450.00').first()).toBeAttached()
+  await button(page, 'Save').click()
+  await button(page, 'Keep editing').click()
+  await expect(field(page, 'Total')).toHaveValue(/^400/)
+  await button(page, 'Save').click()
+  await expect(page.getByTestId('theirs')).toContainText([/450/, /Mar 1$/])
+  await expect(page.getByTestId('mine')).toContainText([/450/, /Mar 2$/])
+  await button(page, 'Redo my change').click()
+  await expect
+    .poll(async () => (await mess.events('bazar'))[0].after)
+    .toMatchObject({ amount: 45000, date: '2025-03-02' })
+})
+
 test('what someone entered before being removed waits on the House Picker', async ({
   page,
   baseURL,

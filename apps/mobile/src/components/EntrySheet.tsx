@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { EntryActions } from '../hooks/useEntryForm'
 import { useProblemText } from '../hooks/useProblemText'
+import { MARGIN } from '../theme/metrics'
 import { Banner } from './Banner'
 import { Button } from './Button'
+import { ConflictChoices } from './ConflictChoices'
 import { Sheet } from './Sheet'
 import { Text } from './Text'
+import { VersionComparison } from './VersionComparison'
 
 interface Props {
   title: string
@@ -32,6 +35,7 @@ export const EntrySheet = ({
   const problemText = useProblemText()
   const { dirty, problem, doubt, save, saveAnyway, keepEditing, remove } =
     actions
+  const { conflict, redo } = actions
 
   // "Keep editing" takes Save's place, so a double tap cannot answer yes.
   const question = (
@@ -45,6 +49,16 @@ export const EntrySheet = ({
         onPress={saveAnyway}
       />
       <Button label={t('common.keepEditing')} onPress={keepEditing} />
+    </>
+  )
+  const choices = (
+    <>
+      <ConflictChoices onRedo={redo} onKeepTheirs={onClose} />
+      <Button
+        kind="plain"
+        label={t('common.keepEditing')}
+        onPress={keepEditing}
+      />
     </>
   )
   const buttons = (
@@ -73,14 +87,23 @@ export const EntrySheet = ({
       title={title}
       onClose={onClose}
       dirty={dirty}
-      footer={doubt ? question : buttons}
+      footer={conflict ? choices : doubt ? question : buttons}
     >
-      {children}
+      {conflict && (
+        <>
+          <Banner icon="alert-circle" text={problemText('stale_version')} />
+          <VersionComparison {...conflict} />
+        </>
+      )}
+      {/* Hidden, not removed, so that the fields keep what was typed. */}
+      <View style={conflict ? styles.hidden : styles.fields}>{children}</View>
     </Sheet>
   )
 }
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  fields: { gap: MARGIN },
+  hidden: { display: 'none' },
   save: { flexGrow: 1 },
 })

@@ -1,3 +1,4 @@
+import type { Call } from '@mess/shared/commands/define'
 import type { Problem } from '@mess/shared/commands/refusal'
 import type { TypedCall } from '@mess/shared/commands/registry'
 import { ledgerOf, liveEntries } from '@mess/shared/ledger/books'
@@ -11,6 +12,7 @@ import {
   type MoneyTable,
 } from '@mess/shared/ledger/moneyEntries'
 import type { Entry } from '@mess/shared/ledger/rows'
+import { conflictOf, type Conflict } from '@mess/shared/refused/ways'
 import { useRef, useState } from 'react'
 import {
   useForm,
@@ -38,6 +40,9 @@ export interface EntryActions {
   problem: Problem | null
   /** Saving has stopped to ask this about an entry that may be a repeat. */
   doubt: string | null
+  /** Saving has stopped because someone else changed the entry first. */
+  conflict: Conflict | null
+  redo: () => Promise<void>
   save: () => Promise<void>
   saveAnyway: () => Promise<void>
   keepEditing: () => void
@@ -83,17 +88,23 @@ export const useEntryForm = <
   })
   const [problem, setProblem] = useState<Problem | null>(null)
   const [doubt, setDoubt] = useState<string | null>(null)
+  const [stale, setStale] = useState<Call[] | null>(null)
+  const conflict = stale && conflictOf(books, stale)
   const sent = useRef(false)
   const batchOf = (typed: Values) => toFields(typed) as unknown as Batch
 
   const send = async (verb: Verb, entries: Batch, inputs: object[]) => {
     if (sent.current) return
     sent.current = true
-    const calls = inputs.map((input) => ({ name: `${table}.${verb}`, input }))
+    const calls = inputs.map((input) => ({
+      name: `${table}.${verb}`,
+      input,
+    })) as Call[]
     const refusal = await make(calls as TypedCall[], words.done(verb, entries))
     if (!refusal) return onClose()
     sent.current = false
     setProblem(refusal)
+    setStale(refusal.code === 'stale_version' ? calls : null)
   }
 
   const add = (entries: Batch, confirmed: boolean) => {
@@ -118,6 +129,12 @@ export const useEntryForm = <
     return send('edit', entries, [input])
   }
 
+  const redo = async (): Promise<void> => {
+    if (!conflict?.redo.length) return onClose()
+    const inputs = conflict.redo.map(({ input }) => input)
+    await send('edit', [conflict.mine as MoneyEntry], inputs)
+  }
+
   const submit = async (confirmed: boolean): Promise<void> => {
     setProblem(null)
     setDoubt(null)
@@ -130,9 +147,14 @@ export const useEntryForm = <
     dirty: form.formState.isDirty,
     problem,
     doubt,
+    conflict,
+    redo,
     save: () => submit(false),
     saveAnyway: () => submit(true),
-    keepEditing: () => setDoubt(null),
+    keepEditing: () => {
+      setDoubt(null)
+      setStale(null)
+    },
     remove:
       opened &&
       (() =>

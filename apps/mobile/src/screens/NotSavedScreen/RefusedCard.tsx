@@ -4,7 +4,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Banner } from '../../components/Banner'
-import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { RequestAccess } from '../../components/RequestAccess'
 import { Text } from '../../components/Text'
@@ -66,13 +65,6 @@ export const RefusedCard = ({ group }: Props): ReactElement => {
           )
         )}
         <WayOn group={group} way={way} steps={steps} />
-        {way.kind === 'compare' && (
-          <Button
-            kind="secondary"
-            label={t('sync.compare.keep')}
-            onPress={() => steps.discard(t('sync.compare.keptTheirs'))}
-          />
-        )}
         {way.kind !== 'compare' && way.kind !== 'settled' && (
           <DiscardButton
             count={causes.length + dependants.length}

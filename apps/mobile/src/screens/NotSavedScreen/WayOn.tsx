@@ -5,6 +5,7 @@ import type { Way } from '@mess/shared/refused/ways'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
+import { ConflictChoices } from '../../components/ConflictChoices'
 import { RequestAccess } from '../../components/RequestAccess'
 import { Text } from '../../components/Text'
 import { VersionComparison } from '../../components/VersionComparison'
@@ -67,9 +68,9 @@ export const WayOn = ({ group, way, steps }: Props): ReactElement => {
       return (
         <>
           <VersionComparison {...way.conflict} />
-          <Button
-            label={t('sync.compare.redo')}
-            onPress={() =>
+          <ConflictChoices
+            onKeepTheirs={() => steps.discard(t('sync.compare.keptTheirs'))}
+            onRedo={() =>
               steps.replace(way.conflict.redo, t('sync.compare.redone'))
             }
           />
