@@ -1,6 +1,7 @@
 // `npm run check` runs every check; `npm run check -- lint types` runs those.
 import { join } from 'node:path'
 import { install } from './lib/install.js'
+import { checkPrebuild } from './lib/prebuild.js'
 import { main, ROOT, runExpo, runTool, StepError } from './lib/run.js'
 
 const TYPED = ['packages/shared', 'services/api', 'apps/mobile']
@@ -21,6 +22,7 @@ const CHECKS = {
       ...['--output-dir', join(ROOT, '.cache', 'phone-bundles')],
       ...BYTECODE_FLAGS,
     ]),
+  prebuild: checkPrebuild,
 }
 
 await main(async () => {

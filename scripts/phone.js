@@ -44,5 +44,9 @@ await main(async () => {
     await startApi()
     console.log(`The API is open to this network on port ${API_PORT}.`)
   }
+  // Offline, Expo cannot fetch the schema that tells it which settings are files.
+  console.log(
+    'Expo runs offline and may warn of "manifest assets". That only leaves the icon out of Expo Go.',
+  )
   runExpo(['start', ...process.argv.slice(2)])
 })
