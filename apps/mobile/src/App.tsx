@@ -4,18 +4,30 @@ import { useEffect, type ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider } from 'react-redux'
+import { CrashBoundary } from './components/CrashBoundary'
+import { useReminderUpkeep } from './hooks/useReminderUpkeep'
 import { Root } from './navigation/Root'
+import { startCrashReports } from './platform/crashes'
 import { restore } from './store/connection'
 import { store, useAppSelector } from './store/store'
 import { ThemeContext } from './theme/useTheme'
 
-const ThemedApp = (): ReactElement => (
-  <ThemeContext value={useAppSelector((state) => state.ui.theme)}>
-    <BottomSheetModalProvider>
-      <Root />
-    </BottomSheetModalProvider>
-  </ThemeContext>
-)
+startCrashReports()
+
+const ThemedApp = (): ReactElement => {
+  const theme = useAppSelector((state) => state.ui.theme)
+  useReminderUpkeep()
+  return (
+    <ThemeContext value={theme}>
+      {/* Sheets are drawn by the provider, outside their screen's boundary. */}
+      <CrashBoundary>
+        <BottomSheetModalProvider>
+          <Root />
+        </BottomSheetModalProvider>
+      </CrashBoundary>
+    </ThemeContext>
+  )
+}
 
 const App = (): ReactElement => {
   useEffect(() => void restore(), [])

@@ -18,6 +18,8 @@ export interface Format {
   weekday(day: Day): string
   /** "January 2027" */
   month(monthId: MonthId): string
+  /** "8:30 PM" for "20:30". */
+  time(time: string): string
 }
 
 const createFormat = (language: string, currency: string): Format => {
@@ -33,6 +35,11 @@ const createFormat = (language: string, currency: string): Format => {
     return (day: Day): string => format.format(noonOf(day))
   }
   const monthOfDay = dates({ month: 'long', year: 'numeric' })
+  const clock = new Intl.DateTimeFormat(language, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
+  })
   return {
     // Units and hundredths are formatted apart, so no amount becomes a fraction.
     money: (amount) => {
@@ -45,6 +52,7 @@ const createFormat = (language: string, currency: string): Format => {
     day: dates({ weekday: 'short', day: 'numeric', month: 'short' }),
     weekday: dates({ weekday: 'short' }),
     month: (monthId) => monthOfDay(dayIn(monthId, 1)),
+    time: (time) => clock.format(new Date(`2000-01-01T${time}:00Z`)),
   }
 }
 

@@ -17,6 +17,8 @@ import { PeopleScreen } from '../screens/PeopleScreen'
 import { SettingsScreen } from '../screens/SettingsScreen'
 import { StatementScreen } from '../screens/StatementScreen'
 import { useColors, useScheme } from '../theme/useTheme'
+import { guardScreen } from './guardScreen'
+import { HouseAlerts } from './HouseAlerts'
 import type { HouseRoutes } from './routes'
 import { SyncBadge } from './SyncBadge'
 import { Tabs } from './Tabs'
@@ -72,6 +74,7 @@ export const HouseStack = (): ReactElement => {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
+        screenLayout={guardScreen}
         screenOptions={({ navigation }) => ({
           headerTitleStyle: { fontSize: 17, fontWeight: '600' },
           // The stock arrow is an image, which a browser that is offline may lack.
@@ -99,6 +102,7 @@ export const HouseStack = (): ReactElement => {
           />
         ))}
       </Stack.Navigator>
+      <HouseAlerts />
     </NavigationContainer>
   )
 }

@@ -6,7 +6,9 @@ import { newId } from '../../src/platform/ids'
 import { signOut } from '../../src/store/connection'
 import { store } from '../../src/store/store'
 import { answer, resetNetwork, SERVER } from './network'
+import { resetNotifications } from './notifications'
 
+/** The fixed user, whom the stand-in server signs in with a fixed token. */
 export const ASHA = {
   id: newId(),
   displayName: 'Asha',
@@ -75,4 +77,5 @@ afterEach(async () => {
   if (store.getState().account.session) await act(signOut)
   await AsyncStorage.clear()
   resetNetwork()
+  resetNotifications()
 })

@@ -30,8 +30,9 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void kept.delete(key),
   }
 })
+jest.mock('expo-notifications', () => require('./notifications'))
 
-// Nothing leaves the process: requests go to `network.ts`, and sockets never open.
+// Nothing leaves the process: requests go to `network.ts`, sockets to `socket.ts`.
 jest.mock('@mess/shared/api/client', () => {
   const actual = jest.requireActual('@mess/shared/api/client')
   const { adapter } = require('./network')
@@ -40,9 +41,6 @@ jest.mock('@mess/shared/api/client', () => {
     createClient: (options) => actual.createClient({ ...options, adapter }),
   }
 })
-globalThis.WebSocket = class {
-  send() {}
-  close() {}
-}
+globalThis.WebSocket = require('./socket').ScriptedSocket
 
 configure({ asyncUtilTimeout: 20_000 })

@@ -1,6 +1,8 @@
 import * as z from 'zod'
 import type { Books } from '../ledger/books'
-import type { Notice, NoticeRead } from '../ledger/rows'
+import type { Instant } from '../ledger/dates'
+import { activeMembers } from '../ledger/roster'
+import type { Member, Notice, NoticeRead } from '../ledger/rows'
 import { demand } from './access'
 import { defineCommand, subjectIn, type Context } from './define'
 import * as field from './fields'
@@ -8,6 +10,35 @@ import { Refusal } from './refusal'
 
 export const pinnedNotice = (books: Books): Notice | undefined =>
   Object.values(books.notices).find((notice) => notice.pinned)
+
+/** The pinned notice, unless this member has opened it. */
+export const unreadNotice = (
+  books: Books,
+  memberId: string,
+): Notice | undefined => {
+  const notice = pinnedNotice(books)
+  const isRead = books.noticeReads[memberId]?.noticeId === notice?.id
+  return isRead ? undefined : notice
+}
+
+/** Newest first. */
+export const pastNotices = (books: Books): Notice[] =>
+  Object.values(books.notices)
+    .filter((notice) => !notice.pinned)
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
+
+export interface Reader {
+  member: Member
+  /** Null until they open the notice. */
+  readAt: Instant | null
+}
+
+/** Everyone now in the house, in joining order. */
+export const readersOf = (books: Books, noticeId: string): Reader[] =>
+  activeMembers(books.members).map((member) => {
+    const read = books.noticeReads[member.id]
+    return { member, readAt: read?.noticeId === noticeId ? read.readAt : null }
+  })
 
 const findNotice = (books: Books, id: string): Notice => {
   const notice = books.notices[id]
@@ -76,9 +107,11 @@ export const setNoticePinned = defineCommand({
     const { books } = context
     demand(context, 'manager')
     const before = findNotice(books, id)
+    const subject = subjectIn(books, 'notices', id)
+    if (before.pinned === pinned) return { subject, rows: {}, audit: null }
     const after = { ...before, pinned }
     return {
-      subject: subjectIn(books, 'notices', id),
+      subject,
       rows: {
         notices: withOthersDown(books, after),
         noticeReads: pinned ? [readBy(context, id)] : [],
@@ -99,9 +132,7 @@ export const readNotice = defineCommand({
   decide: (context, { id }) => {
     const { books, actor } = context
     const subject = subjectIn(books, 'noticeReads', id)
-    const isNews =
-      findNotice(books, id).pinned &&
-      books.noticeReads[actor.id]?.noticeId !== id
+    const isNews = findNotice(books, id) === unreadNotice(books, actor.id)
     if (!isNews) return { subject, rows: {}, audit: null }
     const after = readBy(context, id)
     return {
