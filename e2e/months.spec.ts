@@ -15,6 +15,19 @@ import {
   typeCount,
 } from './support/steps'
 
+const startLastMonth = async (page) => {
+  await signUp(page, 'Asha')
+  await button(page, 'Create a house').click()
+  await field(page, 'House name').fill('Flat 3B')
+  await field(page, 'Rate per meal').fill('45')
+  await page
+    .getByRole('radiogroup', { name: 'First month' })
+    .getByRole('radio')
+    .nth(1)
+    .click()
+  await button(page, 'Create house').click()
+}
+
 const closeMonth = async (page) => {
   await button(page, /^Close \w+ \d{4}/).click()
   await button(page, 'Close the month').click()
@@ -56,16 +69,7 @@ test("while last month is still open, today's entries work for everyone and coun
   page,
   second,
 }) => {
-  await signUp(page, 'Asha')
-  await button(page, 'Create a house').click()
-  await field(page, 'House name').fill('Flat 3B')
-  await field(page, 'Rate per meal').fill('45')
-  await page
-    .getByRole('radiogroup', { name: 'First month' })
-    .getByRole('radio')
-    .nth(1)
-    .click()
-  await button(page, 'Create house').click()
+  await startLastMonth(page)
   await joinByLink(page, second)
   await goBack(page)
 
@@ -88,9 +92,31 @@ test("while last month is still open, today's entries work for everyone and coun
   await expect(todaysCell(second, 'Babu', 'Dinner')).toHaveText('0')
   await expect(button(page, /Cash in hand/)).toContainText('৳0.00')
 
-  await button(page, 'Close the books').click()
+  await button(page, 'Close month').click()
   await closeMonth(page)
   await expect(button(page, /Cash in hand/)).toContainText('৳400.00')
   await openTab(second, 'Dashboard')
   await expect(second.getByTestId('my-balance')).toContainText('৳455.00Credit')
+})
+
+test('missed days are filled in one go at month switch, and the grid then opens on today', async ({
+  page,
+}) => {
+  await startLastMonth(page)
+  await openTab(page, 'Meals')
+  await button(page, /all meals/)
+    .last()
+    .click()
+  for (let i = 0; i < 3; i++) await button(page, 'Previous day').click()
+  await button(page, "Everyone's usual").click()
+  await page.keyboard.press('Escape')
+  await openScreen(page, 'Switch month')
+  await button(page, 'Fill in').click()
+  await button(page, 'Usual for all 3 missed days').click()
+  await page.keyboard.press('Escape')
+  await expect(button(page, 'Fill in')).toHaveCount(0)
+  await closeMonth(page)
+  await expect(page.getByTestId('my-balance')).toContainText('৳360.00Owes')
+  await openTab(page, 'Meals')
+  await expect(todaysCell(page, 'Asha', 'Lunch')).toBeInViewport()
 })

@@ -1,6 +1,13 @@
 import { expect } from '@playwright/test'
 import { test } from './support/phones'
-import { button, createHouse, joinByLink, openScreen } from './support/steps'
+import {
+  button,
+  createHouse,
+  field,
+  joinByLink,
+  openScreen,
+  save,
+} from './support/steps'
 
 test('a switch in a sheet is undone without closing the sheet', async ({
   page,
@@ -30,4 +37,39 @@ test('someone who leaves is told that they left', async ({ page, second }) => {
   await button(second, 'Leave Flat 3B').click()
   await expect(second.getByText('No house yet')).toBeVisible()
   await expect(second.getByRole('alert')).toHaveText('You left Flat 3B')
+})
+
+test('a half-typed name is not lost without a question, and a rename is undone', async ({
+  page,
+}) => {
+  await createHouse(page)
+  await openScreen(page, 'People')
+  await button(page, /Asha \(you\)/).click()
+  await button(page, 'Rename').click()
+  await field(page, 'Name').fill('Asha Rani')
+  await button(page, 'Close').click()
+  await button(page, 'Keep editing').click()
+  await save(page)
+  await expect(button(page, /Asha Rani \(you\)/)).toBeVisible()
+  await button(page, 'Undo').click()
+  await expect(button(page, /Asha \(you\)/)).toBeVisible()
+})
+
+test("days away and the house's pattern are undone together", async ({
+  page,
+}) => {
+  await createHouse(page)
+  await button(page, 'Usual and away').click()
+  await page.getByRole('switch', { name: 'Away' }).click()
+  await page
+    .getByRole('radiogroup', { name: 'Away from' })
+    .getByRole('radio', { name: 'Today' })
+    .click()
+  await button(page, 'More Breakfast for the house').click()
+  await save(page)
+  const mine = (meal) => page.getByRole('switch', { name: `My ${meal}` })
+  await expect(mine('Lunch')).not.toBeChecked()
+  await button(page, 'Undo').click()
+  await expect(mine('Lunch')).toBeChecked()
+  await expect(mine('Breakfast')).not.toBeChecked()
 })

@@ -1,7 +1,7 @@
 import { may } from '@mess/shared/commands/access'
 import type { Problem } from '@mess/shared/commands/refusal'
 import type { Permission } from '@mess/shared/ledger/rows'
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useHouse } from '../hooks/useHouse'
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** Says what a refused action needs, and follows the request for it. */
-export const RequestAccess = ({ permission }: Props) => {
+export const RequestAccess = ({ permission }: Props): ReactElement => {
   const { t } = useTranslation()
   const { books, house, me } = useHouse()
   const { make } = useMake()

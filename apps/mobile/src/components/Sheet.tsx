@@ -14,7 +14,7 @@ import {
 import { useTranslation } from 'react-i18next'
 import { Pressable, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { focusClearance } from '../platform/scrolling'
+import { focusClearance, unscrollable } from '../platform/scrolling'
 import { useAppDispatch } from '../store/store'
 import { sheetClosed, sheetOpened } from '../store/ui'
 import { scrim } from '../theme/colors'
@@ -88,6 +88,7 @@ export const Sheet = ({
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}
+      containerStyle={unscrollable}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}

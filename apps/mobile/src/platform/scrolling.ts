@@ -5,5 +5,8 @@ export interface Clearance {
   bottom: number
 }
 
+/** Stops a browser from scrolling a clipped box to reach a focused field. */
+export const unscrollable: ViewStyle = {}
+
 /** Keeps a focused field clear of what floats over a scroller, in a browser. */
 export const focusClearance: (room: Clearance) => ViewStyle = () => ({})

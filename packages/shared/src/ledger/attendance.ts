@@ -67,7 +67,7 @@ export const headcountOn = (books: Books, date: Day): Pattern => {
  * The past days of a month that look forgotten: most of those who usually eat
  * have no count at all, or some have none and nobody ate. One member's own
  * entry says nothing about the others.
- * A house's first month is watched from its first count on.
+ * A new house is watched from its first count on.
  */
 export const unfilledDays = (
   books: Books,
@@ -84,7 +84,13 @@ export const unfilledDays = (
     SLOTS.some((slot) => usualOf(books.house, member, day)[slot] > 0)
 
   const days = daysOf(monthId).filter((day) => day < today)
-  const first = Object.keys(books.months).some((id) => id < monthId)
+  const hasBegun = Object.keys(books.months).some(
+    (id) =>
+      id < monthId &&
+      (id < books.house.currentMonthId ||
+        Object.keys(ledgerOf(books, id).meals).length > 0),
+  )
+  const first = hasBegun
     ? 0
     : days.findIndex((day) => everyone.some((one) => hasCount(one, day)))
   if (first < 0) return []

@@ -37,7 +37,7 @@ export const BalanceRow = memo(function BalanceRow({
   const part = (label: string, value: string) => (
     <View style={styles.part}>
       <Text variant="caption">{label}</Text>
-      <Text>{value}</Text>
+      <Text style={styles.value}>{value}</Text>
     </View>
   )
 
@@ -95,5 +95,6 @@ const styles = StyleSheet.create({
   name: { flex: 1, minWidth: 0 },
   balance: { alignItems: 'flex-end' },
   parts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
-  part: { minWidth: '33.3%', paddingEnd: 8 },
+  value: { fontSize: 14 },
+  part: { minWidth: '33.3%', paddingEnd: 4 },
 })

@@ -39,7 +39,7 @@ export const Alerts = (): ReactElement => {
             waitingId === monthOf(today)
               ? 'dashboard.monthOver'
               : 'dashboard.monthsBehind',
-            { month: format.month(monthId), next: format.month(waitingId) },
+            { month: format.month(monthId) },
           )}
           action={isManager(house, me) ? close : undefined}
         />

@@ -9,6 +9,7 @@ import { useFormat } from '../../hooks/useFormat'
 import { useStyles } from './styles'
 
 interface MyBalanceProps {
+  title: string
   mine: MemberFigures
   /** The rate of meals still to come; null in a closed month. */
   rate: Hundredths | null
@@ -16,6 +17,7 @@ interface MyBalanceProps {
 }
 
 export const MyBalance = ({
+  title,
   mine,
   rate,
   onPress,
@@ -36,7 +38,7 @@ export const MyBalance = ({
     >
       <Card padded style={styles.balance}>
         <Text variant="heading" tone="muted">
-          {t('dashboard.myBalance')}
+          {title}
         </Text>
         <View style={styles.balanceLine}>
           <Text variant="hero" tone={tone}>

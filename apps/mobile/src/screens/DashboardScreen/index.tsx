@@ -1,7 +1,7 @@
 import { isManager } from '@mess/shared/commands/access'
 import { headcountOn } from '@mess/shared/ledger/attendance'
 import type { Day } from '@mess/shared/ledger/dates'
-import { figuresOf } from '@mess/shared/ledger/figures'
+import { figuresOf, openFigures } from '@mess/shared/ledger/figures'
 import { sumBy } from '@mess/shared/ledger/money'
 import { SLOTS } from '@mess/shared/ledger/rows'
 import { useState, type ReactElement } from 'react'
@@ -12,6 +12,8 @@ import { Stat } from '../../components/Stat'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { useHouseNavigation } from '../../navigation/routes'
+import { useAppDispatch } from '../../store/store'
+import { monthViewed } from '../../store/ui'
 import { BazarToday } from '../BazarPlanScreen/BazarToday'
 import { ReceiptSheet } from '../BazarScreen/ReceiptSheet'
 import { ClaimPrompt } from '../Housemates/ClaimPrompt'
@@ -33,7 +35,8 @@ import { useStyles } from './styles'
 export const DashboardScreen = (): ReactElement => {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { money, count } = useFormat()
+  const { money, count, month } = useFormat()
+  const dispatch = useAppDispatch()
   const navigation = useHouseNavigation()
   const { books, house, me, today, monthId, isClosed } = useHouse()
   const [sheet, setSheet] = useState<
@@ -41,7 +44,10 @@ export const DashboardScreen = (): ReactElement => {
   >(null)
 
   const figures = figuresOf(books, monthId)
-  const mine = figures?.members.find(({ memberId }) => memberId === me.id)
+  // A waiting month bills nobody, so the open month's balance still stands.
+  const isWaiting = monthId > house.currentMonthId
+  const billed = isWaiting ? openFigures(books) : figures
+  const mine = billed?.members.find(({ memberId }) => memberId === me.id)
   const headcount = headcountOn(books, today)
   const mealsToday = sumBy(SLOTS, (slot) => headcount[slot])
   const isFixed = books.months[monthId]?.pricingMode !== 'calculated'
@@ -54,6 +60,10 @@ export const DashboardScreen = (): ReactElement => {
   const manages = isManager(house, me)
 
   const openBalances = (): void => navigation.navigate('Balances')
+  const openStatement = (): void => {
+    if (isWaiting) dispatch(monthViewed(null))
+    navigation.navigate('Statement', { memberId: me.id })
+  }
   const openToday = (): void => setSheet({})
   const addDeposit = (): void => setSheet('deposit')
   const closeSheet = (): void => setSheet(null)
@@ -84,9 +94,14 @@ export const DashboardScreen = (): ReactElement => {
       {!isClosed && <MissedDays onOpen={(date) => setSheet({ date })} />}
       {mine && (
         <MyBalance
+          title={
+            isWaiting
+              ? t('dashboard.balanceIn', { month: month(house.currentMonthId) })
+              : t('dashboard.myBalance')
+          }
           mine={mine}
           rate={isClosed ? null : (figures?.mealRate ?? null)}
-          onPress={() => navigation.navigate('Statement', { memberId: me.id })}
+          onPress={openStatement}
         />
       )}
       <View style={styles.row}>

@@ -1,5 +1,5 @@
 import { isManager } from '@mess/shared/commands/access'
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
@@ -13,7 +13,7 @@ import { useAttempt } from './useAttempt'
 import { useDismissal } from './useDismissal'
 
 /** Asks a joiner whether they were already on the books by name. */
-export const ClaimPrompt = () => {
+export const ClaimPrompt = (): ReactElement | null => {
   const { t } = useTranslation()
   const { books, house, me, names } = useHouse()
   const { attempt, problem } = useAttempt()

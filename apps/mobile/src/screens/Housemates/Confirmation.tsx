@@ -1,5 +1,5 @@
 import type { TypedCall } from '@mess/shared/commands/registry'
-import type { ReactNode } from 'react'
+import type { ReactNode, ReactElement } from 'react'
 import { Button } from '../../components/Button'
 import { Text } from '../../components/Text'
 import { ProblemNote } from './ProblemNote'
@@ -22,7 +22,7 @@ export const Confirmation = ({
   disabled,
   onDone,
   children,
-}: Props) => {
+}: Props): ReactElement => {
   const { attempt, problem } = useAttempt(onDone)
   return (
     <>

@@ -1,6 +1,6 @@
 import { someoneShares } from '@mess/shared/commands/membership'
 import { openFigures } from '@mess/shared/ledger/figures'
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '../../components/Text'
@@ -18,7 +18,11 @@ import { SharingChoice } from './SharingChoice'
 import { useBalanceWords } from './useBalanceWords'
 
 /** Removing someone, or leaving when the member is the reader. */
-export const DeparturePanel = ({ member, name, onDone }: PanelProps) => {
+export const DeparturePanel = ({
+  member,
+  name,
+  onDone,
+}: PanelProps): ReactElement => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const format = useFormat()

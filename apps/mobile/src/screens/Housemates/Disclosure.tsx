@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import type { ReactNode, ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { Icon, type IconName } from '../../components/Icon'
 import { Text } from '../../components/Text'
@@ -21,7 +21,7 @@ export const Disclosure = ({
   expanded,
   onToggle,
   children,
-}: Props) => (
+}: Props): ReactElement => (
   <View>
     <Pressable
       role="button"

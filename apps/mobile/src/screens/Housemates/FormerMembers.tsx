@@ -1,6 +1,7 @@
 import { todayIn } from '@mess/shared/ledger/months'
 import { inJoiningOrder } from '@mess/shared/ledger/roster'
 import type { Member } from '@mess/shared/ledger/rows'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Avatar } from '../../components/Avatar'
 import { Card } from '../../components/Card'
@@ -15,7 +16,7 @@ interface Props {
   onOpen: (member: Member) => void
 }
 
-export const FormerMembers = ({ onOpen }: Props) => {
+export const FormerMembers = ({ onOpen }: Props): ReactElement | null => {
   const { t } = useTranslation()
   const format = useFormat()
   const { books, house, me, names } = useHouse()

@@ -1,9 +1,14 @@
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useHouse } from '../../hooks/useHouse'
 import { Confirmation } from './Confirmation'
 import type { PanelProps } from './panel'
 
-export const HandOverPanel = ({ member, name, onDone }: PanelProps) => {
+export const HandOverPanel = ({
+  member,
+  name,
+  onDone,
+}: PanelProps): ReactElement => {
   const { t } = useTranslation()
   const { house } = useHouse()
   const explain = house.noManager ? 'explainNoManager' : 'explain'

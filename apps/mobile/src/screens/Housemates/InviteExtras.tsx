@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** For inside the invite's padded card. */
-export const InviteExtras = ({ link }: Props) => {
+export const InviteExtras = ({ link }: Props): ReactElement => {
   const { t } = useTranslation()
   const [isAsking, setAsking] = useState(false)
   return (

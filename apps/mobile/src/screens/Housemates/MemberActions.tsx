@@ -1,6 +1,6 @@
 import { may } from '@mess/shared/commands/access'
 import type { Member } from '@mess/shared/ledger/rows'
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/Card'
 import { useHouse } from '../../hooks/useHouse'
@@ -9,6 +9,7 @@ import { DeparturePanel } from './DeparturePanel'
 import { Disclosure } from './Disclosure'
 import { HandOverPanel } from './HandOverPanel'
 import { NoManagerPanel } from './NoManagerPanel'
+import type { PanelProps } from './panel'
 import { ReadmitPanel } from './ReadmitPanel'
 import { RenamePanel } from './RenamePanel'
 import { SamePersonPanel } from './SamePersonPanel'
@@ -28,10 +29,15 @@ interface Props {
   member: Member
   /** Called after an action that finishes with this person. */
   onDone: () => void
+  onDirty: PanelProps['onDirty']
 }
 
 /** For inside an open sheet: what the reader may do about one person. */
-export const MemberActions = ({ member: opened, onDone }: Props) => {
+export const MemberActions = ({
+  member: opened,
+  onDone,
+  onDirty,
+}: Props): ReactElement => {
   const { t } = useTranslation()
   const { books, house, me, names } = useHouse()
   const [expanded, setExpanded] = useState<keyof typeof ACTIONS | null>(null)
@@ -59,7 +65,12 @@ export const MemberActions = ({ member: opened, onDone }: Props) => {
                   setExpanded(action === expanded ? null : action)
                 }
               >
-                <Panel member={member} name={name} onDone={onDone} />
+                <Panel
+                  member={member}
+                  name={name}
+                  onDone={onDone}
+                  onDirty={onDirty}
+                />
               </Disclosure>
             )
           })}

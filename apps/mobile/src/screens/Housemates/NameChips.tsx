@@ -1,6 +1,6 @@
 import { nameMatcher } from '@mess/shared/input/search'
 import type { Member } from '@mess/shared/ledger/rows'
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Chips } from '../../components/Chips'
 import { Field } from '../../components/Field'
@@ -17,7 +17,12 @@ interface Props {
 }
 
 /** One of `people`, with a search once they are too many to show. */
-export const NameChips = ({ label, people, value, onChange }: Props) => {
+export const NameChips = ({
+  label,
+  people,
+  value,
+  onChange,
+}: Props): ReactElement => {
   const { t } = useTranslation()
   const { names } = useHouse()
   const [search, setSearch] = useState('')

@@ -1,8 +1,9 @@
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Confirmation } from './Confirmation'
 import type { PanelProps } from './panel'
 
-export const NoManagerPanel = ({ onDone }: PanelProps) => {
+export const NoManagerPanel = ({ onDone }: PanelProps): ReactElement => {
   const { t } = useTranslation()
   return (
     <Confirmation

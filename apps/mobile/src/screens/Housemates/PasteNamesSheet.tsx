@@ -2,7 +2,7 @@ import * as field from '@mess/shared/commands/fields'
 import { parseNames } from '@mess/shared/input/names'
 import { LIMITS } from '@mess/shared/ledger/limits'
 import { activeMembers } from '@mess/shared/ledger/roster'
-import { useRef, useState } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -26,7 +26,7 @@ interface Props {
 const faultIn = (name: string): string | undefined =>
   field.name.safeParse(name).error?.issues[0]?.message
 
-export const PasteNamesSheet = ({ onClose }: Props) => {
+export const PasteNamesSheet = ({ onClose }: Props): ReactElement => {
   const { t } = useTranslation()
   const { books } = useHouse()
   const problemText = useProblemText()

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/Card'
 import { Section } from '../../components/Section'
@@ -5,7 +6,7 @@ import { useHouse } from '../../hooks/useHouse'
 import { RequestRow } from './RequestRow'
 import { requestsFor } from './requestsFor'
 
-export const PendingRequests = () => {
+export const PendingRequests = (): ReactElement | null => {
   const { t } = useTranslation()
   const { books, me } = useHouse()
   const pending = requestsFor(books, me)

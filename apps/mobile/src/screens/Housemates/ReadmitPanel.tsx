@@ -1,8 +1,13 @@
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Confirmation } from './Confirmation'
 import type { PanelProps } from './panel'
 
-export const ReadmitPanel = ({ member, name, onDone }: PanelProps) => {
+export const ReadmitPanel = ({
+  member,
+  name,
+  onDone,
+}: PanelProps): ReactElement => {
   const { t } = useTranslation()
   return (
     <Confirmation

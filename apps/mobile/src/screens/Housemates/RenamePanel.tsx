@@ -1,4 +1,5 @@
 import * as field from '@mess/shared/commands/fields'
+import { useEffect, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
@@ -7,12 +8,22 @@ import type { PanelProps } from './panel'
 import { ProblemNote } from './ProblemNote'
 import { useAttempt } from './useAttempt'
 
-export const RenamePanel = ({ member, onDone }: PanelProps) => {
+export const RenamePanel = ({
+  member,
+  onDone,
+  onDirty,
+}: PanelProps): ReactElement => {
   const { t } = useTranslation()
   const { attempt, problem } = useAttempt(onDone)
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: { name: member.displayName },
   })
+  const { isDirty } = formState
+
+  useEffect(() => {
+    onDirty(isDirty)
+    return () => onDirty(false)
+  }, [isDirty, onDirty])
 
   const handleSave = handleSubmit(({ name }) => {
     const displayName = field.name.parse(name)

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Text } from '../../components/Text'
 import { useHouse } from '../../hooks/useHouse'
@@ -7,7 +7,11 @@ import { counterpartsOf } from './counterpartsOf'
 import { NameChips } from './NameChips'
 import type { PanelProps } from './panel'
 
-export const SamePersonPanel = ({ member, name, onDone }: PanelProps) => {
+export const SamePersonPanel = ({
+  member,
+  name,
+  onDone,
+}: PanelProps): ReactElement => {
   const { t } = useTranslation()
   const { books, names } = useHouse()
   const [otherId, setOtherId] = useState<string | null>(null)

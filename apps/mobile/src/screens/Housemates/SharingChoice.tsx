@@ -2,6 +2,7 @@ import { ledgerOf, type Books } from '@mess/shared/ledger/books'
 import { computeFigures, openFigures } from '@mess/shared/ledger/figures'
 import { openMonthOf } from '@mess/shared/ledger/months'
 import { rosterOf } from '@mess/shared/ledger/roster'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { Icon } from '../../components/Icon'
@@ -38,7 +39,7 @@ export const SharingChoice = ({
   question,
   value,
   onChange,
-}: Props) => {
+}: Props): ReactElement => {
   const { t } = useTranslation()
   const styles = useStyles()
   const format = useFormat()

@@ -1,5 +1,6 @@
 import { openFigures } from '@mess/shared/ledger/figures'
 import type { Member } from '@mess/shared/ledger/rows'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/Card'
 import { Toggle } from '../../components/Toggle'
@@ -12,7 +13,7 @@ interface Props {
   member: Member
 }
 
-export const SharingToggle = ({ member }: Props) => {
+export const SharingToggle = ({ member }: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { books, house, names } = useHouse()

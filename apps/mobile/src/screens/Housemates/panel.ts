@@ -5,4 +5,6 @@ export interface PanelProps {
   member: Member
   name: string
   onDone: () => void
+  /** Says whether closing the sheet now would lose typed text. */
+  onDirty: (isDirty: boolean) => void
 }

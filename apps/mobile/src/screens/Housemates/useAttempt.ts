@@ -3,8 +3,13 @@ import type { TypedCall } from '@mess/shared/commands/registry'
 import { useState } from 'react'
 import { useMake } from '../../hooks/useMake'
 
+interface Attempt {
+  attempt(call: TypedCall, done?: string): Promise<void>
+  problem: Problem | null
+}
+
 /** Makes one command, and keeps its refusal to show beside the button. */
-export const useAttempt = (onDone?: () => unknown) => {
+export const useAttempt = (onDone?: () => unknown): Attempt => {
   const { make } = useMake()
   const [problem, setProblem] = useState<Problem | null>(null)
   const attempt = async (call: TypedCall, done?: string): Promise<void> => {

@@ -41,7 +41,15 @@ export const Frame = ({
   const [start] = useState(startX)
 
   useLayoutEffect(() => {
-    scroller.current?.scrollTo({ left: start })
+    const element = scroller.current as HTMLDivElement
+    // A hidden tab cannot scroll, so this waits until the grid has a size.
+    const observer = new ResizeObserver(() => {
+      if (element.clientWidth === 0) return
+      element.scrollLeft = start
+      observer.disconnect()
+    })
+    observer.observe(element)
+    return () => observer.disconnect()
   }, [start])
 
   useImperativeHandle(ref, () => ({

@@ -35,7 +35,7 @@ export const MealGridScreen = (): ReactElement => {
   return (
     <View style={styles.screen}>
       <Toolbar isClosed={isClosed} query={query} onQuery={setQuery} />
-      <View style={styles.grid} onLayout={handleLayout}>
+      <View testID="meal-grid" style={styles.grid} onLayout={handleLayout}>
         {size && (
           // A new house or a new day opens on today again.
           <Grid

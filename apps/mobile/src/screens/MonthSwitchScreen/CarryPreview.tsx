@@ -1,5 +1,6 @@
 import type { MonthId } from '@mess/shared/ledger/dates'
 import { openFigures } from '@mess/shared/ledger/figures'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/Card'
 import { Row } from '../../components/Row'
@@ -14,7 +15,10 @@ interface Props {
   carryForward: boolean
 }
 
-export const CarryPreview = ({ monthId, carryForward }: Props) => {
+export const CarryPreview = ({
+  monthId,
+  carryForward,
+}: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { books, me, names } = useHouse()

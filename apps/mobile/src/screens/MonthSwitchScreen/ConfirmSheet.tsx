@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
@@ -11,7 +12,11 @@ interface Props {
   onClose: () => void
 }
 
-export const ConfirmSheet = ({ month, onConfirm, onClose }: Props) => {
+export const ConfirmSheet = ({
+  month,
+  onConfirm,
+  onClose,
+}: Props): ReactElement => {
   const { t } = useTranslation()
   const { blocked, early } = useWarnings()
   return (

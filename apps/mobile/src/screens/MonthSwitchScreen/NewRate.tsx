@@ -1,6 +1,7 @@
 import { amountText } from '@mess/shared/input/amount'
 import type { MonthId } from '@mess/shared/ledger/dates'
 import { openFigures } from '@mess/shared/ledger/figures'
+import type { ReactElement } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AmountField } from '../../components/AmountField'
@@ -15,7 +16,7 @@ interface Props {
   monthId: MonthId
 }
 
-export const NewRate = ({ form, monthId }: Props) => {
+export const NewRate = ({ form, monthId }: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { books, house } = useHouse()

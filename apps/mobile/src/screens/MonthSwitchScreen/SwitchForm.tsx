@@ -1,7 +1,9 @@
+import { ledgerOf } from '@mess/shared/ledger/books'
 import type { Day, MonthId } from '@mess/shared/ledger/dates'
 import { openFigures } from '@mess/shared/ledger/figures'
+import { holdsEntries } from '@mess/shared/ledger/involvement'
 import { openMonthOf } from '@mess/shared/ledger/months'
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
@@ -25,7 +27,7 @@ interface Props {
   choices: [MonthId, ...MonthId[]]
 }
 
-export const SwitchForm = ({ choices }: Props) => {
+export const SwitchForm = ({ choices }: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const problemText = useProblemText()
@@ -50,7 +52,14 @@ export const SwitchForm = ({ choices }: Props) => {
       {missedDay && (
         <TodaySheet date={missedDay} onClose={() => setMissedDay(null)} />
       )}
-      <Section title={t('months.newMonth')}>
+      <Section
+        title={t('months.newMonth')}
+        footer={
+          holdsEntries(ledgerOf(books, id))
+            ? t('months.waiting', { month: format.month(id) })
+            : undefined
+        }
+      >
         <Chips
           label={t('months.newMonth')}
           options={choices.map((value) => ({

@@ -1,5 +1,6 @@
 import { isManager } from '@mess/shared/commands/access'
 import { switchChoices } from '@mess/shared/commands/monthSwitch'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState } from '../../components/EmptyState'
 import { Screen } from '../../components/Screen'
@@ -7,7 +8,7 @@ import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { SwitchForm } from './SwitchForm'
 
-export const MonthSwitchScreen = () => {
+export const MonthSwitchScreen = (): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { books, house, me, today } = useHouse()

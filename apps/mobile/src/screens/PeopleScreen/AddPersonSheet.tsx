@@ -1,5 +1,5 @@
 import * as field from '@mess/shared/commands/fields'
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
@@ -13,7 +13,7 @@ interface Props {
   onClose: () => void
 }
 
-export const AddPersonSheet = ({ onClose }: Props) => {
+export const AddPersonSheet = ({ onClose }: Props): ReactElement => {
   const { t } = useTranslation()
   const { make } = useMake()
   const problemText = useProblemText()

@@ -4,6 +4,7 @@ import {
   type Member,
   type Permission,
 } from '@mess/shared/ledger/rows'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/Card'
 import { Section } from '../../components/Section'
@@ -20,10 +21,11 @@ interface Props {
   onClose: () => void
 }
 
-export const MemberSheet = ({ member, name, onClose }: Props) => {
+export const MemberSheet = ({ member, name, onClose }: Props): ReactElement => {
   const { t } = useTranslation()
   const { house, me } = useHouse()
   const { attempt, problem } = useAttempt()
+  const [isDirty, setDirty] = useState(false)
   const mayGrant =
     isManager(house, me) && member.active && !isManager(house, member)
 
@@ -41,7 +43,7 @@ export const MemberSheet = ({ member, name, onClose }: Props) => {
   }
 
   return (
-    <Sheet title={name} onClose={onClose}>
+    <Sheet title={name} onClose={onClose} dirty={isDirty}>
       <ProblemNote problem={problem} />
       {mayGrant && (
         <Section
@@ -67,7 +69,7 @@ export const MemberSheet = ({ member, name, onClose }: Props) => {
           </Card>
         </Section>
       )}
-      <MemberActions member={member} onDone={onClose} />
+      <MemberActions member={member} onDone={onClose} onDirty={setDirty} />
     </Sheet>
   )
 }

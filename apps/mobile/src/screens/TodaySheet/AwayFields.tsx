@@ -1,6 +1,7 @@
 import { may } from '@mess/shared/commands/access'
 import { dayIn, laterOf, shiftDay, type Day } from '@mess/shared/ledger/dates'
 import type { Member } from '@mess/shared/ledger/rows'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/Card'
 import { Chips } from '../../components/Chips'
@@ -16,7 +17,7 @@ interface Props {
   onChange: (away: Member['away']) => void
 }
 
-export const AwayFields = ({ away, onChange }: Props) => {
+export const AwayFields = ({ away, onChange }: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { house, me, today } = useHouse()

@@ -1,4 +1,4 @@
-import type { Day } from '@mess/shared/ledger/dates'
+import { monthOf, type Day } from '@mess/shared/ledger/dates'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -20,7 +20,7 @@ interface DayFooterProps {
 
 export const DayFooter = ({
   date,
-  edits: { outcome, canFill, fill, undo },
+  edits: { outcome, canFill, fill, fillDays, undo },
   isOwnOnly,
   onOpen,
   onClose,
@@ -28,10 +28,19 @@ export const DayFooter = ({
   const { t } = useTranslation()
   const styles = useStyles()
   const format = useFormat()
-  const nextMissed = useMissedDays().find((day) => day > date)
+  const missed = useMissedDays()
+  const nextMissed = missed.find((day) => day > date)
+  const sameMonth = missed.filter((day) => monthOf(day) === monthOf(date))
   // The outcome shares a line of fixed height, so no stepper moves under a thumb.
   return (
     <>
+      {sameMonth.length > 1 && sameMonth.includes(date) && (
+        <Button
+          kind="secondary"
+          label={t('today.missed.fillAll', { count: sameMonth.length })}
+          onPress={() => fillDays(sameMonth)}
+        />
+      )}
       <View style={[styles.line, styles.outcome]}>
         <Text
           variant="caption"

@@ -3,7 +3,7 @@ import { monthOf } from '@mess/shared/ledger/dates'
 import { cellAt, usualOf } from '@mess/shared/ledger/meals'
 import { takesEntries } from '@mess/shared/ledger/months'
 import { SLOTS, type Slot } from '@mess/shared/ledger/rows'
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { Button } from '../../components/Button'
@@ -17,7 +17,7 @@ import { callsFor, freshest } from './freshest'
 import { useStyles } from './styles'
 import { UsualSheet } from './UsualSheet'
 
-export const MyMeals = () => {
+export const MyMeals = (): ReactElement | null => {
   const { t } = useTranslation()
   const styles = useStyles()
   const format = useFormat()

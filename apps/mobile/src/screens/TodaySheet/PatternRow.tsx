@@ -1,4 +1,5 @@
 import type { Pattern, Slot } from '@mess/shared/ledger/rows'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Row } from '../../components/Row'
@@ -12,7 +13,12 @@ interface Props {
   onChange: (pattern: Pattern) => void
 }
 
-export const PatternRow = ({ slot, name, pattern, onChange }: Props) => {
+export const PatternRow = ({
+  slot,
+  name,
+  pattern,
+  onChange,
+}: Props): ReactElement => {
   const { t } = useTranslation()
   const styles = useStyles()
   const meal = t(`common.slots.${slot}`)

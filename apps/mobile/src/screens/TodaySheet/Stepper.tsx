@@ -1,4 +1,5 @@
 import { LIMITS } from '@mess/shared/ledger/limits'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { Icon } from '../../components/Icon'
@@ -31,7 +32,7 @@ export const Stepper = ({
   expected,
   marked,
   onStep,
-}: Props) => {
+}: Props): ReactElement | null => {
   const { t } = useTranslation()
   const styles = useStyles()
   const count = useFormat().count(value)

@@ -3,7 +3,7 @@ import type { Problem } from '@mess/shared/commands/refusal'
 import type { TypedCall } from '@mess/shared/commands/registry'
 import { awayCells } from '@mess/shared/ledger/attendance'
 import { SLOTS, type House, type Member } from '@mess/shared/ledger/rows'
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
@@ -30,7 +30,11 @@ const differs = <Saved extends object>(
   draft: Partial<Saved>,
 ): boolean => JSON.stringify({ ...saved, ...draft }) !== JSON.stringify(saved)
 
-export const UsualSheet = ({ onClose }: { onClose: () => void }) => {
+export const UsualSheet = ({
+  onClose,
+}: {
+  onClose: () => void
+}): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const problemText = useProblemText()

@@ -11,4 +11,5 @@ export const callsFor = (
   books: Books,
   cells: readonly CellWrite[],
   fill = false,
-) => mealCalls(books, connection().engine.now(), cells, fill)
+): ReturnType<typeof mealCalls> =>
+  mealCalls(books, connection().engine.now(), cells, fill)

@@ -28,6 +28,7 @@ export interface DayEdits {
   needFor(memberId: string): Need
   mayEdit(memberId: string): boolean
   fill(): Promise<void>
+  fillDays(days: Day[]): Promise<void>
   step(member: Member, slot: Slot, direction: Direction): Promise<void>
   undo(): Promise<void>
 }
@@ -69,6 +70,16 @@ export const useDayEdits = (date: Day): DayEdits => {
       return make(callsFor(now, fillable(now), true), t('today.filled'))
     })
 
+  // A command a day, since a month of a hostel is more than one may hold.
+  const fillDays = (days: Day[]) =>
+    inTurn(() => {
+      const now = freshest(books)
+      return make(
+        days.flatMap((day) => callsFor(now, usualFill(now, day), true)),
+        t('today.missed.filled', { count: days.length }),
+      )
+    })
+
   const step = (member: Member, slot: Slot, direction: Direction) =>
     inTurn(() => {
       const now = freshest(books)
@@ -96,6 +107,7 @@ export const useDayEdits = (date: Day): DayEdits => {
     mayEdit,
     canFill: fillable(books).length > 0,
     fill,
+    fillDays,
     step,
     undo,
   }
