@@ -5,6 +5,7 @@ import { Refusal } from '../commands/refusal'
 import { checkedCall, commandOf } from '../commands/registry'
 import type { Books } from '../ledger/books'
 import type { Instant } from '../ledger/dates'
+import { idsOf } from './backlog'
 import { problemOf, type HouseSync, type Surroundings } from './houseSync'
 import { OUTBOX_FORMAT, type OutboxEntry } from './outbox'
 import { foresee } from './replay'
@@ -12,6 +13,9 @@ import { Timer } from './timers'
 
 /** How long a tap waits for the next tap on the same cell before it is sent. */
 export const BURST_MS = 900
+
+/** After this long, the same online command is a new wish and not a second try. */
+const SECOND_TRY_MS = 120_000
 
 /** A write that was made. `undo` is null where it cannot be taken back. */
 export interface Made {
@@ -24,15 +28,12 @@ interface Burst {
   before: Books
 }
 
-const idsOf = (call: Call, kind: 'writes' | 'uses'): string[] =>
-  commandOf(call.name)[kind]?.(call.input) ?? []
-
 /** Makes the user's commands in one house. */
 export class Author {
   private burst: Burst | null = null
   private readonly burstEnd: Timer
   /** The last online command if it had no answer, so a second try repeats its key. */
-  private unanswered: { text: string; id: string } | null = null
+  private unanswered: { text: string; id: string; at: number } | null = null
   /** Writes to storage that are under way. */
   private storing: Promise<unknown> = Promise.resolve()
 
@@ -79,12 +80,17 @@ export class Author {
   private entryFor(
     call: Call,
     order: number,
-    earlier: OutboxEntry[],
+    madeWith: OutboxEntry[],
   ): OutboxEntry {
-    const used = new Set(idsOf(call, 'uses'))
-    const after = earlier
-      .filter((other) => idsOf(other, 'writes').some((id) => used.has(id)))
-      .map(({ id }) => id)
+    const used = idsOf(call, 'uses')
+    const after = [
+      ...this.around.outbox.backlog
+        .writersOf(used)
+        .filter((other) => this.house.isReplayed(other)),
+      ...madeWith.filter((other) =>
+        idsOf(other, 'writes').some((id) => used.includes(id)),
+      ),
+    ].map(({ id }) => id)
     return { ...this.envelope(call), format: OUTBOX_FORMAT, order, after }
   }
 
@@ -100,13 +106,12 @@ export class Author {
       key !== undefined && this.burst?.key === key ? this.burst : null
     const firstBefore = absorbed?.before ?? this.books
 
-    const earlier = this.house.replayed
     const order = outbox.nextOrder(ports.clock.now())
     const entries: OutboxEntry[] = []
     const undos: (() => Call[])[] = []
     let { books } = this
     for (const [i, call] of calls.entries()) {
-      const entry = this.entryFor(call, order + i, [...earlier, ...entries])
+      const entry = this.entryFor(call, order + i, entries)
       undos.push(this.undoOf(entry, i ? books : firstBefore))
       books = foresee(books, userId, entry)
       entries.push(entry)
@@ -178,11 +183,12 @@ export class Author {
     const undos: (() => Call[])[] = []
     for (const call of calls) {
       const text = JSON.stringify(call)
-      const repeated =
-        this.unanswered?.text === text ? this.unanswered.id : undefined
-      const envelope = this.envelope(call, repeated)
+      const at = this.around.ports.clock.now()
+      const last = this.unanswered
+      const isSecondTry = last?.text === text && at - last.at < SECOND_TRY_MS
+      const envelope = this.envelope(call, isSecondTry ? last.id : undefined)
       undos.push(this.undoOf(envelope, this.books))
-      this.unanswered = { text, id: envelope.id }
+      this.unanswered = { text, id: envelope.id, at }
       const result = await sendCommand(this.around.client, envelope).catch(
         problemOf,
       )

@@ -32,8 +32,12 @@ interface MonthRecord {
   packed: PackedLedger
 }
 
-export const clearAllCaches = (storage: Storage): Promise<void> =>
-  new Shelf(storage, 'cache|').clear()
+/** A cache can be fetched again and other records cannot, so caches make room. */
+export const writeMakingRoom = (
+  storage: Storage,
+  write: () => Promise<void>,
+): Promise<void> =>
+  write().catch(() => new Shelf(storage, 'cache|').clear().then(write))
 
 export const cacheShelf = (
   storage: Storage,
@@ -130,7 +134,12 @@ export class Cache {
     })
   }
 
-  clear(): Promise<void> {
-    return this.inTurn(() => this.shelf.clear())
+  /** Nothing is cleared, or saved over, until `first` has settled. */
+  clear(first?: Promise<void>): Promise<void> {
+    const ready = first?.catch(() => {})
+    return this.inTurn(async () => {
+      await ready
+      await this.shelf.clear()
+    })
   }
 }

@@ -1,8 +1,15 @@
-import { cellsOf, entriesIn, ledgerOf, type Books } from '../ledger/books'
+import {
+  cellsOf,
+  compareText,
+  entriesIn,
+  ledgerOf,
+  type Books,
+} from '../ledger/books'
 import type { MonthId } from '../ledger/dates'
-import { cellAt } from '../ledger/meals'
+import { cellAt, cellId } from '../ledger/meals'
 import {
   ENTRY_TABLES,
+  type Entry,
   type EntryTable,
   type EntryTables,
   type MealCell,
@@ -21,6 +28,24 @@ export interface Dropped {
   reopenedMonths: MonthId[]
 }
 
+/** What an entry says, whatever the order of its fields and whenever it arrived. */
+const contentOf = (entry: Entry): string =>
+  JSON.stringify({ ...entry, createdAt: null }, (_key, value: unknown) =>
+    value && typeof value === 'object' && !Array.isArray(value)
+      ? Object.entries(value)
+          .filter(([, field]) => field !== null)
+          .sort(([a], [b]) => compareText(a, b))
+      : value,
+  )
+
+const isLost = (seen: Entry, kept: Entry | undefined): boolean => {
+  // Closing the month again makes these again; entering them would double them.
+  if ('kind' in seen && seen.kind === 'carryForward') return false
+  if (!kept) return !seen.deleted
+  if (kept.version !== seen.version) return kept.version < seen.version
+  return contentOf(kept) !== contentOf(seen)
+}
+
 export const findDropped = (seen: Books, now: Books): Dropped => {
   const comparable = Object.entries(seen.ledgers).filter(
     ([id]) => now.ledgers[id] || !now.months[id],
@@ -29,10 +54,7 @@ export const findDropped = (seen: Books, now: Books): Dropped => {
     entries: comparable.flatMap(([monthId, ledger]) =>
       ENTRY_TABLES.flatMap((table) =>
         Object.values(entriesIn(ledger, table))
-          .filter((row) => {
-            const kept = ledgerOf(now, monthId)[table][row.id]
-            return kept ? kept.version < row.version : !row.deleted
-          })
+          .filter((row) => isLost(row, ledgerOf(now, monthId)[table][row.id]))
           .map((row) => ({ table, row }) as DroppedEntry),
       ),
     ),
@@ -63,13 +85,21 @@ export const findDropped = (seen: Books, now: Books): Dropped => {
   }
 }
 
+const lastOfEach = <Item>(
+  items: Item[],
+  keyOf: (item: Item) => string,
+): Item[] => [...new Map(items.map((item) => [keyOf(item), item])).values()]
+
 /** Two losses as one, when the second comes before the first was read. */
 export const joinDropped = (
   earlier: Dropped | null,
   later: Dropped,
 ): Dropped => ({
-  entries: [...(earlier?.entries ?? []), ...later.entries],
-  cells: [...(earlier?.cells ?? []), ...later.cells],
+  entries: lastOfEach(
+    [...(earlier?.entries ?? []), ...later.entries],
+    ({ row }) => row.id,
+  ),
+  cells: lastOfEach([...(earlier?.cells ?? []), ...later.cells], cellId),
   members: { ...earlier?.members, ...later.members },
   reopenedMonths: [
     ...new Set([...(earlier?.reopenedMonths ?? []), ...later.reopenedMonths]),

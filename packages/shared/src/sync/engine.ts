@@ -6,13 +6,14 @@ import type { Books } from '../ledger/books'
 import type { Instant, MonthId } from '../ledger/dates'
 import { Author, type Made } from './author'
 import { cacheShelf } from './cache'
-import { joinDropped, type Dropped } from './dropped'
+import type { Dropped } from './dropped'
 import { HouseSync, type HouseStatus, type Surroundings } from './houseSync'
 import { Live } from './live'
+import { Losses } from './losses'
 import { Outbox, dependantsOf, type OutboxEntry } from './outbox'
 import type { Ports } from './ports'
 import { ServerClock } from './serverClock'
-import { Shelf, ownerPrefix } from './shelf'
+import { ownerPrefix } from './shelf'
 
 export interface SyncState {
   houseId: string | null
@@ -54,8 +55,7 @@ export class SyncEngine {
 
   private readonly around: Surroundings
   private readonly clock: ServerClock
-  private readonly droppedShelf: Shelf
-  private readonly dropped = new Map<string, Dropped>()
+  private readonly losses: Losses
   private readonly houses = new Map<string, HouseSync>()
   private current: { house: HouseSync; author: Author; live: Live } | null =
     null
@@ -77,7 +77,7 @@ export class SyncEngine {
       onReachable: (online) => this.setOnline(online),
       onDropped: (houseId, dropped) => this.keepDropped(houseId, dropped),
     }
-    this.droppedShelf = new Shelf(ports.storage, `dropped|${owner}`)
+    this.losses = new Losses(ports.storage, owner)
     this.clock = new ServerClock(ports, server)
     client.onServerTime((time) => this.clock.observe(time))
     this.started = this.clock.load().then(() => this.resume())
@@ -98,9 +98,7 @@ export class SyncEngine {
     this.current = houseId ? this.follow(this.house(houseId)) : null
     this.publish()
     if (!houseId) return
-    const [dropped] = await this.droppedShelf.read<Dropped>(houseId)
-    if (dropped && !this.dropped.has(houseId))
-      this.dropped.set(houseId, dropped)
+    await this.losses.load(houseId)
     this.publish()
   }
 
@@ -193,9 +191,9 @@ export class SyncEngine {
   async dismissDropped(): Promise<void> {
     const { houseId } = this.state
     if (!houseId) return
-    this.dropped.delete(houseId)
+    const removed = this.losses.dismiss(houseId)
     this.publish()
-    await this.droppedShelf.remove([houseId])
+    await removed
   }
 
   /** Stops for good. `forget` also clears the caches; the outbox is always kept. */
@@ -229,9 +227,8 @@ export class SyncEngine {
   }
 
   private refreshAll(): void {
-    for (const { houseId, refusal } of this.around.outbox.entries) {
-      if (!refusal) this.house(houseId)
-    }
+    for (const { houseId } of this.around.outbox.backlog.pending)
+      this.house(houseId)
     for (const house of this.houses.values()) house.rebuildView()
     this.publish()
     this.sendAll()
@@ -241,35 +238,24 @@ export class SyncEngine {
     for (const house of this.houses.values()) void house.send()
   }
 
-  private keepDropped(houseId: string, dropped: Dropped): void {
-    const all = joinDropped(this.dropped.get(houseId) ?? null, dropped)
-    this.dropped.set(houseId, all)
-    this.droppedShelf.write([houseId, JSON.stringify(all)]).catch(() => {})
+  private keepDropped(houseId: string, dropped: Dropped): Promise<void> {
+    const stored = this.losses.add(houseId, dropped)
     this.publish()
+    return stored.finally(() => this.publish())
   }
 
   private publish(online = this.state.online): void {
     if (this.isStopped) return
     const house = this.current?.house
-    const open = this.around.outbox.entries.filter(
-      (entry) => !this.houses.get(entry.houseId)?.isTaken(entry),
-    )
-    const steady = (key: 'pending' | 'notSaved', next: OutboxEntry[]) =>
-      sameItems(this.state[key], next) ? this.state[key] : next
+    const { pending, notSaved } = this.around.outbox.backlog
     const next: SyncState = {
       houseId: house?.houseId ?? null,
       status: house?.status ?? 'loading',
       books: house?.view ?? null,
       online,
-      pending: steady(
-        'pending',
-        open.filter((entry) => !entry.refusal),
-      ),
-      notSaved: steady(
-        'notSaved',
-        open.filter((entry) => entry.refusal),
-      ),
-      dropped: (house && this.dropped.get(house.houseId)) ?? null,
+      pending,
+      notSaved,
+      dropped: house ? this.losses.of(house.houseId) : null,
     }
     if (sameItems(Object.values(this.state), Object.values(next))) return
     this.state = next

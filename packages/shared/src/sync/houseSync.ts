@@ -8,12 +8,15 @@ import { Cache } from './cache'
 import { findDropped, type Dropped } from './dropped'
 import { dependantsOf, type Outbox, type OutboxEntry } from './outbox'
 import type { Ports } from './ports'
+import { Progress, type Answer } from './progress'
 import { replay } from './replay'
 import { Replica } from './replica'
 import { Backoff, Timer, singleFlight } from './timers'
 
 /** The cache follows this long after a change, so that a tap never waits for it. */
 const SAVE_DELAY_MS = 1000
+/** A large house takes longer to store, so it is stored less often. */
+const SAVE_DELAY_PER_MEMBER_MS = 20
 
 export type HouseStatus = 'loading' | 'ready' | 'unreachable' | 'gone'
 
@@ -27,7 +30,8 @@ export interface Surroundings {
   held: Set<string>
   onUpdate(): void
   onReachable(isReachable: boolean): void
-  onDropped(houseId: string, dropped: Dropped): void
+  /** Resolves once the loss is stored. */
+  onDropped(houseId: string, dropped: Dropped): Promise<void>
 }
 
 export const problemOf = (error: unknown): Problem => {
@@ -36,18 +40,17 @@ export const problemOf = (error: unknown): Problem => {
 }
 
 /**
- * Brings one house's outbox and the server together. An entry is unsent, then
- * answered, then confirmed (seen in the house's changes); it is replayed until
- * confirmed, and stays stored until the stored cache holds it too.
+ * Brings one house's outbox and the server together. An entry is replayed until
+ * it is confirmed, and stays stored until the stored cache holds it too.
  */
 export class HouseSync {
   /** What the screens show: confirmed books with the outbox replayed. */
   view: Books | null = null
   status: HouseStatus = 'loading'
   private isStopped = false
-  /** The `seq` that the server answered an entry with. */
-  private readonly answered = new Map<string, number>()
-  private readonly confirmed = new Set<string>()
+  /** Entries that the view does not show, since they no longer fit. */
+  private skipped: ReadonlySet<string> = new Set()
+  private readonly progress: Progress
   private readonly cache: Cache
   private readonly replica: Replica
   private readonly resend: Backoff
@@ -60,6 +63,7 @@ export class HouseSync {
     readonly houseId: string,
   ) {
     const { ports, client, owner } = around
+    this.progress = new Progress(around.outbox.backlog)
     this.cache = new Cache(ports.storage, owner, houseId)
     this.replica = new Replica(client, this.cache, houseId, {
       onChanges: (changes) => this.confirm(changes),
@@ -74,39 +78,44 @@ export class HouseSync {
     this.loaded = this.loadCache()
   }
 
-  /** Whether the server is known to have taken an entry. */
-  isTaken({ id }: OutboxEntry): boolean {
-    return this.answered.has(id) || this.confirmed.has(id)
-  }
-
-  private get entries(): OutboxEntry[] {
-    return this.around.outbox.entries.filter(
-      (entry) => entry.houseId === this.houseId,
+  /** Whether the view shows an entry on top of the confirmed books. */
+  isReplayed({ id, houseId, refusal }: OutboxEntry): boolean {
+    return (
+      houseId === this.houseId && !refusal && !this.progress.isConfirmed(id)
     )
   }
 
-  /** The entries that the view shows on top of the confirmed books. */
-  get replayed(): OutboxEntry[] {
-    return this.entries.filter(
-      ({ id, refusal }) => !refusal && !this.confirmed.has(id),
-    )
+  private get replayed(): OutboxEntry[] {
+    return this.around.outbox.backlog.all.filter((e) => this.isReplayed(e))
+  }
+
+  private get firstUnsent(): OutboxEntry | undefined {
+    const { pending } = this.around.outbox.backlog
+    return pending.find(({ houseId }) => houseId === this.houseId)
   }
 
   rebuildView(): void {
     const { books } = this.replica
-    this.view = books && replay(books, this.around.userId, this.replayed)
+    const shown = books && replay(books, this.around.userId, this.replayed)
+    this.view = shown?.books ?? null
+    this.skipped = shown?.skipped ?? new Set()
     if (books) this.status = 'ready'
     this.around.onUpdate()
+  }
+
+  /** While a long outbox empties, replaying the rest after each entry would be quadratic. */
+  private showStep(isShownAlready: boolean): void {
+    if (isShownAlready && this.firstUnsent) this.around.onUpdate()
+    else this.rebuildView()
   }
 
   private async loadCache(): Promise<void> {
     const cached = await this.cache.load().catch(() => null)
     if (!cached) return
     this.replica.books = cached.books
-    const stillStored = this.entries.filter(({ id }) =>
-      cached.applied.includes(id),
-    )
-    for (const { id } of stillStored) this.confirmed.add(id)
+    const { backlog } = this.around.outbox
+    const stillStored = cached.applied.filter((id) => backlog.get(id))
+    for (const id of stillStored) this.progress.confirm(id)
     this.rebuildView()
     if (stillStored.length) this.scheduleSave()
   }
@@ -116,9 +125,10 @@ export class HouseSync {
     await this.loaded
     this.resend.clear()
     while (!this.isStopped) {
-      const entry = this.replayed.find(({ id }) => !this.answered.has(id))
+      const entry = this.firstUnsent
       if (!entry) return true
       if (this.around.held.has(entry.id)) return false
+      const knownSeq = this.replica.books?.seq ?? 0
       const result = await sendCommand(this.around.client, entry).catch(
         problemOf,
       )
@@ -131,7 +141,7 @@ export class HouseSync {
       this.resend.reset()
       this.around.onReachable(true)
       if ('status' in result) await this.refuse(entry, result)
-      else this.accept(entry, result.change)
+      else this.accept(entry, result.change, knownSeq)
     }
     return false
   })
@@ -141,48 +151,56 @@ export class HouseSync {
     if (!this.resend.isSet) void this.send()
   }
 
-  private accept({ id }: OutboxEntry, change: Change): void {
-    if (this.confirmed.has(id)) return
-    this.answered.set(id, change.seq)
+  private accept({ id }: OutboxEntry, change: Change, knownSeq: number): void {
+    if (this.progress.isConfirmed(id)) return
+    this.progress.answer(id, { wasKnown: change.seq <= knownSeq })
     this.replica.offer([change])
-    if (this.confirmed.has(id)) return
+    if (this.progress.isConfirmed(id)) return
     this.around.onUpdate()
     void this.catchUp()
   }
 
-  private async refuse(entry: OutboxEntry, refusal: Problem): Promise<void> {
+  private async refuse({ id }: OutboxEntry, refusal: Problem): Promise<void> {
     const { outbox } = this.around
-    if (this.isTaken(entry) || !this.replayed.some(({ id }) => id === entry.id))
-      return
+    const entry = outbox.backlog.get(id)
+    if (!entry || !this.isReplayed(entry)) return
     const dependants = dependantsOf(this.replayed, entry).map((dependant) => ({
       ...dependant,
       refusal: problem('depends_on_refused'),
     }))
+    const refused = [...dependants, { ...entry, refusal }]
     // Dependants first: cut short, their cause is only sent and refused again.
-    const stored = outbox.put(...dependants, { ...entry, refusal })
-    this.rebuildView()
+    const stored = outbox.put(...refused)
+    this.showStep(refused.every((one) => this.skipped.has(one.id)))
     await stored.catch(() => {})
     void this.catchUp()
   }
 
   /** A change from the socket, or from the reply to an online command. */
-  async receive(change: Change): Promise<void> {
-    await this.loaded
-    if (!this.replica.offer([change])) await this.catchUp()
+  receive(change: Change): Promise<void> {
+    return this.catchUpUnless(() => this.replica.offer([change]))
   }
 
-  async checkHead({ seq, mark }: Head): Promise<void> {
+  checkHead({ seq, mark }: Head): Promise<void> {
+    return this.catchUpUnless(() => {
+      const { books } = this.replica
+      return books?.seq === seq && books.mark === mark
+    })
+  }
+
+  /** A catch-up that is under way may close the gap, which saves a request. */
+  private async catchUpUnless(isInStep: () => boolean): Promise<void> {
     await this.loaded
-    const { books } = this.replica
-    if (books?.seq !== seq || books.mark !== mark) await this.catchUp()
+    if (isInStep()) return
+    await this.catchUp.landed()
+    if (!isInStep()) await this.catchUp()
   }
 
   readonly catchUp = singleFlight(async (): Promise<void> => {
     await this.loaded
     if (this.isStopped) return
     this.refetch.clear()
-    const answeredBefore = [...this.answered]
-    const seqBefore = this.replica.books?.seq ?? 0
+    const answeredBefore = this.progress.answered
     const failure = await this.replica.catchUp().catch(problemOf)
     if (this.isStopped) return
     if (failure?.code === 'house_not_found') return this.leave()
@@ -191,7 +209,7 @@ export class HouseSync {
       this.refetch.fail()
     } else {
       this.refetch.reset()
-      this.settle(answeredBefore, seqBefore)
+      this.settle(answeredBefore)
     }
     this.around.onReachable(!failure)
     this.around.onUpdate()
@@ -199,16 +217,16 @@ export class HouseSync {
 
   /**
    * Answered entries that a whole catch-up did not bring were either in the
-   * books already, or were lost with a restored backup and must go again.
+   * books already, or may be lost with a restored backup and must go again.
    */
-  private settle(answeredBefore: [string, number][], seqBefore: number): void {
+  private settle(answeredBefore: [string, Answer][]): void {
     const unseen = answeredBefore.filter(
-      ([id, seq]) => this.answered.get(id) === seq,
+      ([id, answer]) => this.progress.answerTo(id) === answer,
     )
     if (!unseen.length) return
-    for (const [id, seq] of unseen) {
-      this.answered.delete(id)
-      if (seq <= seqBefore) this.confirmed.add(id)
+    for (const [id, { wasKnown }] of unseen) {
+      if (wasKnown) this.progress.confirm(id)
+      else this.progress.forget([id])
     }
     this.rebuildView()
     this.scheduleSave()
@@ -216,28 +234,27 @@ export class HouseSync {
   }
 
   private confirm(changes: Change[]): void {
-    const { replayed } = this
-    const arrived = new Set(changes.map(({ commandId }) => commandId))
-    for (const { id } of this.entries) {
-      if (!arrived.has(id)) continue
-      this.answered.delete(id)
-      this.confirmed.add(id)
+    const { backlog } = this.around.outbox
+    let isShownAlready = true
+    for (const { commandId: id } of changes) {
+      isShownAlready &&=
+        backlog.all.find((entry) => this.isReplayed(entry))?.id === id &&
+        !this.skipped.has(id)
+      if (backlog.get(id)) this.progress.confirm(id)
     }
     this.scheduleSave()
-    // While a long outbox empties in order, the view already shows each result.
-    const isOwnHead =
-      replayed.length > changes.length &&
-      changes.every(({ commandId }, i) => replayed[i]?.id === commandId)
-    if (isOwnHead) this.around.onUpdate()
-    else this.rebuildView()
+    this.showStep(isShownAlready)
   }
 
   private startOver(lost: Books | null): void {
-    this.answered.clear()
-    this.confirmed.clear()
+    this.progress.forget(this.progress.takenIds)
     this.rebuildView()
-    if (lost && this.view)
-      this.around.onDropped(this.houseId, findDropped(lost, this.view))
+    if (lost && this.view) {
+      const dropped = findDropped(lost, this.view)
+      // Until the loss is stored, the old cache is all that remembers it.
+      const stored = this.around.onDropped(this.houseId, dropped)
+      this.cache.clear(stored).catch(() => {})
+    }
     this.saveSoon.set(0)
     this.sendWhenDue()
   }
@@ -247,8 +264,7 @@ export class HouseSync {
     this.replica.books = null
     this.status = 'gone'
     this.saveSoon.clear()
-    const taken = this.entries.filter((entry) => this.isTaken(entry))
-    const retired = this.retire(taken.map(({ id }) => id))
+    const retired = this.retire(this.progress.takenIds)
     this.rebuildView()
     this.around.onReachable(true)
     await Promise.allSettled([retired, this.cache.clear()])
@@ -261,8 +277,11 @@ export class HouseSync {
   }
 
   private scheduleSave(): void {
-    if (!this.saveSoon.isSet && !this.isStopped)
-      this.saveSoon.set(SAVE_DELAY_MS)
+    if (this.saveSoon.isSet || this.isStopped) return
+    const members = Object.keys(this.replica.books?.members ?? {}).length
+    this.saveSoon.set(
+      Math.max(SAVE_DELAY_MS, members * SAVE_DELAY_PER_MEMBER_MS),
+    )
   }
 
   /** Stores the confirmed books, then lets go of the entries that they hold. */
@@ -270,17 +289,15 @@ export class HouseSync {
     this.saveSoon.clear()
     const { books } = this.replica
     if (!books || this.isStopped) return
-    const applied = [...this.confirmed]
+    const applied = this.progress.confirmedIds
     await this.cache.save(books, applied)
-    await this.retire(applied.filter((id) => this.confirmed.has(id)))
+    await this.retire(applied.filter((id) => this.progress.isConfirmed(id)))
   }
 
   private retire(ids: string[]): Promise<void> {
-    for (const id of ids) {
-      this.answered.delete(id)
-      this.confirmed.delete(id)
-    }
-    return this.around.outbox.remove(ids)
+    const removed = this.around.outbox.remove(ids)
+    this.progress.forget(ids)
+    return removed
   }
 
   /** Resolves once no write to the cache is under way. */
@@ -289,7 +306,7 @@ export class HouseSync {
     for (const timer of [this.resend, this.refetch, this.saveSoon])
       timer.clear()
     if (!forget) return
-    await this.retire([...this.confirmed])
+    await this.retire(this.progress.confirmedIds)
     await this.cache.clear()
   }
 }

@@ -1,8 +1,8 @@
 import type { Envelope } from '../api/commands'
 import { Refusal, type Problem } from '../commands/refusal'
 import { isCommandName } from '../commands/registry'
-import { compareText } from '../ledger/books'
-import { clearAllCaches } from './cache'
+import { Backlog } from './backlog'
+import { writeMakingRoom } from './cache'
 import type { Storage } from './ports'
 import { Shelf, createQueue } from './shelf'
 
@@ -18,9 +18,6 @@ export interface OutboxEntry extends Envelope {
   refusal?: Problem
 }
 
-const inOrder = (a: OutboxEntry, b: OutboxEntry): number =>
-  a.order - b.order || compareText(a.id, b.id)
-
 /** What a newer release wrote is left where it is, for that release to send. */
 const isReadable = (entry: OutboxEntry | undefined): entry is OutboxEntry =>
   entry?.format === OUTBOX_FORMAT && isCommandName(entry.name)
@@ -31,7 +28,7 @@ const isReadable = (entry: OutboxEntry | undefined): entry is OutboxEntry =>
  * cannot overwrite each other.
  */
 export class Outbox {
-  entries: readonly OutboxEntry[] = []
+  readonly backlog = new Backlog()
   private readonly shelf: Shelf
   private readonly inTurn = createQueue()
   /** Ids whose memory is ahead of storage, with how many writes are under way. */
@@ -50,23 +47,22 @@ export class Outbox {
       const stored = await this.shelf.read<OutboxEntry>(
         ...(await this.shelf.keys()),
       )
-      this.entries = [
+      this.backlog.replaceAll([
         ...stored.filter(isReadable).filter(({ id }) => !this.ahead.has(id)),
-        ...this.entries.filter(({ id }) => this.ahead.has(id)),
-      ].sort(inOrder)
+        ...this.backlog.all.filter(({ id }) => this.ahead.has(id)),
+      ])
     })
   }
 
   /** A place after every entry, however the phone's clock has jumped. */
   nextOrder(now: number): number {
-    return Math.max(now, (this.entries.at(-1)?.order ?? 0) + 1)
+    return Math.max(now, (this.backlog.all.at(-1)?.order ?? 0) + 1)
   }
 
   /** Adds or replaces entries at once in memory; resolves when they are stored. */
   put(...entries: OutboxEntry[]): Promise<void> {
     const ids = entries.map(({ id }) => id)
-    this.forget(ids)
-    this.entries = [...this.entries, ...entries].sort(inOrder)
+    for (const entry of entries) this.backlog.put(entry)
     const write = (): Promise<void> =>
       this.shelf.write(
         ...entries.map((entry): [string, string] => [
@@ -74,22 +70,16 @@ export class Outbox {
           JSON.stringify(entry),
         ]),
       )
-    // A cache can be fetched again and an entry cannot, so caches make room.
     return this.store(ids, () =>
-      write()
-        .catch(() => clearAllCaches(this.storage).then(write))
-        .catch(() => Promise.reject(new Refusal('storage_full'))),
+      writeMakingRoom(this.storage, write).catch(() =>
+        Promise.reject(new Refusal('storage_full')),
+      ),
     )
   }
 
   remove(ids: string[]): Promise<void> {
-    this.forget(ids)
+    for (const id of ids) this.backlog.delete(id)
     return this.store(ids, () => this.shelf.remove(ids))
-  }
-
-  private forget(ids: string[]): void {
-    const gone = new Set(ids)
-    this.entries = this.entries.filter(({ id }) => !gone.has(id))
   }
 
   private store(ids: string[], task: () => Promise<void>): Promise<void> {

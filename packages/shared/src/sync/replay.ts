@@ -25,17 +25,27 @@ export const foresee = (
   )
 }
 
-/** Confirmed books with the outbox on top. What no longer fits is left to the server. */
+export interface Replayed {
+  books: Books
+  /** The commands that no longer fit, which are left to the server. */
+  skipped: ReadonlySet<string>
+}
+
+/** Confirmed books with the outbox on top. */
 export const replay = (
   confirmed: Books,
   userId: string,
   commands: readonly Envelope[],
-): Books =>
-  commands.reduce((books, command) => {
+): Replayed => {
+  const skipped = new Set<string>()
+  let books = confirmed
+  for (const command of commands) {
     try {
-      return foresee(books, userId, command)
+      books = foresee(books, userId, command)
     } catch (error) {
-      if (error instanceof Refusal) return books
-      throw error
+      if (!(error instanceof Refusal)) throw error
+      skipped.add(command.id)
     }
-  }, confirmed)
+  }
+  return { books, skipped }
+}

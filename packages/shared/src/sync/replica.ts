@@ -44,11 +44,22 @@ export class Replica {
       if (page.diverged) break
       if (this.offer(page.changes) && !page.more) return
     }
-    const snapshot = await readSnapshot(this.client, this.houseId)
-    if (this.books) await this.cache.clear()
+    const fresh = await this.readAfresh()
     const lost = this.books
-    this.books = unpackBooks(snapshot)
+    this.books = fresh
     this.listener.onReload(lost)
+  }
+
+  /** With the months that have closed unseen, or what they lost would go untold. */
+  private async readAfresh(): Promise<Books> {
+    let books = unpackBooks(await readSnapshot(this.client, this.houseId))
+    for (const id of Object.keys(this.books?.ledgers ?? {})) {
+      const closedAt = books.months[id]?.closedAt
+      if (!closedAt || closedAt === this.books?.months[id]?.closedAt) continue
+      const { ledger } = await readMonth(this.client, this.houseId, id)
+      books = withLedger(books, id, unpackLedger(id, ledger))
+    }
+    return books
   }
 
   /** A closed month never changes, so it can join books of any `seq`. */

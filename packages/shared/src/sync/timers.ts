@@ -53,13 +53,19 @@ export class Backoff extends Timer {
   }
 }
 
+export interface Flight<Result> {
+  (): Promise<Result>
+  /** Resolves once the runs that have been asked for are over. */
+  landed(): Promise<unknown>
+}
+
 /**
  * Runs `task` one at a time. The promise is of a run that starts after the
  * call, and calls made during a run share the next one.
  */
 export const singleFlight = <Result>(
   task: () => Promise<Result>,
-): (() => Promise<Result>) => {
+): Flight<Result> => {
   let running: Promise<Result> | null = null
   let next: Promise<Result> | null = null
   const start = (): Promise<Result> => {
@@ -69,5 +75,8 @@ export const singleFlight = <Result>(
     })
     return running
   }
-  return () => next ?? (running ? (next = running.then(start, start)) : start())
+  return Object.assign(
+    () => next ?? (running ? (next = running.then(start, start)) : start()),
+    { landed: () => Promise.allSettled([next ?? running]) },
+  )
 }
