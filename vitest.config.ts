@@ -7,6 +7,7 @@ export default defineConfig({
     // The API tests hash real passwords and start real servers.
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    globalSetup: `${API}/support/buildOnce.ts`,
     projects: [
       {
         extends: true,

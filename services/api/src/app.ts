@@ -69,7 +69,7 @@ export const buildApp = async (
     transform: jsonSchemaTransform,
   })
 
-  metaRoutes(app, config, accounts.google?.clients)
+  metaRoutes(app, services, config, accounts.google?.clients)
   appLinkRoutes(app, accounts)
   signInRoutes(app, services)
   googleRoute(app, services, accounts.google)

@@ -1,4 +1,6 @@
+import { sql } from 'kysely'
 import type { GoogleClients, ServerConfig } from '@mess/shared/api/accounts'
+import type { Services } from '../services/services'
 import type { Api } from './api'
 
 export interface Config {
@@ -9,13 +11,17 @@ export interface Config {
 
 export const metaRoutes = (
   api: Api,
+  { db }: Services,
   config: () => Config,
   google: GoogleClients = {},
 ): void => {
   api.get(
     '/health',
-    { schema: { summary: 'Whether the server is ready' } },
-    async () => ({ status: 'ok' }),
+    { schema: { summary: 'Whether the server and its database are ready' } },
+    async () => {
+      await sql`select 1`.execute(db)
+      return { status: 'ok' }
+    },
   )
   api.get(
     '/config',

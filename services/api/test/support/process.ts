@@ -1,47 +1,48 @@
-import { spawn } from 'node:child_process'
+import { execFile, spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { createServer } from 'node:net'
-import { fileURLToPath } from 'node:url'
-import { onTestFinished, vi } from 'vitest'
+import { onTestFinished } from 'vitest'
+import { CLI } from '../../../../scripts/lib/build.js'
 
-const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url))
+// The caller's own settings stay out: they could name a real database.
+const environment = ({ dataDir, databaseUrl, env }) => ({
+  PATH: process.env.PATH,
+  HOST: '127.0.0.1',
+  PORT: '0',
+  DATA_DIR: dataDir ?? undefined,
+  DATABASE_URL: databaseUrl,
+  ...env,
+})
 
-const freePort = async () => {
-  const probe = createServer().listen(0, '127.0.0.1')
-  await once(probe, 'listening')
-  const { port } = probe.address()
-  await once(probe.close(), 'close')
-  return port
-}
-
-/** The server as a process of its own, so that a test can kill it. */
-export const spawnServer = async ({ dataDir, databaseUrl }) => {
-  const port = await freePort()
-  const child = spawn(process.execPath, ['--import', 'tsx', CLI], {
-    // The caller's own settings stay out: they could name a real database.
-    env: {
-      PATH: process.env.PATH,
-      HOST: '127.0.0.1',
-      PORT: String(port),
-      DATA_DIR: dataDir,
-      DATABASE_URL: databaseUrl,
-    },
-    stdio: ['ignore', 'ignore', 'inherit'],
+/** Runs the built command to its end. */
+export const runCli = (options, ...args) =>
+  new Promise((resolve) => {
+    const env = environment(options)
+    execFile(process.execPath, [CLI, ...args], { env }, (error, out, err) =>
+      resolve({ failed: error !== null, out: out.trim(), err: err.trim() }),
+    )
   })
+
+/** The built server as a process of its own, so that a test can kill it. */
+export const spawnServer = async (options) => {
+  const child = spawn(process.execPath, [CLI], { env: environment(options) })
   const exited = once(child, 'exit')
-  const kill = async () => {
-    child.kill('SIGKILL')
-    await exited
+  const kill = async (signal = 'SIGKILL') => {
+    child.kill(signal)
+    const [code] = await exited
+    return code
   }
-  onTestFinished(kill)
-  const url = `http://127.0.0.1:${port}`
-  await vi.waitUntil(
-    async () => {
-      if (child.exitCode !== null) throw new Error('The server did not start')
-      const health = await fetch(`${url}/health`).catch(() => null)
-      return health?.ok
-    },
-    { timeout: 60_000, interval: 100 },
-  )
-  return { url, kill }
+  onTestFinished(() => kill())
+
+  let output = ''
+  const url = await new Promise((resolve, reject) => {
+    const read = (text) => {
+      output += text
+      const found = /running at (\S+)\n/.exec(output)
+      if (found) resolve(found[1])
+    }
+    child.stdout.on('data', read)
+    child.stderr.on('data', read)
+    exited.then(() => reject(new Error(`The server did not start: ${output}`)))
+  })
+  return { url, kill, output: () => output }
 }
