@@ -3,7 +3,7 @@ import type { Rows } from '@mess/shared/ledger/rows'
 import type { ChangeRecord, Db } from './schema'
 import { isPostgres } from './dialect'
 
-const PAGE_CHANGES = 200
+const PAGE_CHANGES = 1000
 const PAGE_CHARACTERS = 2_000_000
 
 const FEED_COLUMNS = [

@@ -43,11 +43,14 @@ export const createHouse = (
   })
 }
 
-const invitedTo = (
+const invitedTo = async (
   db: Db,
   { code = '', joinToken }: Invitation,
-): Promise<string | undefined> =>
-  joinToken ? houseWithToken(db, joinToken) : houseWithCode(db, cleanCode(code))
+): Promise<string | undefined> => {
+  const typed = joinToken || cleanCode(code)
+  if (!/^\w+$/.test(typed)) return undefined
+  return joinToken ? houseWithToken(db, typed) : houseWithCode(db, typed)
+}
 
 export const acceptInvitation = async (
   services: Services,
