@@ -4,7 +4,7 @@ import { install } from './lib/install.js'
 import { checkPrebuild } from './lib/prebuild.js'
 import { main, ROOT, runExpo, runTool, StepError } from './lib/run.js'
 
-const TYPED = ['packages/shared', 'services/api', 'apps/mobile']
+const TYPED = ['packages/shared', 'services/api', 'apps/mobile', 'bench']
 
 // Hermes's compiler has no build for Linux or Windows on Arm.
 const BYTECODE_FLAGS = process.arch.startsWith('arm') ? ['--no-bytecode'] : []
