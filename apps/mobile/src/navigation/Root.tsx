@@ -39,11 +39,11 @@ export const Root = (): ReactElement => {
   const styles = useStyles()
   const scheme = useScheme()
   const isRestored = useAppSelector((state) => state.account.isRestored)
-  useJoinLinks()
+  const isLinkRead = useJoinLinks()
   return (
     <View style={styles.root}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      {isRestored && <CurrentScreen />}
+      {isRestored && isLinkRead && <CurrentScreen />}
       <ToastBar />
     </View>
   )

@@ -4,6 +4,7 @@ import { Refusal } from '@mess/shared/commands/refusal'
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
+import { loadPrompt } from '../../platform/googleLoader'
 import { signIn } from '../../store/connection'
 import { Failure } from './Failure'
 import { useAttempt } from './useAttempt'
@@ -12,8 +13,6 @@ interface GoogleButtonProps {
   server: string
   clientId: string
 }
-
-const loadPrompt = () => import('../../platform/googlePrompt')
 
 export const GoogleButton = ({
   server,

@@ -1,0 +1,2 @@
+export const loadPrompt = (): Promise<typeof import('./googlePrompt')> =>
+  import('./googlePrompt')
