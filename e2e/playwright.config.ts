@@ -52,6 +52,8 @@ export default defineConfig({
       // The caller's own settings stay out of the tests.
       DATABASE_URL: '',
       PUBLIC_URL: '',
+      SMTP_URL: '',
+      GOOGLE_CLIENT_IDS: '',
     },
   },
 })

@@ -41,3 +41,15 @@ test('signing in opens the House Picker and keeps the token in the secure store'
   expect(await screen.findByText('Create a house')).toBeOnTheScreen()
   expect(await getItemAsync('session')).toContain('a-token')
 })
+
+test('a forgotten password asks for a link with the email already typed', async () => {
+  await signInAsAsha()
+  answer('POST /auth/forgot', { delivery: 'mail' })
+  await press('Forgot password?')
+  await press('Send reset link')
+
+  expect(await screen.findByText('Check your mail')).toBeOnTheScreen()
+  expect(sentTo('POST /auth/forgot')).toEqual([{ email: ASHA.email }])
+  await press('Back to sign in')
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(ASHA.email)
+})
