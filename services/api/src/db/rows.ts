@@ -1,16 +1,9 @@
 import type { Kysely } from 'kysely'
 import type { Rows, Tables } from '@mess/shared/ledger/rows'
+import { batches } from './batches'
 import { WRITE_ORDER, codecOf, type Stored, type TableName } from './codec'
 import type { Db } from './schema'
 import { groupBy } from '@mess/shared/ledger/books'
-
-/** Keeps a statement well below either database's limit on parameters. */
-const BATCH = 500
-
-const batches = <Item>(items: readonly Item[]): Item[][] =>
-  Array.from({ length: Math.ceil(items.length / BATCH) }, (_, i) =>
-    items.slice(i * BATCH, (i + 1) * BATCH),
-  )
 
 /** The database as the codec sees it. */
 const rowTables = (db: Db): Kysely<Record<string, Stored>> =>

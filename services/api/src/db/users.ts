@@ -1,4 +1,5 @@
 import type { Instant } from '@mess/shared/ledger/dates'
+import { batches } from './batches'
 import type { Db, SessionRecord, UserRecord } from './schema'
 
 /** False if the login is taken. */
@@ -59,19 +60,24 @@ export const insertSession = async (
   await db.insertInto('sessions').values(session).execute()
 }
 
-export const userOfSession = (
+export type SessionUser = UserRecord & Omit<SessionRecord, 'user_id'>
+
+export const usersOfSessions = async (
   db: Db,
-  tokenHash: string,
-  now: Instant,
-): Promise<(UserRecord & { expires_at: Instant }) | undefined> =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.user_id')
-    .selectAll('users')
-    .select('sessions.expires_at')
-    .where('token_hash', '=', tokenHash)
-    .where('expires_at', '>', now)
-    .executeTakeFirst()
+  tokenHashes: readonly string[],
+): Promise<SessionUser[]> => {
+  const found: SessionUser[] = []
+  for (const batch of batches(tokenHashes)) {
+    const query = db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.user_id')
+      .selectAll('users')
+      .select(['sessions.token_hash', 'sessions.expires_at'])
+      .where('token_hash', 'in', batch)
+    found.push(...(await query.execute()))
+  }
+  return found
+}
 
 export const extendSession = async (
   db: Db,

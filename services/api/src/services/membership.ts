@@ -52,12 +52,15 @@ export const visit = <Result>(
 export const booksFor = async (
   services: Services,
   visitor: Visitor,
-  monthsOf: (books: Books) => MonthId[] = () => [],
+  monthsOf?: (books: Books) => MonthId[],
 ): Promise<Books> => {
   const { db, cache } = services
   const lacking = (books: Books): MonthId[] =>
-    monthsOf(books).filter((id) => books.months[id] && !books.ledgers[id])
-  const fresh = await cache.ifFresh(db, visitor.houseId)
+    (monthsOf?.(books) ?? []).filter(
+      (id) => books.months[id] && !books.ledgers[id],
+    )
+  const cached = await cache.ifFresh(db, visitor.houseId)
+  const fresh = monthsOf ? cached?.books : cached?.outline
   if (fresh && !lacking(fresh).length) return admit(fresh, visitor.userId).books
   return visit(services, visitor, ({ db: snapshot, books }) =>
     cache.withMonths(snapshot, books, lacking(books)),

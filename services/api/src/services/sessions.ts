@@ -1,13 +1,16 @@
 import type { Session, User } from '@mess/shared/api/protocol'
 import { Refusal } from '@mess/shared/commands/refusal'
+import { memoised } from '@mess/shared/ledger/books'
 import { toInstant } from '@mess/shared/ledger/dates'
+import { singleFlight } from '@mess/shared/sync/timers'
 import type { Db, UserRecord } from '../db/schema'
 import {
   deleteExpiredSessions,
   deleteSession,
   extendSession,
   insertSession,
-  userOfSession,
+  usersOfSessions,
+  type SessionUser,
 } from '../db/users'
 import type { Services } from './services'
 import { randomToken, sha256 } from './secrets'
@@ -41,12 +44,31 @@ export const startSession = async (db: Db, user: User): Promise<Session> => {
   return { token, user }
 }
 
+/**
+ * Every request asks the database, so a session that has ended is refused at
+ * once on every process. Those that arrive during one query share the next.
+ */
+const lookupOn = memoised((db: Db) => {
+  const asked = new Set<string>()
+  const ask = singleFlight(async () => {
+    const hashes = [...asked]
+    asked.clear()
+    const found = await usersOfSessions(db, hashes)
+    return new Map(found.map((one) => [one.token_hash, one]))
+  })
+  return async (tokenHash: string): Promise<SessionUser | undefined> => {
+    asked.add(tokenHash)
+    return (await ask()).get(tokenHash)
+  }
+})
+
 export const authenticate = async (db: Db, token: string): Promise<Caller> => {
   const tokenHash = sha256(token)
   const now = Date.now()
-  const found = await userOfSession(db, tokenHash, toInstant(now))
-  if (!found) throw new Refusal('unauthenticated')
-  if (found.expires_at < toInstant(now + IDLE_MS - DAY_MS)) {
+  const found = await lookupOn(db)(tokenHash)
+  const left = found ? Date.parse(found.expires_at) - now : 0
+  if (!found || left <= 0) throw new Refusal('unauthenticated')
+  if (left < IDLE_MS - DAY_MS) {
     // With a full disk people can still read, and the next request tries again.
     await extendSession(db, tokenHash, toInstant(now + IDLE_MS)).catch(() => {})
   }

@@ -1,11 +1,12 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely'
 import pg from 'pg'
+import { memoised } from '@mess/shared/ledger/books'
 import { Outage } from '../outage'
 
 const CONNECTIONS = 10
 /** Shorter than a phone's 15 s, so that it is told what went wrong. */
 const PATIENCE_MS = 10_000
-const PREPARED_KEPT = 500
+const PREPARED_KEPT = 300
 const PREPARED_CHARACTERS = 8000
 
 export const clientConfig = (connectionString: string): pg.ClientConfig => ({
@@ -22,26 +23,27 @@ export const impatient = (config: pg.ClientConfig): pg.ClientConfig => ({
   idle_in_transaction_session_timeout: 2 * PATIENCE_MS,
 })
 
-const names = new Map<string, string>()
+/** A connection's statements by their text. Each is parsed and planned once. */
+const namesOn = memoised((_client: pg.PoolClient) => new Map<string, string>())
 
-/** A named statement is parsed and planned once on each connection. */
-const nameOf = (text: string): string | undefined => {
-  const hasRoom =
-    names.size < PREPARED_KEPT && text.length <= PREPARED_CHARACTERS
-  if (hasRoom && !names.has(text)) names.set(text, `s${names.size}`)
-  return names.get(text)
-}
+/** What a prepared statement answers once another process has migrated. */
+const STALE_PLAN = '0A000'
 
 /** Anything but the database's answer to this one statement. */
 const isConnectionFault = (error: unknown): boolean =>
-  !(error instanceof pg.DatabaseError) || error.severity !== 'ERROR'
+  !(error instanceof pg.DatabaseError) ||
+  error.severity !== 'ERROR' ||
+  error.code === STALE_PLAN
 
 const guarded = (client: pg.PoolClient): PostgresPoolClient => {
+  const names = namesOn(client)
   let outage: Outage | undefined
   const query = async (text: string, values: unknown[]): Promise<unknown> => {
     if (outage) throw outage
+    if (text.length <= PREPARED_CHARACTERS && !names.has(text))
+      names.set(text, `s${names.size}`)
     try {
-      return await client.query({ name: nameOf(text), text, values })
+      return await client.query({ name: names.get(text), text, values })
     } catch (error) {
       if (!isConnectionFault(error)) throw error
       throw (outage = new Outage(error))
@@ -49,7 +51,9 @@ const guarded = (client: pg.PoolClient): PostgresPoolClient => {
   }
   return {
     query: query as PostgresPoolClient['query'],
-    release: (discard?: boolean) => client.release(outage ?? discard),
+    // Closing a connection is what frees its statements in the database.
+    release: (discard?: boolean) =>
+      client.release(outage ?? (discard || names.size > PREPARED_KEPT)),
   }
 }
 
