@@ -67,6 +67,32 @@ test('receipts that missed their month wait with the reason, and each moves once
   await expect.poll(() => mess.amounts('bazar')).toEqual([75, 120, 135])
 })
 
+test("a double tap on one entry's Move does not move the next", async ({
+  page,
+  baseURL,
+}) => {
+  const mess = await newMess(baseURL)
+  await mess.asha.open(page)
+  await goOffline(page)
+  for (const total of ['120', '130']) await addReceipt(page, total)
+  await mess.closeMonth()
+  await goOnline(page)
+  await review(page)
+  await expect(button(page, 'Move to April 2025')).toHaveCount(2)
+  // Timers stand still, so that the second tap is a quick one on any machine.
+  await page.clock.install()
+  await page.clock.pauseAt(Date.now() + 60_000)
+  const box = (await button(page, 'Move to April 2025').first().boundingBox())!
+  const tap = () =>
+    page.mouse.click(box.x + box.width / 2, box.y + box.height / 2)
+  await tap()
+  await expect(cards(page)).toHaveCount(1)
+  await tap()
+  await page.clock.resume()
+  await expect.poll(() => mess.amounts('bazar')).toEqual([120])
+  await expect(cards(page)).toContainText('৳130.00')
+})
+
 test('a move that the app did not live to finish is neither lost nor doubled', async ({
   page,
   baseURL,
@@ -119,7 +145,7 @@ test('a receipt refused for a permission is sent again once that is granted', as
   await mess.grant()
   await page.unrouteAll()
   await review(page)
-  await expect(cards(page)).toContainText(/৳260\.00.*permission: Bazar Entry/)
+  await expect(cards(page)).toContainText(/৳260\.00.*Bazar Entry permission/)
   await button(page, 'Request access').click()
   await expect.poll(() => mess.events('requests')).toHaveLength(1)
   await mess.grant('bazarEntry')

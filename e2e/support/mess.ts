@@ -60,9 +60,14 @@ export const newMess = async (server: string) => {
     make: (method: string, path: string, body?: object) =>
       user.call(method, root + path, body),
     open: async (page: Page) => {
+      // The phone has a session of its own, which a test may end.
+      const session = await callerOf(server)('POST', '/auth/login', {
+        email: user.email,
+        password: PASSWORD,
+      })
       await page.goto(`${server}/health`)
       await page.evaluate((items) => Object.assign(localStorage, items) && 0, {
-        session: JSON.stringify({ server, session: user.session }),
+        session: JSON.stringify({ server, session }),
         [`house|${server}|${user.session.user.id}|`]: houseId,
       })
       await page.goto(server)

@@ -1,7 +1,8 @@
 import { groupRefused } from '@mess/shared/refused/groups'
 import type { OutboxEntry } from '@mess/shared/sync/outbox'
-import { useMemo, useState, type ReactElement } from 'react'
+import { useEffect, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { Button } from '../../components/Button'
 import { Section } from '../../components/Section'
 import { RefusedCard } from './RefusedCard'
@@ -11,17 +12,29 @@ interface Props {
 }
 
 const PAGE = 20
+const DOUBLE_TAP_MS = 500
 
 /** Needs no open house, so it also serves one that the user has lost. */
 export const NotSavedList = ({ entries }: Props): ReactElement => {
   const { t } = useTranslation()
   const groups = useMemo(() => groupRefused(entries), [entries])
   const [shown, setShown] = useState(PAGE)
+  // When a card goes the next slides under the finger, and must not take a second tap.
+  const [steadyCount, setSteadyCount] = useState(groups.length)
+  useEffect(() => {
+    const timer = setTimeout(() => setSteadyCount(groups.length), DOUBLE_TAP_MS)
+    return () => clearTimeout(timer)
+  }, [groups.length])
+
   return (
     <Section title={t('sync.heading')}>
-      {groups.slice(0, shown).map((group) => (
-        <RefusedCard key={group.causes[0].id} group={group} />
-      ))}
+      <View
+        style={[styles.list, groups.length < steadyCount && styles.shifting]}
+      >
+        {groups.slice(0, shown).map((group) => (
+          <RefusedCard key={group.causes[0].id} group={group} />
+        ))}
+      </View>
       {groups.length > shown && (
         <Button
           kind="plain"
@@ -32,3 +45,8 @@ export const NotSavedList = ({ entries }: Props): ReactElement => {
     </Section>
   )
 }
+
+const styles = StyleSheet.create({
+  list: { gap: 8 },
+  shifting: { pointerEvents: 'none' },
+})

@@ -39,6 +39,8 @@ export const RefusedCard = ({ group }: Props): ReactElement => {
     if (refusal?.code === 'house_not_found') return t('sync.removed')
     return refusal ? problemText(refusal) : ''
   }
+  // The request for a permission states the reason itself.
+  const isExplained = way.kind === 'access' && way.need !== 'manager'
   const summaries = (calls: typeof dependants): ReactElement[] =>
     describeCalls(wording, calls).map((description, index) => (
       <Summary key={index} {...description} />
@@ -48,7 +50,11 @@ export const RefusedCard = ({ group }: Props): ReactElement => {
     <View testID="refused">
       <Card padded>
         {summaries(causes)}
-        <Text tone={way.kind === 'settled' ? 'muted' : 'owes'}>{reason()}</Text>
+        {!isExplained && (
+          <Text tone={way.kind === 'settled' ? 'muted' : 'owes'}>
+            {reason()}
+          </Text>
+        )}
         {dependants.length > 0 && (
           <View style={styles.dependants}>
             <Text variant="caption">

@@ -42,11 +42,14 @@ export const WayOn = ({ group, way, steps }: Props): ReactElement => {
     case 'retry':
       return retry
     case 'access':
-      if (isAllowed(way.need)) return retry
-      return way.need === 'manager' ? (
-        share(t('sync.tellManager'))
-      ) : (
-        <RequestAccess permission={way.need} />
+      if (way.need === 'manager') {
+        return isAllowed(way.need) ? retry : share(t('sync.tellManager'))
+      }
+      return (
+        <>
+          <RequestAccess permission={way.need} />
+          {isAllowed(way.need) && retry}
+        </>
       )
     case 'move': {
       const month = format.month(monthOf(way.date))

@@ -2,7 +2,8 @@ import type { Call } from '@mess/shared/commands/define'
 import type { CellWrite } from '@mess/shared/commands/meals'
 import { cellId } from '@mess/shared/ledger/meals'
 import type { RefusedGroup } from '@mess/shared/refused/groups'
-import { describeCall, line, type Description, type Wording } from './describe'
+import { line, type Description, type Wording } from './describe'
+import { describeCall } from './describeCall'
 
 const isMeals = ({ name }: Call): boolean => name === 'meals.set'
 
