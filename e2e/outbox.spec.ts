@@ -126,6 +126,33 @@ test('unsent entries wait for their author while another account uses the phone'
   expect(await mess.events('bazar')).toMatchObject([{ memberId: mess.asha.id }])
 })
 
+test("an ended session's figures leave the phone when someone else signs in", async ({
+  page,
+  baseURL,
+}) => {
+  const mess = await newMess(baseURL)
+  await mess.asha.open(page)
+  await page.evaluate(() =>
+    fetch('/auth/logout', {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${JSON.parse(localStorage.session).session.token}`,
+      },
+    }).then(() => {}),
+  )
+  const owners = () =>
+    page.evaluate(() =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith('cache|'))
+        .join(),
+    )
+  await expect(shown(page, /Your session has ended/)).toBeVisible()
+  await expect.poll(owners).toContain(mess.asha.session.user.id)
+  await signIn(page, mess.babu)
+  await expect(button(page, /^Flat 3B/)).toBeVisible()
+  expect(await owners()).not.toContain(mess.asha.session.user.id)
+})
+
 test('two tabs share one outbox, and each entry is sent once', async ({
   page,
   context,

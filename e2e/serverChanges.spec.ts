@@ -2,7 +2,13 @@ import { appendFileSync, cpSync, readdirSync, rmSync, statSync } from 'node:fs'
 import { join } from 'node:path'
 import { expect } from '@playwright/test'
 import { writeServiceWorker } from '../scripts/lib/serviceWorker.js'
-import { goOffline, newMess, shown, storedForOffline } from './support/mess'
+import {
+  goOffline,
+  newMess,
+  shown,
+  signIn,
+  storedForOffline,
+} from './support/mess'
 import { test } from './support/ownServer'
 import {
   addDeposit,
@@ -106,42 +112,51 @@ test('a new release waits for a half-typed form, and takes over the outbox', asy
   await expect.poll(() => mess.amounts('bazar')).toEqual([110, 130])
 })
 
-test('after a restored backup phones recover, and say what it dropped', async ({
-  page,
-  server,
-}) => {
-  const mess = await newMess(server.url)
-  await mess.addReceipt(40000)
-  await server.stop()
-  const backup = `${server.data}-backup`
-  cpSync(server.data, backup, { recursive: true })
-  await server.start()
+for (const when of ['before', 'after']) {
+  test(`after a restored backup a phone that signed in ${when} it says what was dropped`, async ({
+    page,
+    server,
+  }) => {
+    const mess = await newMess(server.url)
+    await mess.addReceipt(40000)
+    if (when === 'before') await mess.asha.open(page)
+    await server.stop()
+    const backup = `${server.data}-backup`
+    cpSync(server.data, backup, { recursive: true })
+    await server.start()
 
-  await mess.asha.open(page)
-  await addDeposit(page, 'Babu', '900')
-  await openTab(page, 'Meals')
-  await page.getByRole('button', { name: 'Asha, Lunch, Mon, Mar 31:' }).click()
-  await expect.poll(() => mess.events('meals')).toHaveLength(1)
-  await page.waitForFunction(
-    () => !Object.keys(localStorage).some((key) => key.startsWith('outbox|')),
-  )
-  await server.stop()
-  await addReceipt(page, '75')
-  rmSync(server.data, { recursive: true })
-  cpSync(backup, server.data, { recursive: true })
-  await server.start()
+    if (when === 'after') await mess.asha.open(page)
+    await addDeposit(page, 'Babu', '900')
+    await openTab(page, 'Meals')
+    await page
+      .getByRole('button', { name: 'Asha, Lunch, Mon, Mar 31:' })
+      .click()
+    await expect.poll(() => mess.events('meals')).toHaveLength(1)
+    await page.waitForFunction(
+      () => !Object.keys(localStorage).some((key) => key.startsWith('outbox|')),
+    )
+    await server.stop()
+    await addReceipt(page, '75')
+    rmSync(server.data, { recursive: true })
+    cpSync(backup, server.data, { recursive: true })
+    await server.start()
 
-  await openTab(page, 'Dashboard')
-  await expect(button(page, 'Review')).toBeVisible({ timeout: 45_000 })
-  await expect.poll(() => mess.amounts('bazar')).toEqual([75, 400])
-  await page.reload()
-  await button(page, 'Review').click()
-  const dropped = page.getByTestId('dropped')
-  await expect(dropped).toContainText(/Deposit৳900\.00Babu/)
-  await expect(dropped).toContainText('Asha · Mon, Mar 31 · Lunch: 0.5')
-  await expect(dropped).not.toContainText(/75\.00|400\.00/)
-  await button(page, 'Dismiss').click()
-  await goBack(page)
-  await expect(button(page, 'Review')).toHaveCount(0)
-  await expect(shown(page, '−৳475.00')).toBeVisible()
-})
+    if (when === 'after') {
+      await expect(field(page, 'Email')).toBeVisible({ timeout: 45_000 })
+      await signIn(page, mess.asha)
+    }
+    await openTab(page, 'Dashboard')
+    await expect(button(page, 'Review')).toBeVisible({ timeout: 45_000 })
+    await expect.poll(() => mess.amounts('bazar')).toEqual([75, 400])
+    await page.reload()
+    await button(page, 'Review').click()
+    const dropped = page.getByTestId('dropped')
+    await expect(dropped).toContainText(/Deposit৳900\.00Babu/)
+    await expect(dropped).toContainText('Asha · Mon, Mar 31 · Lunch: 0.5')
+    await expect(dropped).not.toContainText(/75\.00|400\.00/)
+    await button(page, 'Dismiss').click()
+    await goBack(page)
+    await expect(button(page, 'Review')).toHaveCount(0)
+    await expect(shown(page, '−৳475.00')).toBeVisible()
+  })
+}

@@ -12,6 +12,7 @@ import { onOtherTabWrite } from '../platform/tabs'
 import { accountChanged } from './account'
 import { store } from './store'
 import {
+  clearOthersCaches,
   dropSession,
   keepSession,
   readSession,
@@ -41,17 +42,26 @@ export const connection = (): Connection => {
   return current
 }
 
-const disconnect = async (hasExpired: boolean): Promise<void> => {
+/**
+ * Only signing out clears the cache. A restored backup can end a session too,
+ * and the cache is then the one record of what the backup dropped.
+ */
+const disconnect = async (
+  why: 'signedOut' | 'expired' | 'replaced',
+): Promise<void> => {
   const ended = current
   if (!ended) return
   current = null
+  const hasExpired = why === 'expired'
+  const forget = why === 'signedOut'
   store.dispatch(accountChanged({ session: null, houseId: null, hasExpired }))
   store.dispatch(synced(IDLE_STATE))
   store.dispatch(toastSet(null))
   store.dispatch(monthViewed(null))
+  if (!forget) await ended.engine.rest().catch(() => {})
   await Promise.allSettled([
     dropSession(ended.token),
-    ended.engine.stop({ forget: true }),
+    ended.engine.stop({ forget }),
   ])
 }
 
@@ -61,7 +71,7 @@ const connect = async (server: string, session: Session): Promise<void> => {
     token: session.token,
     onUnauthenticated: () => {
       void inTurn(async () => {
-        if (current?.client === client) await disconnect(true)
+        if (current?.client === client) await disconnect('expired')
       })
     },
   })
@@ -70,7 +80,9 @@ const connect = async (server: string, session: Session): Promise<void> => {
     session,
     client,
     ports: phonePorts(server),
-    onState: (state) => store.dispatch(synced(state)),
+    onState: (state) => {
+      if (current?.client === client) store.dispatch(synced(state))
+    },
   })
   const owner = ownerPrefix(server, session.user.id)
   current = {
@@ -91,7 +103,10 @@ const connect = async (server: string, session: Session): Promise<void> => {
 /** With full storage the user is still let in, until the app is closed. */
 export const signIn = (server: string, session: Session): Promise<void> =>
   inTurn(async () => {
-    await disconnect(false)
+    await disconnect('replaced')
+    await clearOthersCaches(ownerPrefix(server, session.user.id)).catch(
+      () => {},
+    )
     const isKept = await keepSession({ server, session })
     await connect(server, session)
     if (!isKept) store.dispatch(toastSet({ text: t('sync.notRemembered') }))
@@ -101,7 +116,7 @@ export const signIn = (server: string, session: Session): Promise<void> =>
 export const signOut = (): Promise<void> =>
   inTurn(async () => {
     const client = current?.client
-    await disconnect(false)
+    await disconnect('signedOut')
     if (client) logOut(client).catch(() => {})
   })
 
@@ -110,7 +125,7 @@ const followStored = (): Promise<void> =>
   inTurn(async () => {
     const stored = await readSession()
     if (stored?.session.token === current?.token) return
-    await disconnect(false)
+    await disconnect('replaced')
     if (!stored) return
     await connect(
       canChooseServer ? stored.server : defaultServer(),

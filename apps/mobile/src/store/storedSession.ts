@@ -1,5 +1,5 @@
 import type { Session } from '@mess/shared/api/protocol'
-import { clearAllCaches } from '@mess/shared/sync/cache'
+import { cacheShelf, writeMakingRoom } from '@mess/shared/sync/cache'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { secrets } from '../platform/secrets'
 
@@ -26,7 +26,7 @@ export const keepSession = async (stored: StoredSession): Promise<boolean> => {
   const write = (): Promise<void> =>
     secrets.setItem(SESSION_KEY, JSON.stringify(stored))
   try {
-    await write().catch(() => clearAllCaches(AsyncStorage).then(write))
+    await writeMakingRoom(AsyncStorage, write)
     return true
   } catch {
     return false
@@ -39,4 +39,11 @@ export const dropSession = async (token: string): Promise<void> => {
   if (!stored || stored.session.token === token) {
     await secrets.removeItem(SESSION_KEY)
   }
+}
+
+/** A session that expired leaves its cache, which goes when someone else signs in. */
+export const clearOthersCaches = async (owner: string): Promise<void> => {
+  const caches = cacheShelf(AsyncStorage, '')
+  const keys = await caches.keys()
+  await caches.remove(keys.filter((key) => !key.startsWith(owner)))
 }
