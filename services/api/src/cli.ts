@@ -32,11 +32,17 @@ Options:
   --version   Show the version
 
 Environment:
-  PORT        Port to listen on (${DEFAULT_PORT})
-  HOST        Address to listen on (127.0.0.1)
-  DATA_DIR    Folder of the database (${DEFAULT_DATA_DIR})
-  DATABASE_URL  PostgreSQL to use instead
-  PUBLIC_URL  Address that join links point to`
+  PORT               Port to listen on (${DEFAULT_PORT})
+  HOST               Address to listen on (127.0.0.1)
+  DATA_DIR           Folder of the database (${DEFAULT_DATA_DIR})
+  DATABASE_URL       PostgreSQL to use instead
+  PUBLIC_URL         Address that join and reset links point to
+  TRUST_PROXY        Proxies whose X-Forwarded-For is believed (loopback)
+  SMTP_URL           Mail server for reset links; otherwise they print here
+  MAIL_FROM          Their sender
+  GOOGLE_CLIENT_IDS  Turns on Google sign-in: web:ID,ios:ID,android:ID
+  APPLE_APP_ID       The iOS build that may open join links
+  ANDROID_APP        The Android build that may open join links`
 
 interface Arguments {
   values: Flags & { help?: boolean; version?: boolean }
