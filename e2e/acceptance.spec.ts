@@ -1,4 +1,12 @@
 import { expect } from '@playwright/test'
+import {
+  addBill,
+  addNames,
+  fillFeast,
+  foundHouse,
+  monthName,
+  totalOf,
+} from './support/money'
 import { test } from './support/phones'
 import {
   addDeposit,
@@ -8,21 +16,18 @@ import {
   joinByLink,
   openScreen,
   openTab,
+  save,
   todaysCell,
   typeCount,
 } from './support/steps'
 
-test('1. a new house shows a six-character ID and this month open', async ({
+test('1. a new calculated house shows a six-character ID and this month open', async ({
   page,
 }) => {
-  await createHouse(page)
-  const month = new Intl.DateTimeFormat('en', {
-    month: 'long',
-    year: 'numeric',
-  }).format(new Date())
+  await foundHouse(page)
   await expect(page.getByTestId('house-id')).toHaveText(/^[A-Z2-9]{6}$/)
-  await expect(page.getByText(month, { exact: true })).toBeVisible()
-  await expect(page.getByText('৳45.00')).toBeVisible()
+  await expect(page.getByText(monthName(), { exact: true })).toBeVisible()
+  await expect(page.getByRole('button', { name: /^— .*rate/i })).toBeVisible()
 })
 
 test('2. a join link survives signing up, and the manager sees the joiner', async ({
@@ -34,6 +39,27 @@ test('2. a join link survives signing up, and the manager sees the joiner', asyn
   await expect(page.getByText('Babu', { exact: true })).toBeVisible({
     timeout: 5000,
   })
+})
+
+test('3. bazar of 3,000 over 60 meals makes a rate of 50.00', async ({
+  page,
+}) => {
+  await foundHouse(page)
+  await addNames(page, 'Babu', 'Mitu')
+  await openTab(page, 'Meals')
+  for (const name of ['Asha', 'Babu']) {
+    for (const slot of ['Breakfast', 'Lunch', 'Dinner']) {
+      await typeCount(page, name, slot, '9')
+    }
+  }
+  await typeCount(page, 'Mitu', 'Lunch', '6')
+  await addReceipt(page, '1800')
+  await addReceipt(page, '1200')
+  await openScreen(page, 'Balances')
+  await expect(totalOf(page, /^Meal rate$/).locator('..')).toContainText(
+    '৳50.00',
+  )
+  await expect(page.getByTestId('balance-Mitu')).toContainText('৳300.00')
 })
 
 test('4. ten meals at a fixed 45 cost 450, on both phones', async ({
@@ -59,6 +85,30 @@ test('4. ten meals at a fixed 45 cost 450, on both phones', async ({
       phone.getByText('৳754.50').filter({ visible: true }).first(),
     ).toBeVisible()
   }
+})
+
+test('5. a deposit, less meals, utilities and a special meal, leaves 300', async ({
+  page,
+}) => {
+  await foundHouse(page, { rate: '50' })
+  await addNames(page, 'Babu', 'Mitu')
+  await openTab(page, 'Meals')
+  await typeCount(page, 'Asha', 'Lunch', '5')
+  await typeCount(page, 'Asha', 'Dinner', '5')
+  await addDeposit(page, 'Asha', '1000')
+  await addBill(page, 'Gas', '300')
+  await fillFeast(page, '200', ['Asha', 'Babu'])
+  await save(page)
+  await openScreen(page, 'Balances')
+  await expect(page.getByTestId('balance-Asha')).toContainText(
+    /Credit\s*৳300\.00/,
+  )
+  await expect(page.getByTestId('balance-Babu')).toContainText(
+    /Owes\s*৳200\.00/,
+  )
+  await expect(page.getByTestId('balance-Mitu')).toContainText(
+    /Owes\s*৳100\.00/,
+  )
 })
 
 test('6. two taps give a half meal and then one, and the totals follow', async ({
