@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test'
 import {
   addBill,
-  addNames,
   fillFeast,
   foundHouse,
   monthName,
@@ -10,6 +9,7 @@ import {
 import { test } from './support/phones'
 import {
   addDeposit,
+  addPeople,
   addReceipt,
   createHouse,
   goBack,
@@ -45,7 +45,7 @@ test('3. bazar of 3,000 over 60 meals makes a rate of 50.00', async ({
   page,
 }) => {
   await foundHouse(page)
-  await addNames(page, 'Babu', 'Mitu')
+  await addPeople(page, ['Babu', 'Mitu'])
   await openTab(page, 'Meals')
   for (const name of ['Asha', 'Babu']) {
     for (const slot of ['Breakfast', 'Lunch', 'Dinner']) {
@@ -91,7 +91,7 @@ test('5. a deposit, less meals, utilities and a special meal, leaves 300', async
   page,
 }) => {
   await foundHouse(page, { rate: '50' })
-  await addNames(page, 'Babu', 'Mitu')
+  await addPeople(page, ['Babu', 'Mitu'])
   await openTab(page, 'Meals')
   await typeCount(page, 'Asha', 'Lunch', '5')
   await typeCount(page, 'Asha', 'Dinner', '5')

@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test'
 import {
   addBill,
-  addNames,
   choose,
   fillFeast,
   foundHouse,
@@ -11,6 +10,7 @@ import {
 } from './support/money'
 import { test } from './support/phones'
 import {
+  addPeople,
   addReceipt,
   button,
   createHouse,
@@ -73,7 +73,7 @@ test('a special meal is split by portions, and a statement opens it and the bill
   page,
 }) => {
   await createHouse(page)
-  await addNames(page, 'Babu', 'Mitu')
+  await addPeople(page, ['Babu', 'Mitu'])
   await addBill(page, 'Gas', '90')
   await fillFeast(page, '250', [])
   await expect(onShow(page, /Do not also enter this cost/)).toBeVisible()
@@ -95,6 +95,11 @@ test('a special meal is split by portions, and a statement opens it and the bill
 
   await openScreen(page, 'Balances')
   await page.getByTestId('balance-Asha').click()
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write'])
+  await button(page, 'Share statement').click()
+  await expect
+    .poll(() => page.evaluate('navigator.clipboard.readText()'))
+    .toContain('Special meals: −৳125.00\nUtility share: −৳30.00')
   await row(page, /Feast, −৳125\.00/).click()
   await expect(field(page, 'Total cost')).toHaveValue('250')
   await button(page, 'Close').click()

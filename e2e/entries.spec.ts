@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test'
 import {
-  addNames,
   choose,
   foundHouse,
   monthName,
@@ -12,6 +11,7 @@ import {
 import { test } from './support/phones'
 import {
   addDeposit,
+  addPeople,
   addReceipt,
   button,
   createHouse,
@@ -26,9 +26,9 @@ test('from the Dashboard a deposit takes three taps and a receipt two, besides t
   page,
 }) => {
   await createHouse(page)
-  await addNames(page, 'Babu', 'Mitu')
+  await addPeople(page, ['Babu', 'Mitu'])
 
-  await button(page, 'Add deposit').click()
+  await button(page, 'Record a deposit').click()
   await expect(field(page, 'Amount')).toBeFocused()
   await page.keyboard.type('500')
   await expect(
@@ -51,7 +51,7 @@ test('one amount for several people asks about a repeat, and is undone at once',
   page,
 }) => {
   await createHouse(page)
-  await addNames(page, 'Babu', 'Mitu')
+  await addPeople(page, ['Babu', 'Mitu'])
   await addDeposit(page, 'Babu', '500')
   await button(page, 'Add deposit').click()
   await field(page, 'Amount').fill('500')
@@ -71,6 +71,15 @@ test('one amount for several people asks about a repeat, and is undone at once',
   await expect(page.getByText('Duplicate?')).toHaveCount(0)
   await button(page, 'Undo').click()
   await expect(total).toContainText('৳500.00')
+
+  await button(page, 'Add deposit').click()
+  await field(page, 'Amount').fill('500')
+  await button(page, 'Several people').click()
+  await button(page, 'Choose everyone').click()
+  await button(page, 'Save').click()
+  await button(page, 'Save only the others').click()
+  await expect(toast(page, 'each added for Asha, Mitu')).toBeVisible()
+  await expect(total).toContainText('৳1,500.00')
 })
 
 test('two receipts that met only by syncing are marked', async ({
@@ -158,7 +167,7 @@ test('each filter and order of the receipts shows its total', async ({
   page,
 }) => {
   await foundHouse(page, { rate: '45', firstMonth: monthName(1) })
-  await addNames(page, 'Babu', 'Mitu')
+  await addPeople(page, ['Babu', 'Mitu'])
   await openTab(page, 'Bazar')
   const day = (n) => new RegExp(`${monthName(1).slice(0, 3)} ${n}$`)
   for (const [name, n, amount] of [

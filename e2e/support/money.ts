@@ -1,13 +1,5 @@
 import { expect, type Page } from '@playwright/test'
-import {
-  button,
-  field,
-  goBack,
-  openScreen,
-  openTab,
-  save,
-  signUp,
-} from './steps'
+import { button, field, openTab, save, signUp } from './steps'
 
 export const monthName = (back = 0) => {
   const now = new Date()
@@ -46,15 +38,6 @@ export const foundHouse = async (
   if (firstMonth) await choose(page, firstMonth)
   await button(page, 'Create house').click()
   await expect(page.getByTestId('house-id')).toBeVisible()
-}
-
-export const addNames = async (page: Page, ...names: string[]) => {
-  await openScreen(page, 'People')
-  await button(page, 'Paste a list of names').click()
-  await page.getByRole('dialog').getByRole('textbox').fill(names.join('\n'))
-  await page.getByRole('button', { name: /^Add \d+/ }).click()
-  await expect(page.getByRole('dialog')).toHaveCount(0)
-  await goBack(page)
 }
 
 export const addBill = async (page: Page, name: string, amount: string) => {

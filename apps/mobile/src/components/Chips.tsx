@@ -72,8 +72,12 @@ export const Chips = <T extends string>({
               pressed && pressedStyle,
             ]}
           >
-            {selected && isList && (
-              <Icon name="check" size={16} tone="accentText" />
+            {isList && (
+              <Icon
+                name={selected ? 'check-circle' : 'circle'}
+                size={16}
+                tone={selected ? 'accentText' : 'muted'}
+              />
             )}
             <Text
               strong={selected && !isList}
@@ -112,7 +116,7 @@ const useStyles = makeStyles((colors) => ({
     minWidth: TARGET,
     maxWidth: 256,
     flexDirection: 'row',
-    gap: 4,
+    gap: 6,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 14,

@@ -34,10 +34,10 @@ import { WaitingEntries } from './WaitingEntries'
 
 export const ENTRY_ORDERS = [
   'newest',
-  'oldest',
-  'largest',
-  'smallest',
   'byDay',
+  'largest',
+  'oldest',
+  'smallest',
 ] as const
 export type EntryOrder = (typeof ENTRY_ORDERS)[number]
 

@@ -41,8 +41,15 @@ export const EntrySheet = ({
   const question = (
     <>
       <Text strong role="alert" aria-live="polite">
-        {doubt}
+        {doubt?.question}
       </Text>
+      {doubt?.hasOthers && (
+        <Button
+          kind="secondary"
+          label={t('money.entry.saveOthers')}
+          onPress={actions.saveOthers}
+        />
+      )}
       <Button
         kind="secondary"
         label={t('money.entry.saveAnyway')}

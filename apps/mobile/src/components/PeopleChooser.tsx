@@ -12,8 +12,8 @@ import { Text } from './Text'
 const MOST_SHOWN = 12
 /** More than this share one scrolling row, which keeps the rest of the form in view. */
 const MOST_WRAPPED = 6
-/** Ticking down a list needs the list in view. */
-const MOST_TICKABLE = 60
+/** The limit where the whole list is laid out, as for ticking down it. */
+const MOST_LISTED = 60
 
 interface Props {
   label: string
@@ -40,7 +40,7 @@ export const PeopleChooser = ({
   const [query, setQuery] = useState('')
   const [isSeveral, setSeveral] = useState(pick === 'several')
   const sought = query.trim().toLocaleLowerCase()
-  const most = isSeveral ? MOST_TICKABLE : MOST_SHOWN
+  const most = isSeveral || wrap ? MOST_LISTED : MOST_SHOWN
 
   const roster = rosterOf(books, house.currentMonthId).map(({ id }) => id)
   const everyone = roster.filter((id) => books.members[id]?.active)

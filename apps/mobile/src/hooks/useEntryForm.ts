@@ -35,16 +35,26 @@ interface Options<Values, Table extends MoneyTable> {
   onClose: () => void
 }
 
+interface Doubt {
+  question: string
+  /** Some of the new entries repeat nothing, and can be saved alone. */
+  hasOthers: boolean
+}
+
+/** What to do about entries that look like ones already there. */
+type OnRepeat = 'ask' | 'save' | 'skip'
+
 export interface EntryActions {
   dirty: boolean
   problem: Problem | null
   /** Saving has stopped to ask this about an entry that may be a repeat. */
-  doubt: string | null
+  doubt: Doubt | null
   /** Saving has stopped because someone else changed the entry first. */
   conflict: Conflict | null
   redo: () => Promise<void>
   save: () => Promise<void>
   saveAnyway: () => Promise<void>
+  saveOthers: () => Promise<void>
   keepEditing: () => void
   /** Absent when adding. */
   remove?: () => Promise<void>
@@ -87,7 +97,7 @@ export const useEntryForm = <
     defaultValues: initial as DefaultValues<Values>,
   })
   const [problem, setProblem] = useState<Problem | null>(null)
-  const [doubt, setDoubt] = useState<string | null>(null)
+  const [doubt, setDoubt] = useState<Doubt | null>(null)
   const [stale, setStale] = useState<Call[] | null>(null)
   const conflict = stale && conflictOf(books, stale)
   const sent = useRef(false)
@@ -107,19 +117,23 @@ export const useEntryForm = <
     setStale(refusal.code === 'stale_version' ? calls : null)
   }
 
-  const add = (entries: Batch, confirmed: boolean) => {
-    const monthId = monthOf(entries[0].date)
-    const others = liveEntries(moneyIn(ledgerOf(books, monthId), table))
-    const twins = entries.map((fields) => twinOf(fields, others))
-    const repeats = entries.filter((_, i) => twins[i])
-    if (!confirmed && isBatch(repeats)) return setDoubt(words.doubt(repeats))
-    const idFor = (twin?: MoneyEntry) =>
-      twin ? repeatId(twin, newId()) : newId()
-    return send(
-      'add',
-      entries,
-      entries.map((fields, i) => ({ ...fields, monthId, id: idFor(twins[i]) })),
-    )
+  const add = (typed: Batch, onRepeat: OnRepeat) => {
+    const monthId = monthOf(typed[0].date)
+    const existing = liveEntries(moneyIn(ledgerOf(books, monthId), table))
+    const repeats = typed.filter((fields) => twinOf(fields, existing))
+    const others = typed.filter((fields) => !repeats.includes(fields))
+    if (onRepeat === 'ask' && isBatch(repeats)) {
+      const question = words.doubt(repeats)
+      return setDoubt({ question, hasOthers: others.length > 0 })
+    }
+    const entries = onRepeat === 'skip' ? others : typed
+    if (!isBatch(entries)) return onClose()
+    const inputs = entries.map((fields) => {
+      const twin = twinOf(fields, existing)
+      const id = twin ? repeatId(twin, newId()) : newId()
+      return { ...fields, monthId, id }
+    })
+    return send('add', entries, inputs)
   }
 
   const edit = ({ id, monthId, version }: Entry, entries: Batch) => {
@@ -135,11 +149,11 @@ export const useEntryForm = <
     await send('edit', [conflict.mine as MoneyEntry], inputs)
   }
 
-  const submit = async (confirmed: boolean): Promise<void> => {
+  const submit = async (onRepeat: OnRepeat): Promise<void> => {
     setProblem(null)
     setDoubt(null)
     await form.handleSubmit((typed) =>
-      opened ? edit(opened, batchOf(typed)) : add(batchOf(typed), confirmed),
+      opened ? edit(opened, batchOf(typed)) : add(batchOf(typed), onRepeat),
     )()
   }
 
@@ -149,8 +163,9 @@ export const useEntryForm = <
     doubt,
     conflict,
     redo,
-    save: () => submit(false),
-    saveAnyway: () => submit(true),
+    save: () => submit('ask'),
+    saveAnyway: () => submit('save'),
+    saveOthers: () => submit('skip'),
     keepEditing: () => {
       setDoubt(null)
       setStale(null)

@@ -9,7 +9,7 @@ import { totalsOf } from '@mess/shared/ledger/totals'
 import type { Receipt } from '@mess/shared/ledger/rows'
 import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button } from '../../components/Button'
+import { StyleSheet, View } from 'react-native'
 import { Card } from '../../components/Card'
 import { Chips } from '../../components/Chips'
 import {
@@ -18,6 +18,7 @@ import {
   type EntryOrder,
 } from '../../components/EntryList'
 import { Icon } from '../../components/Icon'
+import { IconButton } from '../../components/IconButton'
 import { Row } from '../../components/Row'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
@@ -49,22 +50,25 @@ export const BazarScreen = (): ReactElement => {
 
   const controls = (shopperIds.length > 0 || filter) && (
     <>
-      <Chips
-        scroll
-        label={t('bazar.order')}
-        options={ENTRY_ORDERS.map((value) => ({
-          value,
-          label: t(`bazar.orders.${value}`),
-        }))}
-        value={order}
-        onChange={setOrder}
-      />
-      <Button
-        kind="plain"
-        icon="filter"
-        label={t(filter ? 'bazar.filter.clear' : 'bazar.filter.open')}
-        onPress={() => setChosen(filter ? null : { monthId })}
-      />
+      <View style={styles.controls}>
+        <View style={styles.orders}>
+          <Chips
+            scroll
+            label={t('bazar.order')}
+            options={ENTRY_ORDERS.map((value) => ({
+              value,
+              label: t(`bazar.orders.${value}`),
+            }))}
+            value={order}
+            onChange={setOrder}
+          />
+        </View>{' '}
+        <IconButton
+          icon={filter ? 'x' : 'filter'}
+          label={t(filter ? 'bazar.filter.clear' : 'bazar.filter.open')}
+          onPress={() => setChosen(filter ? null : { monthId })}
+        />
+      </View>{' '}
       {filter && (
         <FilterPanel
           shopperIds={shopperIds}
@@ -130,3 +134,8 @@ export const BazarScreen = (): ReactElement => {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  orders: { flex: 1, minWidth: 0 },
+})
