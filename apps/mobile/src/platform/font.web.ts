@@ -13,7 +13,7 @@ const FACES = [
 for (const [file, weight] of FACES) {
   const source = `url("${Asset.fromModule(file).uri}")`
   const range = {
-    unicodeRange: 'U+0980-09FF, U+200C-200D',
+    unicodeRange: 'U+0964-0965, U+0980-09FF, U+200C-200D',
     display: 'swap',
   } as const
   document.fonts.add(new FontFace('Bangla', source, { ...range, weight }))
