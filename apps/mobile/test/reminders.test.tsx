@@ -48,6 +48,17 @@ test('a tap on the reminder opens Meals', async () => {
   ).toBeOnTheScreen()
 })
 
+test('a tap that launched the app opens its screen, and is then forgotten', async () => {
+  const content = { data: { topic: 'notice' } }
+  await openNewHouse()
+  await press('Switch house')
+  device.lastTap = { notification: { request: { content } } }
+  await press(/Flat 3B/)
+
+  expect(await screen.findByText('Nothing is pinned')).toBeOnTheScreen()
+  expect(device.lastTap).toBeNull()
+})
+
 test('a denial gets a settings hint, and allowing it there sets the reminder', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue()
   AppState.addEventListener.mockClear()

@@ -12,6 +12,7 @@ import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { useMake } from '../../hooks/useMake'
 import { usePendingIds } from '../../hooks/usePendingIds'
+import { TARGET } from '../../theme/metrics'
 
 interface NoticeCardProps {
   notice: Notice
@@ -57,10 +58,11 @@ export const NoticeCard = ({ notice }: NoticeCardProps): ReactElement => {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: 4 },
   footer: {
-    minHeight: 36,
+    minHeight: TARGET,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: 8,
   },
   byline: { flexGrow: 1, flexBasis: 120 },

@@ -21,13 +21,13 @@ export const ReaderRow = ({
   const format = useFormat()
   const { house, me, names } = useHouse()
   const name = names[member.id] ?? member.displayName
+  const unreadHint = member.userId ? undefined : t('notices.noAccount')
   return (
     <View testID={readAt ? 'reader' : 'non-reader'}>
       <Row
         title={member.id === me.id ? t('common.you', { name }) : name}
-        subtitle={member.userId ? undefined : t('notices.noAccount')}
+        subtitle={readAt ? format.day(todayIn(house, readAt)) : unreadHint}
         left={<Avatar name={name} />}
-        right={readAt && format.day(todayIn(house, readAt))}
         position={position}
       />
     </View>
