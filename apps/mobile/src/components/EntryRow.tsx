@@ -4,11 +4,15 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useFormat } from '../hooks/useFormat'
+import { shortName } from '../screens/MealGridScreen/shortName'
 import { Avatar } from './Avatar'
 import { Badge } from './Badge'
 import { Icon, type IconName } from './Icon'
 import { Row } from './Row'
 import { Text } from './Text'
+
+/** Two lines on a small phone. Cutting a longer name would lose what tells it apart. */
+const LONG_NAME = 26
 
 interface Props {
   name: string
@@ -40,7 +44,7 @@ export const EntryRow = ({
   return (
     <Row
       lines={2}
-      title={name}
+      title={!icon && name.length > LONG_NAME ? shortName(name) : name}
       subtitle={[format.day(date), detail.replace(/\s+/g, ' ')]
         .filter(Boolean)
         .join(' · ')}
