@@ -16,6 +16,8 @@ export interface Context {
   now: Instant
   commandId: string
   facts: Facts
+  /** Set on the phone, where `now` is when it was made and not when it arrives. */
+  isForecast?: boolean
 }
 
 /** The month rows that the server loads: some by id, or a whole month. */

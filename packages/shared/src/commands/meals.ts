@@ -94,7 +94,7 @@ const stampFor = (
 }
 
 const buildCell = (
-  { books, actor, now, commandId }: Context,
+  { books, actor, now, commandId, isForecast }: Context,
   { monthId, updatedAt, fill = false }: Input,
   write: CellWrite,
 ): MealCell => {
@@ -121,7 +121,8 @@ const buildCell = (
     untouched,
     loweredFrom: isLowered ? expected : null,
     updatedBy: actor.id,
-    updatedAt: stampFor(updatedAt, now, existing),
+    // The phone keeps a stamp as it is sent, so that the next tap's is later.
+    updatedAt: isForecast ? updatedAt : stampFor(updatedAt, now, existing),
     commandId,
   }
 }

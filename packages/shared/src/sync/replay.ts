@@ -18,6 +18,7 @@ export const foresee = (
     now: command.madeAt,
     commandId: command.id,
     facts: {},
+    isForecast: true,
   }
   return applyRows(
     books,

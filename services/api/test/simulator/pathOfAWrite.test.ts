@@ -201,3 +201,20 @@ it('a day of 60 people is caught up in one request, however slow', () =>
     expect(openFigures(tab.state.books).totalMeals).toBe(180)
     expect(tab.requests).toHaveLength(1)
   }))
+
+it('the last tap on a cell stands, though the clock was put right between taps', () =>
+  staged(async ({ time, phone, tab, tap, balances }) => {
+    phone.isOffline = true
+    phone.skew = HOUR_MS
+    await tap(tab, 1)
+    phone.skew = 0
+    await tap(tab, 2)
+    await time.pass(2000)
+    tab.wake()
+    await time.pass(2000)
+    await tap(tab, 3)
+    await time.pass(2000)
+    phone.isOffline = false
+    await time.pass(A_WHILE_MS)
+    expect((await balances()).totalMeals).toBe(3)
+  }))
