@@ -1,5 +1,6 @@
 import type { Instant } from '@mess/shared/ledger/dates'
 import {
+  isDueToBuy,
   ownPurchaseEnd,
   premiumEnd,
   statusAt,
@@ -18,6 +19,7 @@ export interface Premium {
   expiresAt: Instant | null
   /** The end of the user's own running purchase, which housemates can join. */
   ownEnd: Instant | null
+  canBuy: boolean
   /** All that is known: the user's across houses, and everyone's in this one. */
   terms: Term[]
 }
@@ -40,11 +42,13 @@ export const usePremium = (): Premium => {
   const now = engine.now()
   const expiresAt = premiumEnd(terms, userId)
   const status = statusAt(expiresAt, now)
+  const ownEnd = ownPurchaseEnd(terms, userId, now)
   return {
     userId,
     status: remembered || status === 'active' ? status : 'loading',
     expiresAt,
-    ownEnd: ownPurchaseEnd(terms, userId, now),
+    ownEnd,
+    canBuy: isDueToBuy(ownEnd, now),
     terms,
   }
 }

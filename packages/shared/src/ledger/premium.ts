@@ -13,6 +13,7 @@ export interface PremiumStatus {
 }
 
 const FAMILY_PERCENT = 70
+const RENEWAL_MS = 30 * 86_400_000
 
 /** The price of one housemate who is added to a purchase. */
 export const familyPrice = (single: Hundredths): Hundredths =>
@@ -46,6 +47,10 @@ export const ownPurchaseEnd = (
     terms.filter((term) => term.buyerId === userId && term.expiresAt > now),
     userId,
   )
+
+/** Another year is offered only near the end, so a second tap buys nothing. */
+export const isDueToBuy = (ownEnd: Instant | null, now: Instant): boolean =>
+  ownEnd === null || Date.parse(ownEnd) - Date.parse(now) <= RENEWAL_MS
 
 /** Whether a user already has premium up to `end`, so buying it adds nothing. */
 export const isCovered = (

@@ -1,6 +1,7 @@
 import { trendOf } from '@mess/shared/ledger/analysis'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { Card } from '../../components/Card'
 import { Text } from '../../components/Text'
 import { useHouse } from '../../hooks/useHouse'
@@ -19,10 +20,12 @@ export const Trend = (): ReactElement => {
     <>
       <TrendLine points={points} />
       {points.some(({ isFixed }) => isFixed) && (
-        <Text variant="caption" style={{ paddingHorizontal: 4 }}>
+        <Text variant="caption" style={styles.hint}>
           {t('analysis.trendHint')}
         </Text>
       )}
     </>
   )
 }
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: 4 } })

@@ -20,7 +20,7 @@ const BAR_HEIGHT = 44
 const GAP = 0.4
 /** Seven columns on a small phone have no room for more. */
 const MOST_SCALE = 1.3
-const LABEL_HEIGHT = 24
+const LABEL_HEIGHT = 30
 
 interface Props {
   monthId: MonthId

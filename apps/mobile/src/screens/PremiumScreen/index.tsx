@@ -25,7 +25,7 @@ export const PremiumScreen = (): ReactElement => {
   const endDate = useEndDate()
   const premium = usePremium()
   const shop = useShop(premium.userId)
-  const { status, expiresAt, ownEnd } = premium
+  const { status, expiresAt, ownEnd, canBuy } = premium
   const price = shop.priceOf('premium.single')
 
   if (status === 'loading' || !price)
@@ -49,11 +49,13 @@ export const PremiumScreen = (): ReactElement => {
           {standing}
         </Text>
         <Text tone="muted">{t('premium.everyHouse')}</Text>
-        <Button
-          kind={status === 'active' ? 'secondary' : 'primary'}
-          label={t(ownEnd ? 'premium.extend' : 'premium.buy', { price })}
-          onPress={shop.buy}
-        />
+        {canBuy && (
+          <Button
+            kind={status === 'active' ? 'secondary' : 'primary'}
+            label={t(ownEnd ? 'premium.extend' : 'premium.buy', { price })}
+            onPress={shop.buy}
+          />
+        )}
         <Button
           kind="plain"
           label={t('premium.restore')}
