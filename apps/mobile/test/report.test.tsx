@@ -8,7 +8,9 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 jest.mock('expo-asset', () => {
   const actual = jest.requireActual('expo-asset')
-  actual.Asset.prototype.downloadAsync = async () => ({ localUri: 'font.ttf' })
+  actual.Asset.prototype.downloadAsync = async function () {
+    return Object.assign(this, { downloaded: true, localUri: 'font.ttf' })
+  }
   return actual
 })
 jest.mock('expo-file-system', () => {

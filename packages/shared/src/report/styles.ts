@@ -36,11 +36,11 @@ th, td { padding: 2pt 4pt; text-align: left; vertical-align: top; border-bottom:
 .item + .item::before { content: " · " }
 .bar { width: 40%; vertical-align: middle }
 .bar div { border-top: 7pt solid }
-.grid { table-layout: fixed; font-size: 7pt; line-height: 1.4 }
+.grid { width: 99.8%; table-layout: fixed; font-size: 7pt; line-height: 1.4 }
 .grid + .grid { break-before: page }
 .grid caption { padding-bottom: 3pt; text-align: left; font-size: 8pt }
 .grid th, .grid td { padding: 1pt 0; text-align: center; vertical-align: middle; white-space: nowrap; border: 0.5pt solid #d1d1d6 }
-.grid tbody { border-top: 1pt solid #5f5f66 }
+.grid tbody tr:first-child td { border-top: 1.5pt solid #8e8e93 }
 .grid .name { width: 17%; padding: 0 3pt; text-align: left; white-space: normal }
 .grid .sum { width: 5% }
 `)
