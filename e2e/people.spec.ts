@@ -4,6 +4,7 @@ import {
   button,
   createHouse,
   field,
+  goBack,
   joinByLink,
   openScreen,
   save,
@@ -72,4 +73,24 @@ test("days away and the house's pattern are undone together", async ({
   await button(page, 'Undo').click()
   await expect(mine('Lunch')).toBeChecked()
   await expect(mine('Breakfast')).not.toBeChecked()
+})
+
+test('the bell leads to an unread notice, and is quiet once it is read', async ({
+  page,
+  second,
+}) => {
+  await createHouse(page)
+  await joinByLink(page, second)
+  await goBack(page)
+  await openScreen(page, 'Notice Board')
+  await button(page, 'Pin a notice').first().click()
+  await field(page, 'Notice').fill('No water on Friday')
+  await button(page, 'Pin notice').click()
+
+  const bell = button(second, 'Needs attention')
+  await expect(bell).toContainText('1')
+  await bell.click()
+  await button(second, /A notice you have not read/).click()
+  await goBack(second)
+  await expect(bell).not.toContainText('1')
 })

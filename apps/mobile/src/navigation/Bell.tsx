@@ -1,4 +1,4 @@
-import { pinnedNotice } from '@mess/shared/commands/notices'
+import { unreadNotice } from '@mess/shared/commands/notices'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../components/Card'
@@ -22,8 +22,7 @@ export const Bell = (): ReactElement => {
   const [isOpen, setOpen] = useState(false)
   const notSaved = useNotSavedCount()
   const wasRestored = useAppSelector((state) => state.sync.dropped !== null)
-  const notice = pinnedNotice(books)
-  const isUnread = !!notice && books.noticeReads[me.id]?.noticeId !== notice.id
+  const isUnread = !!unreadNotice(books, me.id)
   const count =
     requestsFor(books, me).length +
     notSaved +
