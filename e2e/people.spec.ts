@@ -75,7 +75,7 @@ test("days away and the house's pattern are undone together", async ({
   await expect(mine('Breakfast')).not.toBeChecked()
 })
 
-test('the bell leads to an unread notice, and is quiet once it is read', async ({
+test('the bell leads to a notice left unread at the last visit, and is quiet once it is read', async ({
   page,
   second,
 }) => {
@@ -89,6 +89,7 @@ test('the bell leads to an unread notice, and is quiet once it is read', async (
 
   const bell = button(second, 'Needs attention')
   await expect(bell).toContainText('1')
+  await second.reload()
   await bell.click()
   await button(second, /A notice you have not read/).click()
   await goBack(second)
