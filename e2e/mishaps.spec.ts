@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto'
+import { readFile } from 'node:fs/promises'
 import { expect } from '@playwright/test'
+import { newMess } from './support/mess'
 import { test } from './support/phones'
 import {
   addReceipt,
@@ -99,4 +102,58 @@ test("the browser's Back goes back inside the app, and a reload opens the house"
   await openScreen(page, 'People')
   await page.reload()
   await expect(page.getByTestId('my-balance')).toBeVisible()
+})
+
+test('three bills of 100.00 among three people are 100.00 each', async ({
+  page,
+  baseURL,
+}) => {
+  const { asha, monthId } = await newMess(baseURL)
+  await asha.make('POST', '/members', { id: randomUUID(), displayName: 'Rafi' })
+  for (const name of ['Gas', 'Water', 'Power']) {
+    await asha.make('POST', `/months/${monthId}/utilities`, {
+      id: randomUUID(),
+      date: `${monthId}-01`,
+      name,
+      amount: 10000,
+    })
+  }
+  await asha.open(page)
+  await openScreen(page, 'Balances')
+  for (const name of ['Asha', 'Babu', 'Rafi']) {
+    await expect(page.getByTestId(`balance-${name}`)).toContainText(
+      /Owes\s*৳100\.00/,
+    )
+  }
+})
+
+test('a downloaded CSV keeps Bangla, items as text and a debt as a number', async ({
+  page,
+  baseURL,
+}) => {
+  const { asha, babu, monthId } = await newMess(baseURL)
+  const date = `${monthId}-01`
+  const items = ['=1+1', 'চাল, ডাল', '<b>rice</b>'].map((name) => ({ name }))
+  await asha.make('POST', `/months/${monthId}/bazar`, {
+    id: randomUUID(),
+    date,
+    shopperId: asha.id,
+    amount: 30000,
+    items,
+  })
+  await asha.make('POST', `/months/${monthId}/deposits`, {
+    id: randomUUID(),
+    date,
+    memberId: babu.id,
+    amount: 20000,
+    kind: 'refund',
+  })
+  await asha.open(page)
+  await openScreen(page, 'Balances')
+  const download = page.waitForEvent('download')
+  await button(page, /^Download CSV/).click()
+  const csv = await readFile(await (await download).path(), 'utf8')
+  expect(csv).toMatch(/^\uFEFF/)
+  expect(csv).toContain(`,'=1+1,,"চাল, ডাল",,<b>rice</b>,`)
+  expect(csv).toMatch(/^Babu,.*,-200\b/m)
 })
