@@ -21,10 +21,8 @@ const startLastMonth = async (page) => {
   await field(page, 'House name').fill('Flat 3B')
   await field(page, 'Rate per meal').fill('45')
   await page
-    .getByRole('radiogroup', { name: 'First month' })
-    .getByRole('radio')
-    .nth(1)
-    .click()
+    .getByRole('combobox', { name: 'First month' })
+    .selectOption({ index: 1 })
   await button(page, 'Create house').click()
 }
 

@@ -35,7 +35,10 @@ export const foundHouse = async (
   await field(page, 'House name').fill('Flat 3B')
   if (rate) await field(page, 'Rate per meal').fill(rate)
   else await choose(page, 'Calculated')
-  if (firstMonth) await choose(page, firstMonth)
+  if (firstMonth)
+    await page
+      .getByRole('combobox', { name: 'First month' })
+      .selectOption({ label: firstMonth })
   await button(page, 'Create house').click()
   await expect(page.getByTestId('house-id')).toBeVisible()
 }

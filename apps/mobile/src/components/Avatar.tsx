@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { makeStyles } from '../theme/useTheme'
 import { Text } from './Text'
@@ -7,7 +8,7 @@ interface Props {
   size?: number
 }
 
-export const Avatar = ({ name, size = 36 }: Props) => {
+export const Avatar = ({ name, size = 36 }: Props): ReactElement => {
   const styles = useStyles()
   const [initial = ''] = name.trim()
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Colors } from '../theme/colors'
 import { useColors } from '../theme/useTheme'
@@ -13,7 +14,7 @@ interface Props {
   tone?: keyof Colors
 }
 
-export const Badge = ({ label, tone = 'muted' }: Props) => {
+export const Badge = ({ label, tone = 'muted' }: Props): ReactElement => {
   const colors = useColors()
   const ink = tone === 'accent' ? 'accentText' : tone
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { RADIUS, TARGET } from '../theme/metrics'
 import { makeStyles } from '../theme/useTheme'
@@ -11,7 +12,11 @@ interface Props {
   action?: { label: string; onPress: () => unknown }
 }
 
-export const Banner = ({ text, icon = 'info', action }: Props) => {
+export const Banner = ({
+  text,
+  icon = 'info',
+  action,
+}: Props): ReactElement => {
   const styles = useStyles()
   return (
     <View role="status" aria-live="polite" style={styles.banner}>

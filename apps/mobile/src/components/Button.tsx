@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native'
 import { disabledStyle, pressedStyle, TARGET } from '../theme/metrics'
 import { useColors } from '../theme/useTheme'
@@ -27,7 +27,7 @@ export const Button = ({
   kind = 'primary',
   icon,
   disabled,
-}: Props) => {
+}: Props): ReactElement => {
   const colors = useColors()
   const [busy, setBusy] = useState(false)
   // A second tap can land before the busy state has rendered.

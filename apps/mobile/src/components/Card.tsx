@@ -1,4 +1,10 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react'
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  type ReactNode,
+  type ReactElement,
+} from 'react'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
 import { MARGIN, RADIUS } from '../theme/metrics'
 import { makeStyles } from '../theme/useTheme'
@@ -10,7 +16,7 @@ interface Props {
   style?: StyleProp<ViewStyle>
 }
 
-export const Card = ({ children, padded, style }: Props) => {
+export const Card = ({ children, padded, style }: Props): ReactElement => {
   const styles = useStyles()
   return (
     <View style={[styles.card, padded && styles.padded, style]}>

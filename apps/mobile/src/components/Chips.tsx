@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react'
+import { useCallback, useEffect, useRef, type ReactElement } from 'react'
 import { Pressable, ScrollView, View } from 'react-native'
 import { tick } from '../platform/haptics'
 import { pressedStyle, TARGET } from '../theme/metrics'
@@ -22,7 +22,7 @@ export const Chips = <T extends string>({
   value,
   onChange,
   scroll,
-}: Props<T>) => {
+}: Props<T>): ReactElement => {
   const styles = useStyles()
   const scroller = useRef<ScrollView>(null)
   const offsets = useRef(new Map<T, number>())

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { makeStyles } from '../theme/useTheme'
 import { Button } from './Button'
@@ -11,7 +12,12 @@ interface Props {
   action?: { label: string; onPress: () => unknown }
 }
 
-export const EmptyState = ({ icon, title, text, action }: Props) => {
+export const EmptyState = ({
+  icon,
+  title,
+  text,
+  action,
+}: Props): ReactElement => {
   const styles = useStyles()
   return (
     <View style={styles.box}>

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react'
 import { Pressable } from 'react-native'
 import { MARGIN, pressedStyle } from '../theme/metrics'
 import { makeStyles } from '../theme/useTheme'
@@ -8,7 +9,7 @@ interface Props {
   onPress: () => void
 }
 
-export const Fab = ({ label, onPress }: Props) => {
+export const Fab = ({ label, onPress }: Props): ReactElement => {
   const styles = useStyles()
   return (
     <Pressable

@@ -1,4 +1,10 @@
-import { useContext, useImperativeHandle, useRef, type Ref } from 'react'
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  type Ref,
+  type ReactElement,
+} from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { fontStyle } from '../platform/font'
 import { MARGIN, TARGET } from '../theme/metrics'
@@ -26,7 +32,7 @@ export const Field = ({
   ref,
   style,
   ...rest
-}: Props) => {
+}: Props): ReactElement => {
   const styles = useStyles()
   const colors = useColors()
   const scheme = useScheme()

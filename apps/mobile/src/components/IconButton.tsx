@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 import { pressedStyle, TARGET } from '../theme/metrics'
 import { makeStyles } from '../theme/useTheme'
@@ -11,7 +12,12 @@ interface Props {
   badge?: number
 }
 
-export const IconButton = ({ icon, label, onPress, badge = 0 }: Props) => {
+export const IconButton = ({
+  icon,
+  label,
+  onPress,
+  badge = 0,
+}: Props): ReactElement => {
   const styles = useStyles()
   return (
     <Pressable

@@ -1,5 +1,5 @@
 import type { Permission } from '@mess/shared/ledger/rows'
-import type { ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { Banner } from './Banner'
 import { RequestAccess } from './RequestAccess'
 import { Sheet } from './Sheet'
@@ -20,7 +20,7 @@ export const LockedEntrySheet = ({
   requestable,
   onClose,
   children,
-}: Props) => {
+}: Props): ReactElement => {
   return (
     <Sheet title={title} onClose={onClose}>
       {children}

@@ -1,3 +1,4 @@
+import { nameMatcher } from '@mess/shared/input/search'
 import { rosterOf } from '@mess/shared/ledger/roster'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -39,7 +40,7 @@ export const PeopleChooser = ({
   const { books, house, me, names } = useHouse()
   const [query, setQuery] = useState('')
   const [isSeveral, setSeveral] = useState(pick === 'several')
-  const sought = query.trim().toLocaleLowerCase()
+  const isSought = nameMatcher(query)
   const most = isSeveral || wrap ? MOST_LISTED : MOST_SHOWN
 
   const roster = rosterOf(books, house.currentMonthId).map(({ id }) => id)
@@ -47,9 +48,7 @@ export const PeopleChooser = ({
   const people = roster
     .map((id) => ({ value: id, label: names[id] ?? '' }))
     .sort((a, b) => Number(b.value === me.id) - Number(a.value === me.id))
-  const matches = people.filter((person) =>
-    person.label.toLocaleLowerCase().includes(sought),
-  )
+  const matches = people.filter((person) => isSought(person.label))
   const found = matches.slice(0, most)
   const chosenElsewhere = people.filter(
     (person) =>
@@ -58,12 +57,13 @@ export const PeopleChooser = ({
   const hidden = matches
     .slice(most)
     .filter((person) => !chosenElsewhere.includes(person)).length
-  const hasEveryone = everyone.every((id) => value.includes(id))
+  const chosen = new Set(value)
+  const hasEveryone = everyone.every((id) => chosen.has(id))
 
   const handleChoice = (id: string): void => {
     if (!isSeveral) return onChange([id])
     onChange(
-      value.includes(id) ? value.filter((one) => one !== id) : [...value, id],
+      chosen.has(id) ? value.filter((one) => one !== id) : [...value, id],
     )
   }
   const action = isSeveral ? (

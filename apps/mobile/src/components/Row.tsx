@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
-import { MARGIN, pressedStyle, RADIUS } from '../theme/metrics'
+import { pressedStyle, RADIUS, rowStyle } from '../theme/metrics'
 import { makeStyles } from '../theme/useTheme'
 import { Icon } from './Icon'
 import { Separator } from './Separator'
@@ -30,7 +30,7 @@ export const Row = ({
   label,
   chevron,
   position,
-}: Props) => {
+}: Props): ReactElement => {
   const styles = useStyles()
   const content = (
     <>
@@ -84,14 +84,7 @@ export const Row = ({
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: MARGIN,
-    paddingVertical: 10,
-  },
+  row: rowStyle,
   words: { flex: 1, minWidth: 0 },
   value: { maxWidth: '50%', textAlign: 'right' },
   surface: { backgroundColor: colors.card },

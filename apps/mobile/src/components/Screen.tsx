@@ -1,16 +1,14 @@
-import { useRef, useState, type ReactNode } from 'react'
+import { useRef, useState, type ReactNode, type ReactElement } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { FAB_CLEARANCE, MARGIN, MAX_WIDTH } from '../theme/metrics'
-import { makeStyles } from '../theme/useTheme'
+import { MARGIN } from '../theme/metrics'
+import { useListStyles } from '../theme/useListStyles'
 
 interface Props {
   children: ReactNode
 }
 
-export const Screen = ({ children }: Props) => {
-  const styles = useStyles()
-  const { bottom } = useSafeAreaInsets()
+export const Screen = ({ children }: Props): ReactElement => {
+  const { style, contentContainerStyle } = useListStyles()
   const frame = useRef<View>(null)
   // Keyboard avoidance needs the height of whatever header sits above.
   const [top, setTop] = useState(0)
@@ -18,18 +16,15 @@ export const Screen = ({ children }: Props) => {
     frame.current?.measureInWindow((_x, y) => setTop(y))
 
   return (
-    <View ref={frame} onLayout={handleLayout} style={styles.ground}>
+    <View ref={frame} onLayout={handleLayout} style={style}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={top}
-        style={styles.ground}
+        style={style}
       >
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: bottom + FAB_CLEARANCE },
-          ]}
+          contentContainerStyle={[contentContainerStyle, { gap: MARGIN }]}
         >
           {children}
         </ScrollView>
@@ -37,14 +32,3 @@ export const Screen = ({ children }: Props) => {
     </View>
   )
 }
-
-const useStyles = makeStyles((colors) => ({
-  ground: { flex: 1, backgroundColor: colors.ground },
-  content: {
-    width: '100%',
-    maxWidth: MAX_WIDTH,
-    alignSelf: 'center',
-    padding: MARGIN,
-    gap: MARGIN,
-  },
-}))

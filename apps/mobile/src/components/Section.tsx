@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from './Text'
 
@@ -9,7 +9,12 @@ interface Props {
   children: ReactNode
 }
 
-export const Section = ({ title, action, footer, children }: Props) => (
+export const Section = ({
+  title,
+  action,
+  footer,
+  children,
+}: Props): ReactElement => (
   <View style={styles.section}>
     <View style={styles.header}>
       <Text variant="heading" role="heading" style={styles.title}>

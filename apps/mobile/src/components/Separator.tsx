@@ -1,8 +1,9 @@
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { MARGIN } from '../theme/metrics'
 import { makeStyles } from '../theme/useTheme'
 
-export const Separator = () => <View style={useStyles().line} />
+export const Separator = (): ReactElement => <View style={useStyles().line} />
 
 const useStyles = makeStyles((colors) => ({
   line: {

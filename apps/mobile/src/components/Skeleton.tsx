@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { MARGIN } from '../theme/metrics'
 import { makeStyles } from '../theme/useTheme'
@@ -9,7 +10,7 @@ interface Props {
   label: string
 }
 
-export const Skeleton = ({ label }: Props) => {
+export const Skeleton = ({ label }: Props): ReactElement => {
   const styles = useStyles()
   return (
     <View accessible role="progressbar" aria-label={label} aria-busy>

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 import type { Colors } from '../theme/colors'
 import { pressedStyle, RADIUS } from '../theme/metrics'
@@ -12,7 +13,13 @@ interface Props {
   onPress?: () => void
 }
 
-export const Stat = ({ label, value, tone, hint, onPress }: Props) => {
+export const Stat = ({
+  label,
+  value,
+  tone,
+  hint,
+  onPress,
+}: Props): ReactElement => {
   const styles = useStyles()
   const content = (
     <>

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react'
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native'
 import { fontStyle } from '../platform/font'
 import type { Colors } from '../theme/colors'
@@ -15,7 +16,7 @@ export const Text = ({
   strong,
   style,
   ...rest
-}: Props) => {
+}: Props): ReactElement => {
   const colors = useColors()
   const quiet = variant === 'heading' || variant === 'caption'
   const color = colors[tone ?? (quiet ? 'muted' : 'text')]

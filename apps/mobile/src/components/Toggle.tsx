@@ -1,6 +1,7 @@
+import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 import { tick } from '../platform/haptics'
-import { MARGIN, pressedStyle } from '../theme/metrics'
+import { pressedStyle, rowStyle } from '../theme/metrics'
 import { makeStyles } from '../theme/useTheme'
 import { Text } from './Text'
 
@@ -12,7 +13,12 @@ interface Props {
 }
 
 /** The whole row is the switch, so the track is drawn, not a second control. */
-export const Toggle = ({ label, hint, value, onChange }: Props) => {
+export const Toggle = ({
+  label,
+  hint,
+  value,
+  onChange,
+}: Props): ReactElement => {
   const styles = useStyles()
   const handlePress = () => {
     tick()
@@ -39,14 +45,7 @@ export const Toggle = ({ label, hint, value, onChange }: Props) => {
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: MARGIN,
-    paddingVertical: 10,
-  },
+  row: rowStyle,
   words: { flex: 1 },
   track: {
     width: 50,

@@ -5,7 +5,7 @@ const handleKey = (event: KeyboardEvent) => {
 }
 
 /** Gives the Escape key to the newest listener. Returns its remover. */
-export const onSystemBack = (listener: () => void) => {
+export const onSystemBack = (listener: () => void): (() => void) => {
   listeners.push(listener)
   // Captured, since text inputs stop their key events from bubbling.
   document.addEventListener('keydown', handleKey, true)

@@ -1,9 +1,15 @@
+import type { StyleProp, ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FAB_CLEARANCE, MARGIN, MAX_WIDTH } from './metrics'
 import { makeStyles } from './useTheme'
 
-/** The props that lay out a full-screen FlatList as `Screen` lays out its content. */
-export const useListStyles = () => {
+type ListStyles = Record<
+  'style' | 'contentContainerStyle' | 'ListHeaderComponentStyle',
+  StyleProp<ViewStyle>
+>
+
+/** The props that lay out what scrolls on a screen: `Screen`, or a FlatList in its place. */
+export const useListStyles = (): ListStyles => {
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
   return {

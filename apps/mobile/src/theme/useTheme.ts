@@ -20,7 +20,7 @@ export const useColors = (): Colors => palettes[useScheme()]
 /** Returns a hook whose styles are built once for each scheme. */
 export const makeStyles = <T extends StyleSheet.NamedStyles<T>>(
   build: (colors: Colors) => T,
-) => {
+): (() => T) => {
   const cache: Partial<Record<Scheme, T>> = {}
   const stylesFor = (scheme: Scheme): T =>
     (cache[scheme] ??= StyleSheet.create(build(palettes[scheme])))

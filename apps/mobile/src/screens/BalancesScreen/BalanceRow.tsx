@@ -1,5 +1,5 @@
 import type { MemberFigures } from '@mess/shared/ledger/figures'
-import { memo } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { Card } from '../../components/Card'
@@ -28,7 +28,7 @@ export const BalanceRow = memo(function BalanceRow({
   showsSpecials,
   memberId,
   ...row
-}: Props) {
+}: Props): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const navigation = useHouseNavigation()

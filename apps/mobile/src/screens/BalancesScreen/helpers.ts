@@ -1,27 +1,25 @@
-import type { ById } from '@mess/shared/ledger/books'
-import type { MemberFigures } from '@mess/shared/ledger/figures'
+import { countedMembers } from '@mess/shared/ledger/analysis'
+import type { Books } from '@mess/shared/ledger/books'
+import type { Figures, MemberFigures } from '@mess/shared/ledger/figures'
 import type { Hundredths } from '@mess/shared/ledger/money'
-import type { Member } from '@mess/shared/ledger/rows'
 
-const isBlank = (row: MemberFigures): boolean =>
-  !(row.deposits || row.meals || row.utilityShare || row.specialShare)
+interface Standing {
+  word: 'credit' | 'owes' | 'square'
+  tone: 'credit' | 'owes' | 'muted'
+}
 
-/** The reader first, then joining order, without names that were added by mistake. */
+/** The month's members, the reader first. */
 export const rowsToShow = (
-  rows: readonly MemberFigures[],
-  members: ById<Member>,
+  books: Books,
+  figures: Figures,
   ownId: string,
-): MemberFigures[] => [
-  ...rows.filter((row) => row.memberId === ownId),
-  ...rows.filter(
-    (row) =>
-      row.memberId !== ownId &&
-      !(members[row.memberId]?.departure === 'withdrawn' && isBlank(row)),
-  ),
-]
+): MemberFigures[] =>
+  countedMembers(books, figures).sort(
+    (a, b) => Number(b.memberId === ownId) - Number(a.memberId === ownId),
+  )
 
-export const standingOf = (balance: Hundredths) => {
-  if (balance > 0) return { word: 'credit', tone: 'credit' } as const
-  if (balance < 0) return { word: 'owes', tone: 'owes' } as const
-  return { word: 'square', tone: 'muted' } as const
+export const standingOf = (balance: Hundredths): Standing => {
+  if (balance > 0) return { word: 'credit', tone: 'credit' }
+  if (balance < 0) return { word: 'owes', tone: 'owes' }
+  return { word: 'square', tone: 'muted' }
 }

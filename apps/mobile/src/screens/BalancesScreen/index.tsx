@@ -21,9 +21,9 @@ export const BalancesScreen = (): ReactElement => {
   const [debtorsFirst, setDebtorsFirst] = useState(false)
   const figures = figuresOf(books, monthId)
   const rows = useMemo(() => {
-    const shown = rowsToShow(figures?.members ?? [], books.members, me.id)
+    const shown = figures ? rowsToShow(books, figures, me.id) : []
     return debtorsFirst ? shown.sort((a, b) => a.balance - b.balance) : shown
-  }, [figures, books.members, me.id, debtorsFirst])
+  }, [figures, books, me.id, debtorsFirst])
 
   const renderRow: ListRenderItem<MemberFigures> = ({ item }) => (
     <BalanceRow

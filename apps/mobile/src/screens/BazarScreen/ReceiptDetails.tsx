@@ -1,4 +1,5 @@
 import type { Receipt } from '@mess/shared/ledger/rows'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/Card'
 import { Row } from '../../components/Row'
@@ -12,7 +13,7 @@ interface Props {
   receipt: Receipt
 }
 
-export const ReceiptDetails = ({ receipt }: Props) => {
+export const ReceiptDetails = ({ receipt }: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { names } = useHouse()

@@ -1,5 +1,6 @@
 import { receiptNeed } from '@mess/shared/commands/access'
 import type { Receipt } from '@mess/shared/ledger/rows'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { LockedEntrySheet } from '../../components/LockedEntrySheet'
 import { useHouse } from '../../hooks/useHouse'
@@ -13,7 +14,7 @@ interface Props {
   onClose: () => void
 }
 
-export const ReceiptSheet = ({ receipt, onClose }: Props) => {
+export const ReceiptSheet = ({ receipt, onClose }: Props): ReactElement => {
   const { t } = useTranslation()
   const { me, isClosed } = useHouse()
   const missing = useMissingPermission(receiptNeed(me, receipt))

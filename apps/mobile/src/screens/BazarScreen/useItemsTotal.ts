@@ -1,16 +1,23 @@
 import { amountText, parseAmount } from '@mess/shared/input/amount'
+import type { Hundredths } from '@mess/shared/ledger/money'
 import { useEffect, useRef } from 'react'
 import { useWatch, type UseFormReturn } from 'react-hook-form'
 import type { TextInputChangeEvent } from 'react-native'
 import { useHouse } from '../../hooks/useHouse'
 import { itemsOf, priceOfItems, type ReceiptValues } from './helpers'
 
+interface ItemsTotal {
+  itemsPrice: Hundredths
+  mismatched: boolean
+  handleTotalTyped(event: TextInputChangeEvent): void
+}
+
 /** Fills the total from the items' prices until someone types over it. */
 export const useItemsTotal = ({
   control,
   setValue,
   clearErrors,
-}: UseFormReturn<ReceiptValues>) => {
+}: UseFormReturn<ReceiptValues>): ItemsTotal => {
   const { currency } = useHouse().house
   const [total, items, draft] = useWatch({
     control,

@@ -1,5 +1,5 @@
 import { inJoiningOrder } from '@mess/shared/ledger/roster'
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { Banner } from '../../components/Banner'
@@ -17,7 +17,7 @@ import { useWording } from './useWording'
 
 const EVERYONE = ''
 
-export const Changes = () => {
+export const Changes = (): ReactElement | null => {
   const { t } = useTranslation()
   const problemText = useProblemText()
   const listStyles = useListStyles()

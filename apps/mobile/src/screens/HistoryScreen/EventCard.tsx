@@ -1,5 +1,5 @@
 import type { AuditEvent } from '@mess/shared/api/protocol'
-import { memo, useState } from 'react'
+import { memo, useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
@@ -16,7 +16,10 @@ interface Props {
   wording: Wording
 }
 
-export const EventCard = memo(function EventCard({ event, wording }: Props) {
+export const EventCard = memo(function EventCard({
+  event,
+  wording,
+}: Props): ReactElement {
   const { t, clock } = wording
   const [isOpen, setOpen] = useState(false)
   const { sentence, details } = describeEvent(event, wording)

@@ -1,7 +1,7 @@
 import { compareText } from '@mess/shared/ledger/books'
 import type { MonthId } from '@mess/shared/ledger/dates'
 import type { Month } from '@mess/shared/ledger/rows'
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native'
 import { Card } from '../../components/Card'
@@ -17,7 +17,7 @@ import { connection } from '../../store/connection'
 import { useAppDispatch } from '../../store/store'
 import { monthViewed } from '../../store/ui'
 
-export const Months = () => {
+export const Months = (): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const dispatch = useAppDispatch()

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Chips } from '../../components/Chips'
@@ -10,7 +10,7 @@ import { Trash } from './Trash'
 
 const VIEWS = ['changes', 'trash', 'months'] as const
 
-export const HistoryScreen = () => {
+export const HistoryScreen = (): ReactElement => {
   const { t } = useTranslation()
   const styles = useStyles()
   const [view, setView] = useState<(typeof VIEWS)[number]>('changes')

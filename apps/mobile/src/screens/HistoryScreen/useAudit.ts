@@ -22,8 +22,13 @@ const withNewest = (shown: AuditPage | null, newest: AuditPage): AuditPage => {
   return { events: [...newest.events, ...older], next: shown.next }
 }
 
+interface Audit extends Omit<Log, 'memberId'> {
+  refresh(): Promise<void>
+  loadOlder(): Promise<void>
+}
+
 /** The edit log, newest first, kept up with the books. */
-export const useAudit = (memberId: string | undefined) => {
+export const useAudit = (memberId: string | undefined): Audit => {
   const { books, house } = useHouse()
   const online = useAppSelector(({ sync }) => sync.online)
   const [log, setLog] = useState<Log>({ memberId, page: null, problem: null })

@@ -1,6 +1,6 @@
 import { parseAmount } from '@mess/shared/input/amount'
 import { openFigures } from '@mess/shared/ledger/figures'
-import { useState } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/Card'
@@ -12,7 +12,11 @@ import { newId } from '../../platform/ids'
 import { FormSheet } from '../../components/FormSheet'
 import { useSave } from './useSave'
 
-export const CountSheet = ({ onClose }: { onClose: () => void }) => {
+export const CountSheet = ({
+  onClose,
+}: {
+  onClose: () => void
+}): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { books, house } = useHouse()

@@ -1,11 +1,10 @@
 import * as field from '@mess/shared/commands/fields'
-import { CURRENCIES } from '@mess/shared/ledger/currencies'
 import { useState, type ReactElement } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { CurrencyField } from '../../components/CurrencyField'
 import { FormField } from '../../components/FormField'
 import { FormSheet } from '../../components/FormSheet'
-import { PickerField } from '../../components/PickerField'
 import { useHouse } from '../../hooks/useHouse'
 import { useSave } from './useSave'
 
@@ -21,7 +20,6 @@ export const HouseSheet = ({ onClose }: Props): ReactElement => {
     defaultValues: { name: before.name, currency: before.currency },
   })
   const symbol = useController({ control, name: 'currency' }).field
-  const symbols = [...new Set([...CURRENCIES, before.currency])]
 
   const submit = handleSubmit(({ name, currency }) => {
     const input = {
@@ -48,10 +46,8 @@ export const HouseSheet = ({ onClose }: Props): ReactElement => {
         rule={field.name}
         label={t('houses.name')}
       />
-      <PickerField
-        label={t('houses.currency')}
+      <CurrencyField
         hint={t('costs.house.currencyHint')}
-        options={symbols.map((value) => ({ value, label: value }))}
         value={symbol.value}
         onChange={symbol.onChange}
       />

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react'
 import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -9,7 +10,11 @@ import { useHouse } from '../../hooks/useHouse'
 import { FormSheet } from '../../components/FormSheet'
 import { SIDES, useOpeningForm } from './useOpeningForm'
 
-export const OpeningSheet = ({ onClose }: { onClose: () => void }) => {
+export const OpeningSheet = ({
+  onClose,
+}: {
+  onClose: () => void
+}): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { names } = useHouse()

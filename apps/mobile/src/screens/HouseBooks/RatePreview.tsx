@@ -4,6 +4,7 @@ import type { Hundredths } from '@mess/shared/ledger/money'
 import { openMonthOf } from '@mess/shared/ledger/months'
 import { rosterOf } from '@mess/shared/ledger/roster'
 import type { PricingMode } from '@mess/shared/ledger/rows'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/Card'
 import { Row } from '../../components/Row'
@@ -19,7 +20,10 @@ interface Props {
   fixedRate: Hundredths | null | undefined
 }
 
-export const RatePreview = ({ pricingMode, fixedRate }: Props) => {
+export const RatePreview = ({
+  pricingMode,
+  fixedRate,
+}: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { books, me, names } = useHouse()
@@ -33,7 +37,7 @@ export const RatePreview = ({ pricingMode, fixedRate }: Props) => {
           ledgerOf(books, month.id),
         ).members
   const after = new Map(repriced.map((row) => [row.memberId, row.balance]))
-  const rows = rowsToShow(openFigures(books).members, books.members, me.id)
+  const rows = rowsToShow(books, openFigures(books), me.id)
 
   return (
     <Section title={t('months.books.preview')}>

@@ -2,6 +2,7 @@ import { amountText, parseAmount } from '@mess/shared/input/amount'
 import { openFigures } from '@mess/shared/ledger/figures'
 import { openMonthOf } from '@mess/shared/ledger/months'
 import { PRICING_MODES } from '@mess/shared/ledger/rows'
+import type { ReactElement } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AmountField } from '../../components/AmountField'
@@ -15,7 +16,11 @@ import { FormSheet } from '../../components/FormSheet'
 import { RatePreview } from './RatePreview'
 import { useSave } from './useSave'
 
-export const RateSheet = ({ onClose }: { onClose: () => void }) => {
+export const RateSheet = ({
+  onClose,
+}: {
+  onClose: () => void
+}): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { books, house } = useHouse()

@@ -1,12 +1,12 @@
 import { parseAmount } from '@mess/shared/input/amount'
 import { openFigures } from '@mess/shared/ledger/figures'
 import { useState } from 'react'
-import { useForm } from 'react-hook-form'
+import { useForm, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useHouse } from '../../hooks/useHouse'
 import { newId } from '../../platform/ids'
 import { rowsToShow } from '../BalancesScreen/helpers'
-import { useSave } from './useSave'
+import { useSave, type Saving } from './useSave'
 
 export const SIDES = ['credit', 'owes'] as const
 
@@ -20,7 +20,15 @@ export interface OpeningValues {
   }[]
 }
 
-export const useOpeningForm = (onClose: () => void) => {
+interface OpeningForm extends Pick<Saving, 'monthId' | 'failure'> {
+  control: Control<OpeningValues>
+  dirty: boolean
+  people: OpeningValues['people']
+  rule(text: string): string | undefined
+  submit(): Promise<void>
+}
+
+export const useOpeningForm = (onClose: () => void): OpeningForm => {
   const { t } = useTranslation()
   const { books, house, me } = useHouse()
   const { monthId, failure, setFailure, save } = useSave(
@@ -30,9 +38,12 @@ export const useOpeningForm = (onClose: () => void) => {
   // Ids are fixed at opening, so a repeated Save names the same entries.
   const [cashId] = useState(newId)
   const [people] = useState((): OpeningValues['people'] =>
-    rowsToShow(openFigures(books).members, books.members, me.id).map(
-      ({ memberId }) => ({ id: newId(), memberId, amount: '', side: 'credit' }),
-    ),
+    rowsToShow(books, openFigures(books), me.id).map(({ memberId }) => ({
+      id: newId(),
+      memberId,
+      amount: '',
+      side: 'credit',
+    })),
   )
   const form = useForm<OpeningValues>({ defaultValues: { cash: '', people } })
 

@@ -12,19 +12,19 @@ import { useState, type ReactElement } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/Card'
-import { Chips } from '../../components/Chips'
+import { ChoiceField } from '../../components/ChoiceField'
+import { CurrencyField } from '../../components/CurrencyField'
 import { FormField } from '../../components/FormField'
+import { FormSheet } from '../../components/FormSheet'
+import { PickerField } from '../../components/PickerField'
 import { Section } from '../../components/Section'
-import { Text } from '../../components/Text'
 import { Toggle } from '../../components/Toggle'
 import { useFormat } from '../../hooks/useFormat'
 import { problemIn, useProblemText } from '../../hooks/useProblemText'
 import { newId } from '../../platform/ids'
 import { connection, openHouse } from '../../store/connection'
 import { PatternRow } from '../TodaySheet/PatternRow'
-import { FormSheet } from '../../components/FormSheet'
 
-const CURRENCIES = ['৳', '₹', 'Rs', '$', '€', '£', 'RM', '₦', '₱', '¥']
 const MONTHS_OFFERED = 12
 
 interface CreateSheetProps {
@@ -102,18 +102,15 @@ export const CreateSheet = ({ onClose }: CreateSheetProps): ReactElement => {
         label={t('houses.name')}
         autoFocus
       />
-      <Section title={t('houses.pricing')}>
-        <Chips
-          label={t('houses.pricing')}
-          options={PRICING_MODES.map((value) => ({
-            value,
-            label: t(`houses.${value}`),
-          }))}
-          value={pricingMode}
-          onChange={(value) => setValue('pricingMode', value)}
-        />
-      </Section>
-      {pricingMode === 'fixed' ? (
+      <ChoiceField
+        label={t('houses.pricing')}
+        hint={pricingMode === 'fixed' ? undefined : t('houses.calculatedHint')}
+        choices={PRICING_MODES}
+        wordFor={(mode) => t(`houses.${mode}`)}
+        value={pricingMode}
+        onChange={(value) => setValue('pricingMode', value)}
+      />
+      {pricingMode === 'fixed' && (
         <FormField
           control={control}
           name="rate"
@@ -121,30 +118,21 @@ export const CreateSheet = ({ onClose }: CreateSheetProps): ReactElement => {
           label={t('houses.rate')}
           inputMode="decimal"
         />
-      ) : (
-        <Text tone="muted">{t('houses.calculatedHint')}</Text>
       )}
-      <Section title={t('houses.currency')}>
-        <Chips
-          scroll
-          label={t('houses.currency')}
-          options={CURRENCIES.map((value) => ({ value, label: value }))}
-          value={currency}
-          onChange={(value) => setValue('currency', value)}
-        />
-      </Section>
-      <Section title={t('houses.firstMonth')}>
-        <Chips
-          scroll
-          label={t('houses.firstMonth')}
-          options={months.map((value) => ({
-            value,
-            label: format.month(value),
-          }))}
-          value={firstMonth}
-          onChange={(value) => setValue('firstMonth', value)}
-        />
-      </Section>
+      <CurrencyField
+        value={currency}
+        onChange={(value) => setValue('currency', value)}
+      />
+      <PickerField
+        label={t('houses.firstMonth')}
+        options={months.map((value) => ({
+          value,
+          label: format.month(value),
+        }))}
+        value={firstMonth}
+        onChange={(value) => setValue('firstMonth', value)}
+      />
+
       <Section title={t('houses.usual')}>
         <Card>
           {SLOTS.map((slot) => (

@@ -20,12 +20,13 @@ export const useHouses = (): Houses => {
   const reload = useCallback(async (): Promise<void> => {
     try {
       const { client, listKey } = connection()
-      const stored = await AsyncStorage.getItem(listKey)
+      const stored = await AsyncStorage.getItem(listKey).catch(() => null)
       if (stored) setHouses(JSON.parse(stored) as HouseSummary[])
       const fresh = await listHouses(client)
       setHouses(fresh)
       setProblem(null)
-      await AsyncStorage.setItem(listKey, JSON.stringify(fresh))
+      // The copy only speeds up the next start, so a full phone can do without.
+      await AsyncStorage.setItem(listKey, JSON.stringify(fresh)).catch(() => {})
     } catch (error) {
       setProblem(problemIn(error))
     }

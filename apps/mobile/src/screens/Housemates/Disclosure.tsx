@@ -2,7 +2,7 @@ import type { ReactNode, ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { Icon, type IconName } from '../../components/Icon'
 import { Text } from '../../components/Text'
-import { MARGIN, pressedStyle } from '../../theme/metrics'
+import { MARGIN, pressedStyle, rowStyle } from '../../theme/metrics'
 
 interface Props {
   title: string
@@ -49,14 +49,7 @@ export const Disclosure = ({
 )
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: MARGIN,
-    paddingVertical: 10,
-  },
+  row: rowStyle,
   title: { flex: 1 },
   body: { gap: 12, paddingHorizontal: MARGIN, paddingBottom: MARGIN },
 })

@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
-import { FormField } from '../../components/FormField'
+import { NameField } from '../../components/NameField'
 import type { PanelProps } from './panel'
 import { ProblemNote } from './ProblemNote'
 import { useAttempt } from './useAttempt'
@@ -36,16 +36,10 @@ export const RenamePanel = ({
 
   return (
     <>
-      <FormField
+      <NameField
         control={control}
-        name="name"
-        rule={field.name}
-        autoFocus
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
         label={t('housemates.rename.label')}
-        onSubmitEditing={() => void handleSave()}
+        onSubmit={handleSave}
       />
       <ProblemNote problem={problem} />
       <Button label={t('common.save')} onPress={handleSave} />

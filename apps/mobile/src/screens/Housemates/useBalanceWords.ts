@@ -4,7 +4,7 @@ import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 
 /** What a person still owes or is owed; undefined once they are square. */
-export const useBalanceWords = () => {
+export const useBalanceWords = (): ((id: string) => string | undefined) => {
   const { t } = useTranslation()
   const format = useFormat()
   const { members } = openFigures(useHouse().books)

@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { useEffect, useState } from 'react'
 
 /** Remembers on this phone that a prompt was put away. Hidden until that is known. */
-export const useDismissal = (key: string) => {
+export const useDismissal = (
+  key: string,
+): { isShown: boolean; dismiss(): void } => {
   const [shownKey, setShownKey] = useState<string | null>(null)
 
   useEffect(() => {

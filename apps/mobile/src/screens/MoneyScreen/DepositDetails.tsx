@@ -1,5 +1,6 @@
 import { creditOf } from '@mess/shared/ledger/figures'
 import type { Deposit } from '@mess/shared/ledger/rows'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/Card'
 import { Row } from '../../components/Row'
@@ -11,7 +12,7 @@ interface Props {
   deposit: Deposit
 }
 
-export const DepositDetails = ({ deposit }: Props) => {
+export const DepositDetails = ({ deposit }: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { names } = useHouse()

@@ -1,5 +1,6 @@
 import type { Hundredths } from '@mess/shared/ledger/money'
 import type { Deposit } from '@mess/shared/ledger/rows'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { LockedEntrySheet } from '../../components/LockedEntrySheet'
 import { useHouse } from '../../hooks/useHouse'
@@ -17,7 +18,12 @@ interface Props {
   onClose: () => void
 }
 
-export const DepositSheet = ({ deposit, memberId, amount, onClose }: Props) => {
+export const DepositSheet = ({
+  deposit,
+  memberId,
+  amount,
+  onClose,
+}: Props): ReactElement => {
   const { t } = useTranslation()
   const { isClosed } = useHouse()
   const missing = useMissingPermission('manager')

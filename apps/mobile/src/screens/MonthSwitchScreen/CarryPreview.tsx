@@ -22,7 +22,8 @@ export const CarryPreview = ({
   const { t } = useTranslation()
   const format = useFormat()
   const { books, me, names } = useHouse()
-  const { members, cashInHand, totals } = openFigures(books)
+  const figures = openFigures(books)
+  const { cashInHand, totals } = figures
   return (
     <Section
       title={t(carryForward ? 'months.carried' : 'months.settled')}
@@ -32,23 +33,21 @@ export const CarryPreview = ({
       })}
     >
       <Card>
-        {rowsToShow(members, books.members, me.id).map(
-          ({ memberId, balance }) => {
-            const { word, tone } = standingOf(balance)
-            return (
-              <Row
-                key={memberId}
-                title={names[memberId] ?? ''}
-                subtitle={t(`common.${word}`)}
-                right={
-                  <Text strong tone={tone}>
-                    {format.money(Math.abs(balance))}
-                  </Text>
-                }
-              />
-            )
-          },
-        )}
+        {rowsToShow(books, figures, me.id).map(({ memberId, balance }) => {
+          const { word, tone } = standingOf(balance)
+          return (
+            <Row
+              key={memberId}
+              title={names[memberId] ?? ''}
+              subtitle={t(`common.${word}`)}
+              right={
+                <Text strong tone={tone}>
+                  {format.money(Math.abs(balance))}
+                </Text>
+              }
+            />
+          )
+        })}
       </Card>
     </Section>
   )

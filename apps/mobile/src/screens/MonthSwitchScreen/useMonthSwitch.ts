@@ -4,7 +4,7 @@ import { amountText, parseAmount } from '@mess/shared/input/amount'
 import type { MonthId } from '@mess/shared/ledger/dates'
 import { openMonthOf } from '@mess/shared/ledger/months'
 import { useState } from 'react'
-import { useForm, useWatch } from 'react-hook-form'
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
@@ -20,8 +20,18 @@ export interface SwitchValues {
   cashMoved: boolean
 }
 
+interface MonthSwitch {
+  form: UseFormReturn<SwitchValues>
+  values: SwitchValues
+  problem: Problem | null
+  isAsking: boolean
+  ask(): Promise<void>
+  cancel(): void
+  confirm(): Promise<void>
+}
+
 /** The choices for the new month, and the two steps that close the open one. */
-export const useMonthSwitch = (firstChoice: MonthId) => {
+export const useMonthSwitch = (firstChoice: MonthId): MonthSwitch => {
   const { t } = useTranslation()
   const format = useFormat()
   const dispatch = useAppDispatch()

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
-import { FormField } from '../../components/FormField'
+import { NameField } from '../../components/NameField'
 import { Sheet } from '../../components/Sheet'
 import { useMake } from '../../hooks/useMake'
 import { useProblemText } from '../../hooks/useProblemText'
@@ -41,17 +41,11 @@ export const AddPersonSheet = ({ onClose }: Props): ReactElement => {
       dirty={typed.trim() !== ''}
       footer={<Button label={t('common.save')} onPress={handleSave} />}
     >
-      <FormField
+      <NameField
         control={control}
-        name="name"
-        rule={field.name}
-        autoFocus
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
         label={t('people.name')}
         hint={t('people.nameHint')}
-        onSubmitEditing={() => void handleSave()}
+        onSubmit={handleSave}
       />
     </Sheet>
   )

@@ -1,5 +1,5 @@
 import type { Member } from '@mess/shared/ledger/rows'
-import { memo } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Avatar } from '../../components/Avatar'
 import { Row } from '../../components/Row'
@@ -25,7 +25,7 @@ export const PersonRow = memo(function PersonRow({
   first,
   last,
   onOpen,
-}: Props) {
+}: Props): ReactElement {
   const { t } = useTranslation()
   const notes = [
     member.role === 'manager' && t('common.permissions.manager'),

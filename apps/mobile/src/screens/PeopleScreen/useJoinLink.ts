@@ -18,8 +18,14 @@ const fetchLink = async (
   return joinToken ? joinLink(publicUrl ?? server, joinToken) : null
 }
 
+interface JoinLink {
+  link: string | null
+  whyMissing: 'linkFailed' | 'linkLoading' | 'linkOffline'
+  retry(): void
+}
+
 /** The link's token is never stored on the phone, so it takes a connection. */
-export const useJoinLink = ({ id, code }: House) => {
+export const useJoinLink = ({ id, code }: House): JoinLink => {
   const server = useAppSelector((state) => state.account.server)
   const online = useAppSelector((state) => state.sync.online)
   // The House ID and the token are replaced together, so the ID dates an answer.
@@ -48,5 +54,5 @@ export const useJoinLink = ({ id, code }: House) => {
     link,
     whyMissing: online ? whenOnline : 'linkOffline',
     retry,
-  } as const
+  }
 }

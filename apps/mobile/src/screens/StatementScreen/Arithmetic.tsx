@@ -1,4 +1,5 @@
 import type { Statement } from '@mess/shared/ledger/statement'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/Card'
 import { Row } from '../../components/Row'
@@ -12,7 +13,7 @@ interface Props {
   statement: Statement
 }
 
-export const Arithmetic = ({ statement }: Props) => {
+export const Arithmetic = ({ statement }: Props): ReactElement => {
   const { t } = useTranslation()
   const { signed, partHint } = useWording()
   const { books, monthId, isClosed } = useHouse()

@@ -1,4 +1,5 @@
 import type { StatementLine } from '@mess/shared/ledger/statement'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Row } from '../../components/Row'
@@ -11,7 +12,7 @@ interface Props {
   onOpen: (line: StatementLine) => void
 }
 
-export const LineRow = ({ line, onOpen }: Props) => {
+export const LineRow = ({ line, onOpen }: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { signed, lineTitle, lineDetail } = useWording()

@@ -1,4 +1,5 @@
 import type { StatementLine } from '@mess/shared/ledger/statement'
+import type { ReactElement } from 'react'
 import { ReceiptSheet } from '../BazarScreen/ReceiptSheet'
 import { DepositSheet } from '../MoneyScreen/DepositSheet'
 import { SpecialMealSheet } from '../MoneyScreen/SpecialMealSheet'
@@ -11,7 +12,7 @@ interface Props {
 }
 
 /** The entry behind a line of a statement. */
-export const LineSheet = ({ line, onClose }: Props) => {
+export const LineSheet = ({ line, onClose }: Props): ReactElement => {
   if ('deposit' in line)
     return <DepositSheet deposit={line.deposit} onClose={onClose} />
   if ('receipt' in line)

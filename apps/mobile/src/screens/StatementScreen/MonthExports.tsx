@@ -1,5 +1,6 @@
 import { csvFileName, monthCsv } from '@mess/shared/ledger/csv'
 import { figuresOf } from '@mess/shared/ledger/figures'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/Card'
 import { Icon } from '../../components/Icon'
@@ -12,7 +13,7 @@ import { useAppDispatch } from '../../store/store'
 import { toastSet } from '../../store/ui'
 import { useChatShare } from './useChatShare'
 
-export const MonthExports = () => {
+export const MonthExports = (): ReactElement | null => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const format = useFormat()

@@ -1,5 +1,6 @@
 import { isManager } from '@mess/shared/commands/access'
 import type { Statement } from '@mess/shared/ledger/statement'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Avatar } from '../../components/Avatar'
@@ -16,7 +17,7 @@ interface Props {
   onRecord: () => void
 }
 
-export const Standing = ({ statement, onRecord }: Props) => {
+export const Standing = ({ statement, onRecord }: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { house, me, names, monthId, isClosed } = useHouse()

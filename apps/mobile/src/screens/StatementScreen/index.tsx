@@ -1,6 +1,6 @@
 import { statementOf, type StatementLine } from '@mess/shared/ledger/statement'
 import { useRoute, type RouteProp } from '@react-navigation/native'
-import { useMemo, useState } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/Card'
 import { EmptyState } from '../../components/EmptyState'
@@ -17,7 +17,7 @@ import { Standing } from './Standing'
 
 type Route = RouteProp<HouseRoutes, 'Statement'>
 
-export const StatementScreen = () => {
+export const StatementScreen = (): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { memberId } = useRoute<Route>().params

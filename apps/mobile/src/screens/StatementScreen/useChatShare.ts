@@ -1,3 +1,4 @@
+import { countedMembers } from '@mess/shared/ledger/analysis'
 import type { Figures, MemberFigures } from '@mess/shared/ledger/figures'
 import type { Statement } from '@mess/shared/ledger/statement'
 import { useTranslation } from 'react-i18next'
@@ -6,11 +7,16 @@ import { useHouse } from '../../hooks/useHouse'
 import { shareText } from '../../platform/sharing'
 import { useAppDispatch } from '../../store/store'
 import { toastSet } from '../../store/ui'
-import { rowsToShow, standingOf } from '../BalancesScreen/helpers'
+import { standingOf } from '../BalancesScreen/helpers'
 import { useWording } from './useWording'
 
+interface ChatShare {
+  shareStatement(statement: Statement): Promise<void>
+  shareSummary(figures: Figures): Promise<void>
+}
+
 /** Shares figures as short plain lines: chat fonts do not keep columns aligned. */
-export const useChatShare = () => {
+export const useChatShare = (): ChatShare => {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const format = useFormat()
@@ -76,7 +82,7 @@ export const useChatShare = () => {
     const { totals } = figures
     const isEstimate =
       !isClosed && books.months[monthId]?.pricingMode === 'calculated'
-    const rows = rowsToShow(figures.members, books.members, '').sort(
+    const rows = countedMembers(books, figures).sort(
       (a, b) => Math.abs(b.balance) - Math.abs(a.balance),
     )
     const groups = (['owes', 'credit', 'square'] as const).flatMap((word) => {

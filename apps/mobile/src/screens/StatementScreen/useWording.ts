@@ -9,8 +9,16 @@ import { useFormat } from '../../hooks/useFormat'
 
 const MOST_ITEMS = 4
 
+interface Wording {
+  signed(amount: Hundredths): string
+  meals(count: number): string
+  partHint(kind: LineKind, statement: Statement): string
+  lineTitle(line: StatementLine): string
+  lineDetail(line: StatementLine): string | null
+}
+
 /** Phrases that the screen and the shared text have in common. */
-export const useWording = () => {
+export const useWording = (): Wording => {
   const { t } = useTranslation()
   const format = useFormat()
 
