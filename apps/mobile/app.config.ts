@@ -74,11 +74,20 @@ const config: ExpoConfig = {
         ]
       : undefined,
   },
+  locales: {
+    bn: {
+      ios: {
+        NSLocalNetworkUsageDescription:
+          'মিল ম্যানেজার এই ওয়াই-ফাইয়ে আপনার মেসের সার্ভারে যুক্ত হয়।',
+      },
+    },
+  },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     // The first plugin has the last word on the native files.
     './access.plugin',
     './crashlytics.plugin',
+    ['expo-localization', { supportedLocales: ['en', 'bn'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-notifications',

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
+import { useFormat } from '../hooks/useFormat'
 import { pressedStyle, TARGET } from '../theme/metrics'
 import { makeStyles } from '../theme/useTheme'
 import { Icon, type IconName } from './Icon'
@@ -19,11 +20,12 @@ export const IconButton = ({
   badge = 0,
 }: Props): ReactElement => {
   const styles = useStyles()
+  const { count } = useFormat()
   return (
     <Pressable
       role="button"
       aria-label={label}
-      accessibilityValue={badge > 0 ? { text: String(badge) } : undefined}
+      accessibilityValue={badge > 0 ? { text: count(badge) } : undefined}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.button, pressed && pressedStyle]}
     >
@@ -31,7 +33,7 @@ export const IconButton = ({
       {badge > 0 && (
         <View style={styles.badge}>
           <Text variant="heading" tone="onAccent" maxFontSizeMultiplier={1.2}>
-            {badge > 99 ? '99+' : badge}
+            {badge > 99 ? `${count(99)}+` : count(badge)}
           </Text>
         </View>
       )}

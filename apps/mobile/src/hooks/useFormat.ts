@@ -1,10 +1,15 @@
 import {
   dayIn,
+  dayInZone,
   noonOf,
   type Day,
+  type Instant,
   type MonthId,
 } from '@mess/shared/ledger/dates'
 import type { Hundredths } from '@mess/shared/ledger/money'
+import { partOfDay, timeInZone } from '@mess/shared/locales/clock'
+import { numbersIn } from '@mess/shared/locales/numbers'
+import { getFixedT } from 'i18next'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAppSelector } from '../store/store'
@@ -20,10 +25,14 @@ export interface Format {
   month(monthId: MonthId): string
   /** "8:30 PM" for "20:30". */
   time(time: string): string
+  /** The same, for a moment on a time zone's clock. */
+  timeAt(instant: Instant, timeZone: string): string
+  /** "Jan 6, 2027, 8:30 PM" */
+  moment(instant: Instant, timeZone: string): string
 }
 
 const createFormat = (language: string, currency: string): Format => {
-  const numbers = new Intl.NumberFormat(language)
+  const numbers = numbersIn(language)
   const twoDigits = new Intl.NumberFormat(language, { minimumIntegerDigits: 2 })
   const decimalMark = numbers.format(0.5).charAt(1)
   const symbol = /[A-Za-z]$/.test(currency) ? `${currency}\u00a0` : currency
@@ -35,11 +44,20 @@ const createFormat = (language: string, currency: string): Format => {
     return (day: Day): string => format.format(noonOf(day))
   }
   const monthOfDay = dates({ month: 'long', year: 'numeric' })
-  const clock = new Intl.DateTimeFormat(language, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: 'UTC',
+  const dateWithYear = dates({
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
   })
+  const t = getFixedT(language)
+  const time = (text: string): string => {
+    const [hour = 0, minute = 0] = text.split(':').map(Number)
+    return t(`clock.${partOfDay(hour)}`, {
+      time: `${numbers.format(hour % 12 || 12)}:${twoDigits.format(minute)}`,
+    })
+  }
+  const timeAt = (instant: Instant, timeZone: string): string =>
+    time(timeInZone(instant, timeZone))
   return {
     // Units and hundredths are formatted apart, so no amount becomes a fraction.
     money: (amount) => {
@@ -52,7 +70,13 @@ const createFormat = (language: string, currency: string): Format => {
     day: dates({ weekday: 'short', day: 'numeric', month: 'short' }),
     weekday: dates({ weekday: 'short' }),
     month: (monthId) => monthOfDay(dayIn(monthId, 1)),
-    time: (time) => clock.format(new Date(`2000-01-01T${time}:00Z`)),
+    time,
+    timeAt,
+    moment: (instant, timeZone) =>
+      t('clock.moment', {
+        date: dateWithYear(dayInZone(instant, timeZone)),
+        time: timeAt(instant, timeZone),
+      }),
   }
 }
 

@@ -15,22 +15,26 @@ export const problemIn = (error: unknown): Problem =>
 
 /** Words a problem, or an error code from a parser or a field's schema. */
 export const useProblemText = (): ((reason: Problem | string) => string) => {
-  const { t } = useTranslation()
+  const { t, i18n } = useTranslation()
   return useCallback(
     (reason) => {
       if (typeof reason === 'string') {
         return isErrorCode(reason) ? String(t(`errors.${reason}`)) : reason
       }
-      if (!isErrorCode(reason.code)) return reason.detail
-      const { field, cause, name } = reason
+      // These come with English words only, which others cannot be shown.
+      if (!isErrorCode(reason.code) || reason.code === 'invalid_input') {
+        return i18n.language === 'en'
+          ? reason.detail
+          : t('problems.unexplained')
+      }
       const permission =
         reason.permission && t(`common.permissions.${reason.permission}`)
       return String(
         t(`errors.${reason.code}`, {
-          replace: { field, cause, name, permission },
+          replace: { name: reason.name, permission },
         }),
       )
     },
-    [t],
+    [t, i18n],
   )
 }

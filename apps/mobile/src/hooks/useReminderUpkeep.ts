@@ -1,4 +1,5 @@
 import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
 import { AppState } from 'react-native'
 import {
   clearReminders,
@@ -11,6 +12,8 @@ import { useAppSelector } from '../store/store'
 export const useReminderUpkeep = (): void => {
   const isRestored = useAppSelector((state) => state.account.isRestored)
   const isSignedIn = useAppSelector((state) => state.account.session !== null)
+  // A phone keeps a reminder's words, so a new language sets it again.
+  const { language } = useTranslation().i18n
 
   // What fails here is tried again at the next launch.
   useEffect(() => {
@@ -21,5 +24,5 @@ export const useReminderUpkeep = (): void => {
       if (state === 'active') recheckPermission().catch(() => {})
     })
     return () => appState.remove()
-  }, [isRestored, isSignedIn])
+  }, [isRestored, isSignedIn, language])
 }

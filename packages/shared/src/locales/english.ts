@@ -2,6 +2,7 @@ import analysis from './en/analysis.json'
 import auth from './en/auth.json'
 import balances from './en/balances.json'
 import bazar from './en/bazar.json'
+import clock from './en/clock.json'
 import common from './en/common.json'
 import costs from './en/costs.json'
 import crash from './en/crash.json'
@@ -17,6 +18,7 @@ import notices from './en/notices.json'
 import people from './en/people.json'
 import plan from './en/plan.json'
 import premium from './en/premium.json'
+import problems from './en/problems.json'
 import reminders from './en/reminders.json'
 import report from './en/report.json'
 import settings from './en/settings.json'
@@ -29,6 +31,7 @@ export const english = {
   auth,
   balances,
   bazar,
+  clock,
   common,
   costs,
   crash,
@@ -44,6 +47,7 @@ export const english = {
   people,
   plan,
   premium,
+  problems,
   reminders,
   report,
   settings,

@@ -37,10 +37,10 @@ export const EventCard = memo(function EventCard({
       ))}
       <Text variant="caption">
         {Math.abs(arrived - made) < DELAY_MS
-          ? clock.format(arrived)
+          ? clock(event.at)
           : t('history.times', {
-              made: clock.format(made),
-              arrived: clock.format(arrived),
+              made: clock(event.madeAt),
+              arrived: clock(event.at),
             })}
       </Text>
       {shown.length < details.length && (

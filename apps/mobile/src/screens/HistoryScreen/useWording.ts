@@ -5,7 +5,7 @@ import { useHouse } from '../../hooks/useHouse'
 import type { Wording } from './wording'
 
 export const useWording = (): Wording => {
-  const { t, i18n } = useTranslation()
+  const { t } = useTranslation()
   const format = useFormat()
   const { house, names } = useHouse()
   return useMemo(
@@ -13,15 +13,8 @@ export const useWording = (): Wording => {
       t,
       format,
       nameOf: (id) => names[id] ?? t('history.someone'),
-      clock: new Intl.DateTimeFormat(i18n.language, {
-        day: 'numeric',
-        month: 'short',
-        year: 'numeric',
-        hour: 'numeric',
-        minute: '2-digit',
-        timeZone: house.timeZone,
-      }),
+      clock: (instant) => format.moment(instant, house.timeZone),
     }),
-    [t, format, names, i18n.language, house.timeZone],
+    [t, format, names, house.timeZone],
   )
 }

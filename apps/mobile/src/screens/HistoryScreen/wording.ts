@@ -1,3 +1,4 @@
+import type { Instant } from '@mess/shared/ledger/dates'
 import type { TFunction } from 'i18next'
 import type { Format } from '../../hooks/useFormat'
 
@@ -7,7 +8,7 @@ export interface Wording {
   format: Format
   nameOf(memberId: string): string
   /** Formats an instant in the house's time zone. */
-  clock: Intl.DateTimeFormat
+  clock(instant: Instant): string
 }
 
 export interface Description {

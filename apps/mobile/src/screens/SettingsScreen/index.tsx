@@ -11,6 +11,7 @@ import { useHouseNavigation } from '../../navigation/routes'
 import { chooseTheme } from '../../store/connection'
 import { useAppSelector } from '../../store/store'
 import { HouseBooks } from '../HouseBooks'
+import { Language } from './Language'
 import { Reminders } from './Reminders'
 
 const THEMES = ['system', 'light', 'dark'] as const
@@ -34,6 +35,7 @@ export const SettingsScreen = (): ReactElement => {
           />
         </Card>
       </Section>
+      <Language />
       <Reminders />
       <HouseBooks />
       <Card>

@@ -1,0 +1,18 @@
+import type { ReadCallback } from 'i18next'
+
+const KEY = 'language'
+
+export const readLanguage = (): string | null => localStorage.getItem(KEY)
+
+export const keepLanguage = (choice: string): void =>
+  localStorage.setItem(KEY, choice)
+
+export const loadBangla = (done: ReadCallback): void =>
+  void import('@mess/shared/locales/bangla').then(
+    ({ bangla }) => done(null, bangla),
+    (error: Error) => done(error, false),
+  )
+
+export const markLanguage = (language: string): void => {
+  document.documentElement.lang = language
+}
