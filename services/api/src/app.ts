@@ -12,7 +12,7 @@ import { LIMITS } from '@mess/shared/ledger/limits'
 import type { AccountOptions } from './accountSettings'
 import { acceptJsonBodies } from './http/body'
 import { requireSession } from './http/caller'
-import { setHeaders } from './http/headers'
+import { setHeaders, setPageHeaders } from './http/headers'
 import { answerFailure } from './http/problems'
 import type { Api } from './routes/api'
 import { appLinkRoutes } from './routes/appLinks'
@@ -82,6 +82,11 @@ export const buildApp = async (
     reportRoutes(scope, services)
     commandRoutes(scope, services)
   })
-  if (webRoot) await webRoutes(app, webRoot)
+  if (webRoot) {
+    await app.register(async (pages: Api) => {
+      await setPageHeaders(pages)
+      await webRoutes(pages, webRoot)
+    })
+  }
   return app
 }

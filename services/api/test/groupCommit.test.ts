@@ -19,7 +19,7 @@ const setUp = async () => {
   const store = await openStore(database)
   onTestFinished(() => store.close())
   const services = createServices(store)
-  const transactions = vi.spyOn(store.db, 'transaction')
+  const transactions = vi.spyOn(store.db, 'connection')
   const make = (name, input, options = {}) => {
     const { by = manager, key = randomUUID(), where = house } = options
     const call = { name, input: { monthId: house.currentMonthId, ...input } }

@@ -54,8 +54,7 @@ export const nearestDayIn = (monthId: MonthId, day: Day): Day => {
 
 const zoneFormats = new Map<string, Intl.DateTimeFormat>()
 
-/** The calendar day that `instant` falls on in a time zone. */
-export const dayInZone = (instant: Instant, timeZone: string): Day => {
+const formatInZone = (instant: Instant, timeZone: string): Day => {
   const key = timeZone.toLowerCase()
   const format =
     zoneFormats.get(key) ??
@@ -68,6 +67,19 @@ export const dayInZone = (instant: Instant, timeZone: string): Day => {
   zoneFormats.set(key, format)
   const [month, day, year] = format.format(new Date(instant)).split('/')
   return `${year}-${month}-${day}`
+}
+
+const MINUTES_KEPT = 2000
+const daysByMinute = new Map<string, Day>()
+
+/** The calendar day that `instant` falls on in a time zone. */
+export const dayInZone = (instant: Instant, timeZone: string): Day => {
+  // Intl is slow, on phones above all, and a day turns only on a whole minute.
+  const key = instant.slice(0, 16) + timeZone
+  const day = daysByMinute.get(key) ?? formatInZone(instant, timeZone)
+  if (daysByMinute.size >= MINUTES_KEPT) daysByMinute.clear()
+  daysByMinute.set(key, day)
+  return day
 }
 
 export const isTimeZone = (name: string): boolean => {

@@ -21,6 +21,8 @@ import {
 import { rowsById, rowsOfHouse, rowsOfMonth, type Housed } from './rows'
 import type { Db } from './schema'
 import { liveMonthIds } from '@mess/shared/ledger/months'
+import { codecOf } from './codec'
+import { run } from './statements'
 
 /** A house's own tables, with no month loaded. */
 export const loadHouse = async (
@@ -99,10 +101,14 @@ export const loadReads = async (
     }
   }
 
-  for (const [table, ids] of wanted) {
-    const found = await rowsById(db, table, ids)
-    for (const [houseId, housed] of groupBy(found, ([id]) => id)) {
-      const rows = housed.map(([, row]): MonthRow => row)
+  const found = await run(
+    db,
+    ...[...wanted].map(([table, ids]) => rowsById(db, table, ids)),
+  )
+  for (const [i, table] of [...wanted.keys()].entries()) {
+    const byHouse = groupBy(found[i] ?? [], (row) => String(row.house_id))
+    for (const [houseId, stored] of byHouse) {
+      const rows = stored.map<MonthRow>(codecOf(table).decode)
       for (const [monthId, own] of groupBy(rows, (row) => row.monthId))
         update(houseId, monthId, (ledger) => putInLedger(ledger, table, own))
     }

@@ -1,7 +1,8 @@
 import type { Change, ChangePage, Head } from '@mess/shared/api/protocol'
 import type { Rows } from '@mess/shared/ledger/rows'
-import type { ChangeRecord, Db } from './schema'
+import type { ChangeRecord, Db, HeadRecord } from './schema'
 import { isPostgres } from './dialect'
+import { byKeys, overList } from './statements'
 
 const PAGE_CHANGES = 1000
 const PAGE_CHARACTERS = 2_000_000
@@ -43,60 +44,36 @@ export const readHead = (db: Db, houseId: string): Promise<Head | undefined> =>
  * in one order so that two processes never wait for each other. On SQLite the
  * transaction holds the only connection already.
  */
-export const lockHouses = async (
-  db: Db,
-  houseIds: string[],
-): Promise<Map<string, Head>> => {
-  const heads = await db
+export const lockHouses = overList((db, houses: [houseId: string][]) =>
+  db
     .selectFrom('heads')
-    .select(['house_id', 'seq', 'mark'])
-    .where('house_id', 'in', houseIds)
+    .selectAll()
+    .where('house_id', 'in', houses.flat())
     .orderBy('house_id')
-    .$if(isPostgres(db), (query) => query.forUpdate())
-    .execute()
-  return new Map(heads.map(({ house_id, ...head }) => [house_id, head]))
-}
+    .$if(isPostgres(db), (query) => query.forUpdate()),
+)
 
-/** Moves each house to its last record. A house's first record starts its log. */
-export const moveHeads = async (
-  db: Db,
-  records: ChangeRecord[],
-): Promise<void> => {
-  const last = new Map(
-    records.map(({ house_id, seq, mark }) => [
-      house_id,
-      { house_id, seq, mark },
-    ]),
-  )
-  await db
+/** A house's first head starts its log. */
+export const moveHeads = overList((db, heads: HeadRecord[]) =>
+  db
     .insertInto('heads')
-    .values([...last.values()])
+    .values(heads)
     .onConflict((conflict) =>
       conflict.column('house_id').doUpdateSet(({ ref }) => ({
         seq: ref('excluded.seq'),
         mark: ref('excluded.mark'),
       })),
-    )
-    .execute()
-}
+    ),
+)
 
-export const appendChanges = async (
-  db: Db,
-  records: ChangeRecord[],
-): Promise<void> => {
-  await db.insertInto('changes').values(records).execute()
-}
+export const appendChanges = overList((db, records: ChangeRecord[]) =>
+  db.insertInto('changes').values(records),
+)
 
-/** The changes that were made under any of these users' keys. */
-export const changesByKey = (
-  db: Db,
-  keys: Pick<ChangeRecord, 'user_id' | 'command_id'>[],
-): Promise<ChangeRecord[]> =>
-  db
-    .selectFrom('changes')
-    .selectAll()
-    .where((where) => where.or(keys.map((key) => where.and(key))))
-    .execute()
+export const changesByKey = byKeys<ChangeRecord>('changes', [
+  'user_id',
+  'command_id',
+])
 
 /** The next changes after `since`: at least one if any, and never a huge page. */
 export const changesAfter = async (

@@ -1,9 +1,16 @@
 import type { Kysely } from 'kysely'
 import type { Rows, Tables } from '@mess/shared/ledger/rows'
-import { batches } from './batches'
-import { WRITE_ORDER, codecOf, type Stored, type TableName } from './codec'
+
+import {
+  WRITE_ORDER,
+  codecOf,
+  type Codec,
+  type Stored,
+  type TableName,
+} from './codec'
 import type { Db } from './schema'
-import { groupBy } from '@mess/shared/ledger/books'
+import { byKeys, overList, type Statements } from './statements'
+import { memoised } from '@mess/shared/ledger/books'
 
 /** The database as the codec sees it. */
 const rowTables = (db: Db): Kysely<Record<string, Stored>> =>
@@ -35,67 +42,41 @@ export const rowsOfMonth = async <Name extends TableName>(
 /** A row, or a row's id, with the house that it is in. */
 export type Housed<Value> = [houseId: string, value: Value]
 
-export const rowsById = async <Name extends TableName>(
-  db: Db,
-  name: Name,
-  ids: readonly Housed<string>[],
-): Promise<Housed<Tables[Name]>[]> => {
-  const { table, decode } = codecOf(name)
-  const found: Stored[] = []
-  for (const batch of batches(ids)) {
-    const byHouse = [...groupBy(batch, ([houseId]) => houseId)]
-    const query = rowTables(db)
-      .selectFrom(table)
-      .selectAll()
-      .where((where) =>
-        where.or(
-          byHouse.map(([houseId, own]) =>
-            where('house_id', '=', houseId).and(
-              'id',
-              'in',
-              own.map(([, id]) => id),
-            ),
-          ),
-        ),
-      )
-    found.push(...(await query.execute()))
-  }
-  return found.map((stored) => [String(stored.house_id), decode(stored)])
-}
-
-const upsert = async <Name extends TableName>(
-  db: Db,
-  name: Name,
-  rows: readonly Housed<Tables[Name]>[],
-): Promise<void> => {
-  const { table, columns, encode } = codecOf(name)
-  const replaced = columns.filter((column) => column !== 'id')
-  for (const batch of batches(rows)) {
-    await rowTables(db)
+const statementsOf = memoised(({ table, columns }: Codec<unknown>) => ({
+  byId: byKeys<Stored>(table, ['house_id', 'id']),
+  upsert: overList((db, rows: Stored[]) =>
+    rowTables(db)
       .insertInto(table)
-      .values(batch.map(([house_id, row]) => ({ house_id, ...encode(row) })))
+      .values(rows)
       .onConflict((conflict) =>
         conflict
           .columns(['house_id', 'id'])
           .doUpdateSet(({ ref }) =>
             Object.fromEntries(
-              replaced.map((column) => [column, ref(`excluded.${column}`)]),
+              columns
+                .filter((column) => column !== 'id')
+                .map((column) => [column, ref(`excluded.${column}`)]),
             ),
           ),
-      )
-      .execute()
-  }
-}
+      ),
+  ),
+}))
+
+export const rowsById = (
+  db: Db,
+  name: TableName,
+  ids: readonly Housed<string>[],
+): Statements<Stored> => statementsOf(codecOf(name)).byId(db, ids)
 
 /** Writes the rows of several houses, with one statement a table. */
-export const writeRows = async (
+export const writeRows = (
   db: Db,
   houses: readonly Housed<Rows>[],
-): Promise<void> => {
-  for (const name of WRITE_ORDER) {
-    const housed = houses.flatMap(([houseId, rows]) =>
-      (rows[name] ?? []).map((row): Housed<typeof row> => [houseId, row]),
+): Statements =>
+  WRITE_ORDER.flatMap((name) => {
+    const codec = codecOf(name)
+    const stored = houses.flatMap(([house_id, rows]) =>
+      (rows[name] ?? []).map((row) => ({ house_id, ...codec.encode(row) })),
     )
-    if (housed.length) await upsert(db, name, housed)
-  }
-}
+    return stored.length ? statementsOf(codec).upsert(db, stored) : []
+  })

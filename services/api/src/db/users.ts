@@ -1,6 +1,7 @@
 import type { Instant } from '@mess/shared/ledger/dates'
-import { batches } from './batches'
+
 import type { Db, SessionRecord, UserRecord } from './schema'
+import { overList } from './statements'
 
 /** False if the login is taken. */
 export const insertUser = async (
@@ -60,24 +61,21 @@ export const insertSession = async (
   await db.insertInto('sessions').values(session).execute()
 }
 
-export type SessionUser = UserRecord & Omit<SessionRecord, 'user_id'>
-
-export const usersOfSessions = async (
-  db: Db,
-  tokenHashes: readonly string[],
-): Promise<SessionUser[]> => {
-  const found: SessionUser[] = []
-  for (const batch of batches(tokenHashes)) {
-    const query = db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.user_id')
-      .selectAll('users')
-      .select(['sessions.token_hash', 'sessions.expires_at'])
-      .where('token_hash', 'in', batch)
-    found.push(...(await query.execute()))
-  }
-  return found
-}
+export const usersOfSessions = overList((db, sessions: [tokenHash: string][]) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.user_id')
+    .select([
+      'id',
+      'email',
+      'display_name',
+      'auth_provider',
+      'created_at',
+      'token_hash',
+      'expires_at',
+    ])
+    .where('token_hash', 'in', sessions.flat()),
+)
 
 export const extendSession = async (
   db: Db,

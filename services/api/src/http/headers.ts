@@ -12,6 +12,17 @@ export const setHeaders = async (app: FastifyInstance): Promise<void> => {
     exposedHeaders: [SERVER_TIME_HEADER],
     maxAge: 7200,
   })
+  app.addHook('onSend', async (_request, reply) => {
+    stampTime(reply).header('x-content-type-options', 'nosniff')
+    if (!reply.hasHeader('cache-control'))
+      reply.header('cache-control', 'no-store')
+    // While shutting down, a kept-alive connection would hold the server open.
+    if (!app.server.listening) reply.header('connection', 'close')
+  })
+}
+
+/** For what a browser draws or runs; on every JSON reply they are dead weight. */
+export const setPageHeaders = async (app: FastifyInstance): Promise<void> => {
   // A laptop serves the flat over plain HTTP, so nothing here may assume HTTPS.
   await app.register(helmet, {
     strictTransportSecurity: false,
@@ -25,12 +36,5 @@ export const setHeaders = async (app: FastifyInstance): Promise<void> => {
         imgSrc: ["'self'", 'data:', 'blob:'],
       },
     },
-  })
-  app.addHook('onSend', async (_request, reply) => {
-    stampTime(reply)
-    if (!reply.hasHeader('cache-control'))
-      reply.header('cache-control', 'no-store')
-    // While shutting down, a kept-alive connection would hold the server open.
-    if (!app.server.listening) reply.header('connection', 'close')
   })
 }

@@ -4,7 +4,8 @@ import { groupBy, mergeRows, type Books } from '@mess/shared/ledger/books'
 import { loadReads, type Wish } from '../db/books'
 import { appendChanges, lockHouses, moveHeads } from '../db/log'
 import { writeRows } from '../db/rows'
-import type { Db } from '../db/schema'
+import type { ChangeRecord, Db } from '../db/schema'
+import { BEGIN, COMMIT, orRollBack, run } from '../db/statements'
 import type { BooksCache } from './booksCache'
 import { earlierReply, recordsUnder } from './replies'
 import { accept, type Accepted, type Write } from './write'
@@ -17,34 +18,55 @@ export interface Committed {
 }
 
 /** Locks the writes' houses, and loads only the rows that they need. */
-const openHouses = async (
+const begin = async (
   db: Db,
   cache: BooksCache,
   writes: readonly Write[],
-): Promise<Map<string, Books>> => {
+): Promise<{ houses: Map<string, Books>; records: ChangeRecord[] }> => {
   const byHouse = groupBy(writes, ({ houseId }) => houseId)
+  const [, heads, records] = await run(
+    db,
+    BEGIN,
+    lockHouses(
+      db,
+      [...byHouse.keys()].map((id) => [id]),
+    ),
+    recordsUnder(db, writes),
+  )
   const wishes: Wish[] = []
-  for (const [houseId, head] of await lockHouses(db, [...byHouse.keys()])) {
+  for (const { house_id: houseId, ...head } of heads) {
     const books = await cache.locked(db, houseId, head)
     const own = byHouse.get(houseId) ?? []
     wishes.push({ books, reads: own.flatMap((w) => w.reads?.(books) ?? []) })
   }
-  return loadReads(db, wishes)
+  return { houses: await loadReads(db, wishes), records }
 }
 
-const store = async (
+const finish = async (
   db: Db,
   accepted: Accepted[],
 ): Promise<Committed['changes']> => {
-  if (!accepted.length) return new Map()
-  const records = accepted.map(({ record }) => record)
   const houses = [...groupBy(accepted, ({ record }) => record.house_id)]
-  await moveHeads(db, records)
-  await writeRows(
+  const heads = houses.map(([house_id, own]) => {
+    const { seq, mark } = (own.at(-1) as Accepted).record
+    return { house_id, seq, mark }
+  })
+  await run(
     db,
-    houses.map(([id, own]) => [id, mergeRows(...own.map(({ rows }) => rows))]),
+    moveHeads(db, heads),
+    writeRows(
+      db,
+      houses.map(([id, own]) => [
+        id,
+        mergeRows(...own.map(({ rows }) => rows)),
+      ]),
+    ),
+    appendChanges(
+      db,
+      accepted.map(({ record }) => record),
+    ),
+    COMMIT,
   )
-  await appendChanges(db, records)
   return new Map(
     houses.map(([id, own]) => [id, own.map(({ reply }) => reply.change)]),
   )
@@ -59,9 +81,8 @@ export const commit = (
   cache: BooksCache,
   writes: readonly Write[],
 ): Promise<Committed> =>
-  db.transaction().execute(async (trx) => {
-    const houses = await openHouses(trx, cache, writes)
-    const records = await recordsUnder(trx, writes)
+  orRollBack(db, async (trx) => {
+    const { houses, records } = await begin(trx, cache, writes)
     const accepted: Accepted[] = []
 
     const answer = async (write: Write): Promise<Reply> => {
@@ -83,5 +104,5 @@ export const commit = (
         answers.push(error)
       }
     }
-    return { answers, changes: await store(trx, accepted) }
+    return { answers, changes: await finish(trx, accepted) }
   })

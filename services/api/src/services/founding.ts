@@ -13,6 +13,7 @@ import { cleanCode } from '@mess/shared/input/invite'
 
 import { houseWithCode, houseWithToken } from '../db/directory'
 import type { Db } from '../db/schema'
+import { run } from '../db/statements'
 import { newInvite } from './invites'
 import { earlierReply, recordsUnder, type Author, type Intent } from './replies'
 import { derivedUuid } from './secrets'
@@ -62,10 +63,8 @@ export const acceptInvitation = async (
     throw new Refusal('invitation_required', { field: 'code' })
   const intent: Intent = { ...author, name: 'house.join', request: invitation }
   // A retry gets its reply even if the invite has been replaced since.
-  const earlier = earlierReply(
-    await recordsUnder(services.db, [author]),
-    intent,
-  )
+  const [records] = await run(services.db, recordsUnder(services.db, [author]))
+  const earlier = earlierReply(records, intent)
   if (earlier) return earlier
 
   const houseId = await services.joinLimit.attempt(

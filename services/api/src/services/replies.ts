@@ -5,6 +5,7 @@ import type { Rows } from '@mess/shared/ledger/rows'
 import { changeOf, changesByKey } from '../db/log'
 import type { ChangeRecord, Db } from '../db/schema'
 import { sha256 } from './secrets'
+import type { Statements } from '../db/statements'
 
 // What makes a write happen once: its key, and the reply stored under it.
 
@@ -33,10 +34,10 @@ export const replyOf = (record: ChangeRecord, rows?: Rows): Reply => ({
 export const recordsUnder = (
   db: Db,
   authors: readonly Author[],
-): Promise<ChangeRecord[]> =>
+): Statements<ChangeRecord> =>
   changesByKey(
     db,
-    authors.map(({ user, key }) => ({ user_id: user.id, command_id: key })),
+    authors.map(({ user, key }) => [user.id, key]),
   )
 
 /** The reply that this key was given before, if it is among `records`. */

@@ -3,6 +3,7 @@ import { Refusal } from '@mess/shared/commands/refusal'
 import { memoised } from '@mess/shared/ledger/books'
 import { toInstant } from '@mess/shared/ledger/dates'
 import { singleFlight } from '@mess/shared/sync/timers'
+import { run } from '../db/statements'
 import type { Db, UserRecord } from '../db/schema'
 import {
   deleteExpiredSessions,
@@ -10,7 +11,6 @@ import {
   extendSession,
   insertSession,
   usersOfSessions,
-  type SessionUser,
 } from '../db/users'
 import type { Services } from './services'
 import { randomToken, sha256 } from './secrets'
@@ -24,7 +24,9 @@ export interface Caller {
   tokenHash: string
 }
 
-export const userOf = (record: UserRecord): User => ({
+export const userOf = (
+  record: Omit<UserRecord, 'login' | 'password_hash'>,
+): User => ({
   id: record.id,
   displayName: record.display_name,
   email: record.email,
@@ -51,12 +53,12 @@ export const startSession = async (db: Db, user: User): Promise<Session> => {
 const lookupOn = memoised((db: Db) => {
   const asked = new Set<string>()
   const ask = singleFlight(async () => {
-    const hashes = [...asked]
+    const sessions = [...asked].map((hash): [string] => [hash])
     asked.clear()
-    const found = await usersOfSessions(db, hashes)
+    const [found] = await run(db, usersOfSessions(db, sessions))
     return new Map(found.map((one) => [one.token_hash, one]))
   })
-  return async (tokenHash: string): Promise<SessionUser | undefined> => {
+  return async (tokenHash: string) => {
     asked.add(tokenHash)
     return (await ask()).get(tokenHash)
   }

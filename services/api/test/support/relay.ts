@@ -9,8 +9,8 @@ export const relayTo = async (databaseUrl) => {
   const sockets = new Set()
   const relay = {
     isDown: false,
-    /** Cuts the line just after a statement that holds this text has passed. */
-    cutAfter: null,
+    /** Given a packet, how many of its bytes pass before the line is cut, or -1. */
+    cutAt: () => -1,
     cut: () => {
       relay.isDown = true
       for (const socket of sockets) socket.destroy()
@@ -20,12 +20,13 @@ export const relayTo = async (databaseUrl) => {
     if (relay.isDown) return near.destroy()
     const far = connect(target, '127.0.0.1')
     sockets.add(near)
-    near.on('error', () => {}).on('close', () => far.end())
+    near.on('error', () => {}).on('close', () => far.end().resume())
     far.on('error', () => {}).on('close', () => near.destroy())
     far.pipe(near)
     near.on('data', (data) => {
-      far.write(data)
-      if (relay.cutAfter && data.includes(relay.cutAfter)) relay.cut()
+      const at = relay.cutAt(data)
+      far.write(at < 0 ? data : data.subarray(0, at))
+      if (at >= 0) relay.cut()
     })
   }).listen(0, '127.0.0.1')
   await once(server, 'listening')
@@ -33,6 +34,6 @@ export const relayTo = async (databaseUrl) => {
   url.port = String(server.address().port)
   return Object.assign(relay, {
     url: url.href,
-    mend: () => Object.assign(relay, { isDown: false, cutAfter: null }),
+    mend: () => Object.assign(relay, { isDown: false, cutAt: () => -1 }),
   })
 }

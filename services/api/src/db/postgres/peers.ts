@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
-import { sql } from 'kysely'
+import { CompiledQuery } from 'kysely'
 import pg from 'pg'
 import type { Db } from '../schema'
+import { run } from '../statements'
 import type { News, PeerListener, Peers } from '../store'
 
 const CHANNEL = 'meal_manager'
@@ -29,9 +30,12 @@ export class PostgresPeers implements Peers {
   }
 
   tell(news: News): void {
-    sql`select pg_notify(${CHANNEL}, ${this.self + JSON.stringify(news)})`
-      .execute(this.db)
-      .catch(() => {})
+    const payload = this.self + JSON.stringify(news)
+    const notify = CompiledQuery.raw('select pg_notify($1, $2)', [
+      CHANNEL,
+      payload,
+    ])
+    run(this.db, [notify]).catch(() => {})
   }
 
   async connect(): Promise<void> {

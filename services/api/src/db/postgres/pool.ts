@@ -35,6 +35,12 @@ const isConnectionFault = (error: unknown): boolean =>
   error.severity !== 'ERROR' ||
   error.code === STALE_PLAN
 
+/** Statements that are sent in one turn leave in one packet. */
+const gatherWrites = ({ connection: { stream } }: pg.PoolClient): void => {
+  stream.cork()
+  queueMicrotask(() => stream.uncork())
+}
+
 const guarded = (client: pg.PoolClient): PostgresPoolClient => {
   const names = namesOn(client)
   let outage: Outage | undefined
@@ -42,6 +48,7 @@ const guarded = (client: pg.PoolClient): PostgresPoolClient => {
     if (outage) throw outage
     if (text.length <= PREPARED_CHARACTERS && !names.has(text))
       names.set(text, `s${names.size}`)
+    gatherWrites(client)
     try {
       return await client.query({ name: names.get(text), text, values })
     } catch (error) {
@@ -59,7 +66,7 @@ const guarded = (client: pg.PoolClient): PostgresPoolClient => {
 
 /** A pool that prepares statements, and never reuses a connection that failed. */
 export const createPool = (config: pg.ClientConfig): PostgresPool => {
-  const pool = new pg.Pool({ ...config, max: CONNECTIONS })
+  const pool = new pg.Pool({ ...config, max: CONNECTIONS, pipeline: true })
   // A lost connection fails its next query; unheard, it would end the process.
   pool.on('error', () => {})
   pool.on('connect', (client) => client.on('error', () => {}))
