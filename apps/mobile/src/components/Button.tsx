@@ -65,7 +65,11 @@ export const Button = ({
       ) : (
         icon && <Icon name={icon} size={18} tone={tone} />
       )}
-      <Text strong tone={tone} style={styles.label}>
+      <Text
+        strong
+        tone={tone}
+        style={[styles.label, !surface && styles.plainLabel]}
+      >
         {label}
       </Text>
     </Pressable>
@@ -88,5 +92,6 @@ const styles = StyleSheet.create({
     borderRadius: 24,
   },
   plain: { paddingHorizontal: 8 },
+  plainLabel: { fontSize: 15 },
   label: { flexShrink: 1, textAlign: 'center' },
 })

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { Pressable } from 'react-native'
+import { choiceKeys } from '../platform/focus'
 import { tick } from '../platform/haptics'
 import { pressedStyle } from '../theme/metrics'
 import { Icon } from './Icon'
@@ -28,6 +29,7 @@ export const CheckRow = ({
       aria-label={label}
       aria-checked={value}
       accessibilityHint={hint}
+      {...choiceKeys()}
       onPress={handlePress}
       style={({ pressed }) => pressed && pressedStyle}
     >

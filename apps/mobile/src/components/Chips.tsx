@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useRef, type ReactElement } from 'react'
 import { Pressable, ScrollView, View } from 'react-native'
+import { choiceKeys } from '../platform/focus'
 import { tick } from '../platform/haptics'
-import { pressedStyle, TARGET } from '../theme/metrics'
+import { MARGIN, pressedStyle, TARGET } from '../theme/metrics'
 import { makeStyles } from '../theme/useTheme'
 import { Icon } from './Icon'
 import { Text } from './Text'
@@ -12,7 +13,7 @@ interface Props<T extends string> {
   /** A list makes them checkboxes, and `onChange` names the one to flip. */
   value: T | readonly T[] | null | undefined
   onChange: (value: T) => void
-  /** One horizontal row that keeps the selected chip in view. */
+  /** One row, out to the edges of its screen or card, that keeps the selected chip in view. */
   scroll?: boolean
 }
 
@@ -43,11 +44,13 @@ export const Chips = <T extends string>({
 
   const isList = Array.isArray(value)
   const chosen = new Set<unknown>([value].flat())
+  // A radio group is one stop of the Tab key.
+  const stop = options.find((one) => chosen.has(one.value)) ?? options[0]
   const group = (
     <View
       role={isList ? 'group' : 'radiogroup'}
       aria-label={label}
-      style={[styles.group, !scroll && styles.wrap]}
+      style={[styles.group, scroll ? styles.inset : styles.wrap]}
     >
       {options.map((option) => {
         const selected = chosen.has(option.value)
@@ -57,6 +60,7 @@ export const Chips = <T extends string>({
             role={isList ? 'checkbox' : 'radio'}
             aria-label={option.label}
             aria-checked={selected}
+            {...choiceKeys(isList || option === stop)}
             onLayout={({ nativeEvent }) => {
               offsets.current.set(option.value, nativeEvent.layout.x)
               if (selected) reveal(false)
@@ -82,6 +86,7 @@ export const Chips = <T extends string>({
             <Text
               strong={selected && !isList}
               tone={selected ? 'accentText' : 'text'}
+              numberOfLines={scroll ? 1 : undefined}
               style={styles.label}
             >
               {option.label}
@@ -108,18 +113,19 @@ export const Chips = <T extends string>({
 }
 
 const useStyles = makeStyles((colors) => ({
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -MARGIN },
+  inset: { paddingHorizontal: MARGIN },
   group: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   wrap: { flexWrap: 'wrap' },
   chip: {
     minHeight: TARGET,
     minWidth: TARGET,
-    maxWidth: 256,
+    maxWidth: 280,
     flexDirection: 'row',
     gap: 6,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: 13,
     paddingVertical: 4,
     borderRadius: TARGET / 2,
     borderWidth: 1.5,
@@ -127,7 +133,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.fill,
   },
   fitted: { maxWidth: '100%' },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, fontSize: 15 },
   selected: {
     borderColor: colors.accentText,
     backgroundColor: colors.accentTint,

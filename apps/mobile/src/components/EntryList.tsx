@@ -161,7 +161,7 @@ export const EntryList = <Item extends MoneyEntry>({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 8, marginBottom: 8 },
-  total: { flexDirection: 'row', marginBottom: 8 },
+  header: { gap: 12, marginBottom: 12 },
+  total: { flexDirection: 'row' },
   day: { paddingHorizontal: 4, paddingTop: 12, paddingBottom: 6 },
 })

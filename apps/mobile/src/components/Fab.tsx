@@ -1,6 +1,9 @@
-import type { ReactElement } from 'react'
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { useContext, type ReactElement } from 'react'
 import { Pressable } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { MARGIN, pressedStyle } from '../theme/metrics'
+import { useGutter } from '../theme/useGutter'
 import { makeStyles } from '../theme/useTheme'
 import { Icon } from './Icon'
 
@@ -11,12 +14,19 @@ interface Props {
 
 export const Fab = ({ label, onPress }: Props): ReactElement => {
   const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  // A tab bar already keeps its screens clear of the home bar.
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined
+  const place = {
+    end: useGutter() + MARGIN,
+    bottom: 24 + (isInTab ? 0 : insets.bottom),
+  }
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.fab, pressed && pressedStyle]}
+      style={({ pressed }) => [styles.fab, place, pressed && pressedStyle]}
     >
       <Icon name="plus" size={24} tone="onAccent" />
     </Pressable>
@@ -26,8 +36,6 @@ export const Fab = ({ label, onPress }: Props): ReactElement => {
 const useStyles = makeStyles((colors) => ({
   fab: {
     position: 'absolute',
-    right: MARGIN,
-    bottom: 24,
     width: 48,
     height: 48,
     borderRadius: 24,

@@ -7,7 +7,7 @@ import {
 } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { fontStyle } from '../platform/font'
-import { MARGIN, TARGET } from '../theme/metrics'
+import { inputStyle, RADIUS, TARGET } from '../theme/metrics'
 import { makeStyles, useColors, useScheme } from '../theme/useTheme'
 import type { IconName } from './Icon'
 import { IconButton } from './IconButton'
@@ -99,18 +99,8 @@ export const Field = ({
 const useStyles = makeStyles((colors) => ({
   field: { gap: 6 },
   note: { paddingHorizontal: 4 },
-  input: {
-    minHeight: 46,
-    paddingHorizontal: MARGIN,
-    paddingVertical: 10,
-    borderRadius: 23,
-    borderWidth: 1,
-    borderColor: colors.separator,
-    backgroundColor: colors.card,
-    color: colors.text,
-    fontSize: 16,
-  },
-  multiline: { minHeight: 92, textAlignVertical: 'top' },
+  input: inputStyle(colors),
+  multiline: { minHeight: 92, borderRadius: RADIUS, textAlignVertical: 'top' },
   keyed: { paddingEnd: TARGET + 4 },
   key: {
     position: 'absolute',
@@ -119,5 +109,5 @@ const useStyles = makeStyles((colors) => ({
     end: 4,
     justifyContent: 'center',
   },
-  invalid: { borderColor: colors.owes },
+  invalid: { borderColor: colors.owes, outlineColor: colors.owes },
 }))

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useHouse } from '../hooks/useHouse'
 import { Button } from './Button'
 import { Chips } from './Chips'
-import { Field } from './Field'
+import { SearchField } from './SearchField'
 import { Section } from './Section'
 import { Text } from './Text'
 
@@ -101,15 +101,8 @@ export const PeopleChooser = ({
           {error}
         </Text>
       )}
-      {people.length > MOST_SHOWN && (
-        <Field
-          label={t('money.entry.search')}
-          hint={matches.length === 0 ? t('money.entry.nobodyFound') : undefined}
-          value={query}
-          onChangeText={setQuery}
-          autoCorrect={false}
-          returnKeyType="search"
-        />
+      {(people.length > MOST_SHOWN || query !== '') && (
+        <SearchField foundNobody={matches.length === 0} onSearch={setQuery} />
       )}
       <Chips
         scroll={!wrap && !isSeveral && people.length > MOST_WRAPPED}

@@ -1,7 +1,8 @@
 import { Picker } from '@react-native-picker/picker'
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 import { fontStyle } from '../platform/font'
-import { MARGIN, RADIUS } from '../theme/metrics'
+import { inputStyle } from '../theme/metrics'
 import { makeStyles, useColors } from '../theme/useTheme'
 import { Section } from './Section'
 
@@ -25,32 +26,35 @@ export const PickerField = ({
   const colors = useColors()
   return (
     <Section title={label} footer={hint}>
-      <Picker
-        accessibilityLabel={label}
-        aria-label={label}
-        selectedValue={value}
-        onValueChange={(chosen) => onChange(chosen)}
-        dropdownIconColor={colors.muted}
-        itemStyle={{ color: colors.text }}
-        style={[fontStyle, styles.picker]}
-      >
-        {options.map((option) => (
-          <Picker.Item key={option.value} {...option} />
-        ))}
-      </Picker>
+      <View style={styles.frame}>
+        <Picker
+          accessibilityLabel={label}
+          aria-label={label}
+          selectedValue={value}
+          onValueChange={(chosen) => onChange(chosen)}
+          dropdownIconColor={colors.muted}
+          itemStyle={styles.wheel}
+          style={[fontStyle, styles.picker]}
+        >
+          {options.map((option) => (
+            <Picker.Item key={option.value} {...option} />
+          ))}
+        </Picker>
+      </View>
     </Section>
   )
 }
 
 const useStyles = makeStyles((colors) => ({
+  // Android draws no border or corners on the picker itself.
+  frame: { ...inputStyle(colors), paddingVertical: 0, paddingHorizontal: 12 },
   picker: {
-    minHeight: 46,
-    paddingHorizontal: MARGIN,
-    borderRadius: RADIUS,
-    borderWidth: 1,
-    borderColor: colors.separator,
-    backgroundColor: colors.card,
+    minHeight: 44,
+    borderWidth: 0,
+    outlineColor: colors.action,
+    backgroundColor: 'transparent',
     color: colors.text,
     fontSize: 16,
   },
+  wheel: { height: 120, fontSize: 17, color: colors.text },
 }))

@@ -1,34 +1,23 @@
-import { useRef, useState, type ReactNode, type ReactElement } from 'react'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import type { ReactElement, ReactNode } from 'react'
+import { ScrollView } from 'react-native'
 import { MARGIN } from '../theme/metrics'
 import { useListStyles } from '../theme/useListStyles'
+import { AboveKeyboard } from './AboveKeyboard'
 
 interface Props {
   children: ReactNode
 }
 
 export const Screen = ({ children }: Props): ReactElement => {
-  const { style, contentContainerStyle } = useListStyles()
-  const frame = useRef<View>(null)
-  // Keyboard avoidance needs the height of whatever header sits above.
-  const [top, setTop] = useState(0)
-  const handleLayout = () =>
-    frame.current?.measureInWindow((_x, y) => setTop(y))
-
+  const { contentContainerStyle } = useListStyles()
   return (
-    <View ref={frame} onLayout={handleLayout} style={style}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={top}
-        style={style}
+    <AboveKeyboard>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[contentContainerStyle, { gap: MARGIN }]}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[contentContainerStyle, { gap: MARGIN }]}
-        >
-          {children}
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </View>
+        {children}
+      </ScrollView>
+    </AboveKeyboard>
   )
 }

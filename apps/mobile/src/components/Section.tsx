@@ -20,7 +20,7 @@ export const Section = ({
       <Text variant="heading" role="heading" style={styles.title}>
         {title}
       </Text>
-      {action}
+      {!!action && <View style={styles.action}>{action}</View>}
     </View>
     {children}
     {!!footer && (
@@ -35,10 +35,13 @@ const styles = StyleSheet.create({
   section: { gap: 8 },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 4,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  // The button's target reaches into the gaps, so that all headings sit alike.
+  action: { maxWidth: '100%', marginVertical: -8, marginEnd: -8 },
   footer: { paddingHorizontal: 4 },
 })

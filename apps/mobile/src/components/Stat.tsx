@@ -1,29 +1,21 @@
 import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
-import type { Colors } from '../theme/colors'
-import { pressedStyle, RADIUS } from '../theme/metrics'
+import { MARGIN, pressedStyle, RADIUS } from '../theme/metrics'
 import { makeStyles } from '../theme/useTheme'
 import { Text } from './Text'
 
 interface Props {
   label: string
   value: string
-  tone?: keyof Colors
   hint?: string
   onPress?: () => void
 }
 
-export const Stat = ({
-  label,
-  value,
-  tone,
-  hint,
-  onPress,
-}: Props): ReactElement => {
+export const Stat = ({ label, value, hint, onPress }: Props): ReactElement => {
   const styles = useStyles()
   const content = (
     <>
-      <Text variant="figure" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
       <Text variant="heading">{label}</Text>
@@ -51,7 +43,8 @@ export const Stat = ({
 const useStyles = makeStyles((colors) => ({
   card: {
     flex: 1,
-    padding: 14,
+    paddingHorizontal: MARGIN,
+    paddingVertical: 12,
     borderRadius: RADIUS,
     backgroundColor: colors.card,
   },

@@ -3,6 +3,8 @@ import { Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAppDispatch, useAppSelector } from '../store/store'
 import { toastSet } from '../store/ui'
+import { pressedStyle } from '../theme/metrics'
+import { useGutter } from '../theme/useGutter'
 import { makeStyles } from '../theme/useTheme'
 import { Text } from './Text'
 
@@ -19,6 +21,7 @@ export const ToastBar = ({ sheetId }: ToastBarProps): ReactElement | null => {
   const styles = useStyles()
   const dispatch = useAppDispatch()
   const { bottom } = useSafeAreaInsets()
+  const gutter = useGutter()
   const toast = useAppSelector(({ ui }) =>
     ui.toastSheetId === (sheetId ?? null) ? ui.toast : null,
   )
@@ -39,7 +42,9 @@ export const ToastBar = ({ sheetId }: ToastBarProps): ReactElement | null => {
       role="alert"
       style={[
         styles.bar,
-        sheetId ? styles.overTitle : { bottom: bottom + TAB_BAR_ROOM },
+        sheetId
+          ? styles.overTitle
+          : { bottom: bottom + TAB_BAR_ROOM, marginHorizontal: gutter },
       ]}
     >
       <Text tone="card" style={styles.text}>
@@ -49,7 +54,7 @@ export const ToastBar = ({ sheetId }: ToastBarProps): ReactElement | null => {
         <Pressable
           role="button"
           onPress={handleAction}
-          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.action, pressed && pressedStyle]}
         >
           <Text tone="card" strong>
             {toast.action.label}
@@ -82,5 +87,4 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: 14,
   },
   action: { minHeight: 48, justifyContent: 'center', paddingHorizontal: 14 },
-  pressed: { opacity: 0.7 },
 }))

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
+import { choiceKeys } from '../platform/focus'
 import { tick } from '../platform/haptics'
+import { knob } from '../theme/colors'
 import { pressedStyle, rowStyle } from '../theme/metrics'
 import { makeStyles } from '../theme/useTheme'
 import { Text } from './Text'
@@ -30,6 +32,7 @@ export const Toggle = ({
       aria-label={label}
       aria-checked={value}
       accessibilityHint={hint}
+      {...choiceKeys()}
       onPress={handlePress}
       style={({ pressed }) => [styles.row, pressed && pressedStyle]}
     >
@@ -38,7 +41,7 @@ export const Toggle = ({
         {!!hint && <Text variant="caption">{hint}</Text>}
       </View>
       <View style={[styles.track, value && styles.trackOn]}>
-        <View style={[styles.thumb, value && styles.thumbOn]} />
+        <View style={styles.thumb} />
       </View>
     </Pressable>
   )
@@ -49,16 +52,16 @@ const useStyles = makeStyles((colors) => ({
   words: { flex: 1 },
   track: {
     width: 50,
-    padding: 4,
+    padding: 2,
     borderRadius: 15,
     backgroundColor: colors.separator,
   },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: {
-    width: 22,
-    height: 22,
-    borderRadius: 11,
-    backgroundColor: colors.muted,
+    width: 26,
+    height: 26,
+    borderRadius: 13,
+    backgroundColor: knob,
+    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.35)',
   },
-  thumbOn: { backgroundColor: colors.onAccent },
 }))

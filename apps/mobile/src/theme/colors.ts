@@ -54,3 +54,4 @@ export const dark: Colors = {
 }
 
 export const scrim = '#00000080'
+export const knob = '#ffffff'

@@ -1,3 +1,6 @@
+import type { TextStyle, ViewStyle } from 'react-native'
+import type { Colors } from './colors'
+
 export const TARGET = 44
 export const MARGIN = 16
 export const RADIUS = 14
@@ -13,5 +16,17 @@ export const rowStyle = {
   paddingHorizontal: MARGIN,
   paddingVertical: 10,
 } as const
+export const inputStyle = (colors: Colors): TextStyle & ViewStyle => ({
+  minHeight: 46,
+  paddingHorizontal: MARGIN,
+  paddingVertical: 10,
+  borderRadius: 23,
+  borderWidth: 1,
+  borderColor: colors.separator,
+  outlineColor: colors.action,
+  backgroundColor: colors.card,
+  color: colors.text,
+  fontSize: 16,
+})
 export const pressedStyle = { opacity: 0.7 } as const
 export const disabledStyle = { opacity: 0.45 } as const

@@ -2,6 +2,7 @@ import type { MemberFigures } from '@mess/shared/ledger/figures'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
+import { Avatar } from '../../components/Avatar'
 import { Card } from '../../components/Card'
 import { IconButton } from '../../components/IconButton'
 import { Text } from '../../components/Text'
@@ -49,8 +50,9 @@ export const BalanceRow = memo(function BalanceRow({
         onPress={() => navigation.navigate('Statement', { memberId })}
         style={({ pressed }) => pressed && pressedStyle}
       >
-        <Card padded>
+        <Card padded style={styles.card}>
           <View style={styles.top}>
+            <Avatar name={name} />
             <View style={styles.name}>
               <Text strong>{isOwn ? t('common.you', { name }) : name}</Text>
               {isFormer && (
@@ -90,11 +92,18 @@ export const BalanceRow = memo(function BalanceRow({
 
 const styles = StyleSheet.create({
   row: { marginTop: 8 },
-  top: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingEnd: 34 },
-  chart: { position: 'absolute', top: 15, end: 4 },
-  name: { flex: 1, minWidth: 0 },
-  balance: { alignItems: 'flex-end' },
-  parts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
+  card: { gap: 6, paddingVertical: 12 },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingEnd: 30,
+    flexWrap: 'wrap',
+  },
+  chart: { position: 'absolute', top: 11, end: 4 },
+  name: { flexGrow: 1, flexBasis: 80 },
+  balance: { alignItems: 'flex-end', marginStart: 'auto' },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
   value: { fontSize: 14 },
-  part: { minWidth: '33.3%', paddingEnd: 4 },
+  part: { minWidth: '33.3%', paddingEnd: 8 },
 })

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card'
 import { OtherMonthBanner } from '../../components/OtherMonthBanner'
 import { Screen } from '../../components/Screen'
 import { Section } from '../../components/Section'
+import { Text } from '../../components/Text'
 import { Toggle } from '../../components/Toggle'
 import { useHouse } from '../../hooks/useHouse'
 import { useListStyles } from '../../theme/useListStyles'
@@ -45,7 +46,14 @@ export const BalancesScreen = (): ReactElement => {
 
   return (
     <FlatList
-      ListFooterComponent={<MonthExports />}
+      ListFooterComponent={
+        <>
+          <Text variant="caption" style={styles.note}>
+            {t('balances.membersHint')}
+          </Text>
+          <MonthExports />
+        </>
+      }
       ListFooterComponentStyle={styles.footer}
       {...listStyles}
       data={rows}
@@ -55,10 +63,7 @@ export const BalancesScreen = (): ReactElement => {
         <>
           <OtherMonthBanner />
           <HouseTotals figures={figures} />
-          <Section
-            title={t('balances.members')}
-            footer={t('balances.membersHint')}
-          >
+          <Section title={t('balances.members')}>
             <Card>
               <Toggle
                 label={t('balances.debtorsFirst')}
@@ -73,4 +78,7 @@ export const BalancesScreen = (): ReactElement => {
   )
 }
 
-const styles = StyleSheet.create({ footer: { marginTop: 16 } })
+const styles = StyleSheet.create({
+  footer: { marginTop: 8, gap: 16 },
+  note: { paddingHorizontal: 4 },
+})

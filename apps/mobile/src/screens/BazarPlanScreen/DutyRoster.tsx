@@ -29,6 +29,7 @@ export const DutyRoster = ({ onOpen }: Props): ReactElement => {
     return (
       <Row
         key={day}
+        lines={2}
         title={day === today ? t('common.today') : format.day(day)}
         right={memberId ? names[memberId] : t('plan.duty.nobody')}
         chevron={!!onOpen}

@@ -23,6 +23,7 @@ import { Row } from '../../components/Row'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { useHouseNavigation } from '../../navigation/routes'
+import { MARGIN } from '../../theme/metrics'
 import { FilterPanel } from './FilterPanel'
 import { ReceiptSheet } from './ReceiptSheet'
 
@@ -62,13 +63,13 @@ export const BazarScreen = (): ReactElement => {
             value={order}
             onChange={setOrder}
           />
-        </View>{' '}
+        </View>
         <IconButton
           icon={filter ? 'x' : 'filter'}
           label={t(filter ? 'bazar.filter.clear' : 'bazar.filter.open')}
           onPress={() => setChosen(filter ? null : { monthId })}
         />
-      </View>{' '}
+      </View>
       {filter && (
         <FilterPanel
           shopperIds={shopperIds}
@@ -137,5 +138,6 @@ export const BazarScreen = (): ReactElement => {
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  orders: { flex: 1, minWidth: 0 },
+  // The chips run out to the screen's edge on one side only.
+  orders: { flex: 1, marginStart: -MARGIN, paddingHorizontal: MARGIN },
 })

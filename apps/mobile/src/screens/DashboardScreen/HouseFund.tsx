@@ -1,12 +1,13 @@
 import type { Figures } from '@mess/shared/ledger/figures'
+import type { Hundredths } from '@mess/shared/ledger/money'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Card } from '../../components/Card'
+import { Row } from '../../components/Row'
 import { Section } from '../../components/Section'
-import { Stat } from '../../components/Stat'
+import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useSurplusWords } from '../BalancesScreen/useSurplusWords'
-import { useStyles } from './styles'
 
 interface HouseFundProps {
   figures: Figures
@@ -20,33 +21,48 @@ export const HouseFund = ({
   onPress,
 }: HouseFundProps): ReactElement => {
   const { t } = useTranslation()
-  const styles = useStyles()
   const { money } = useFormat()
   const surplus = useSurplusWords(figures, isFixed)
+  const row = (
+    title: string,
+    subtitle: string,
+    amount: Hundredths | null,
+    isAlarming = false,
+  ): ReactElement => (
+    <Row
+      title={title}
+      subtitle={subtitle}
+      right={
+        <Text strong tone={isAlarming ? 'owes' : 'text'}>
+          {money(amount)}
+        </Text>
+      }
+      onPress={onPress}
+    />
+  )
+  const { cashInHand, mealSurplus, breakEvenRate } = figures
   return (
-    <Section
-      title={t('dashboard.houseFund')}
-      footer={isFixed ? t('dashboard.breakEvenNote') : undefined}
-    >
-      <View style={styles.row}>
-        <Stat
-          label={t('dashboard.cashInHand')}
-          value={money(figures.cashInHand)}
-          hint={t('balances.cashHint')}
-          onPress={onPress}
-        />
-        <Stat
-          label={surplus.title}
-          value={money(Math.abs(figures.mealSurplus))}
-          tone={surplus.isAlarming ? 'owes' : 'text'}
-          hint={
-            isFixed
-              ? t('dashboard.breakEven', { rate: money(figures.breakEvenRate) })
-              : surplus.hint
-          }
-          onPress={onPress}
-        />
-      </View>
+    <Section title={t('dashboard.houseFund')}>
+      <Card>
+        {row(
+          t('balances.cash'),
+          t('balances.cashHint'),
+          cashInHand,
+          cashInHand < 0,
+        )}
+        {row(
+          surplus.title,
+          surplus.hint,
+          Math.abs(mealSurplus),
+          surplus.isAlarming,
+        )}
+        {isFixed &&
+          row(
+            t('balances.breakEven'),
+            t('balances.breakEvenHint'),
+            breakEvenRate,
+          )}
+      </Card>
     </Section>
   )
 }

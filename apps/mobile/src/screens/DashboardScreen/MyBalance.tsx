@@ -4,8 +4,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { Card } from '../../components/Card'
+import { Icon } from '../../components/Icon'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
+import { pressedStyle } from '../../theme/metrics'
 import { useStyles } from './styles'
 
 interface MyBalanceProps {
@@ -34,12 +36,15 @@ export const MyBalance = ({
       role="button"
       testID="my-balance"
       onPress={onPress}
-      style={({ pressed }) => pressed && styles.pressed}
+      style={({ pressed }) => pressed && pressedStyle}
     >
       <Card padded style={styles.balance}>
-        <Text variant="heading" tone="muted">
-          {title}
-        </Text>
+        <View style={styles.balanceTitle}>
+          <Text variant="heading" tone="muted">
+            {title}
+          </Text>
+          <Icon name="chevron-right" size={18} tone="muted" />
+        </View>
         <View style={styles.balanceLine}>
           <Text variant="hero" tone={tone}>
             {money(Math.abs(mine.balance))}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable } from 'react-native'
 import { Icon } from '../../components/Icon'
 import { Text } from '../../components/Text'
+import { pressedStyle } from '../../theme/metrics'
 import { useStyles } from './styles'
 
 interface QuickActionProps {
@@ -21,10 +22,15 @@ export const QuickAction = ({
       role="button"
       aria-label={t(`dashboard.${kind}Label`)}
       onPress={onPress}
-      style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.action, pressed && pressedStyle]}
     >
-      <Icon name="plus-circle" size={22} tone="accentText" />
-      <Text variant="heading" tone="accentText">
+      <Icon name="plus" size={18} tone="onAccent" />
+      <Text
+        strong
+        tone="onAccent"
+        maxFontSizeMultiplier={1.5}
+        style={styles.actionLabel}
+      >
         {t(`dashboard.${kind}`)}
       </Text>
     </Pressable>

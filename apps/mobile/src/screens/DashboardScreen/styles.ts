@@ -2,7 +2,8 @@ import { makeStyles } from '../../theme/useTheme'
 
 export const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', gap: 8 },
-  balance: { gap: 2 },
+  balance: { gap: 2, paddingVertical: 14 },
+  balanceTitle: { flexDirection: 'row', justifyContent: 'space-between' },
   balanceLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -10,13 +11,19 @@ export const useStyles = makeStyles((colors) => ({
     columnGap: 8,
   },
   action: {
-    flex: 1,
-    minHeight: 68,
-    gap: 4,
-    borderRadius: 14,
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: 8,
+    minHeight: 48,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 4,
+    paddingVertical: 6,
+    borderRadius: 24,
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.accentTint,
+    backgroundColor: colors.accent,
   },
-  pressed: { opacity: 0.7 },
+  actionLabel: { fontSize: 15 },
 }))

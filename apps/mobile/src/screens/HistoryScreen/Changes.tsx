@@ -54,6 +54,7 @@ export const Changes = (): ReactElement | null => {
   return (
     <FlatList
       {...listStyles}
+      ListHeaderComponentStyle={styles.header}
       data={page?.events}
       keyExtractor={({ seq }) => String(seq)}
       renderItem={({ item }) => <EventCard event={item} wording={wording} />}
@@ -97,4 +98,7 @@ export const Changes = (): ReactElement | null => {
   )
 }
 
-const styles = StyleSheet.create({ spaced: { marginTop: 8, gap: 8 } })
+const styles = StyleSheet.create({
+  header: { gap: 12, marginBottom: 4 },
+  spaced: { marginTop: 8, gap: 8 },
+})

@@ -29,9 +29,9 @@ export const EventCard = memo(function EventCard({
 
   return (
     <Card padded style={styles.card}>
-      <Text strong>{sentence}</Text>
+      <Text>{sentence}</Text>
       {shown.map((line, i) => (
-        <Text key={i} variant="caption" tone="text">
+        <Text key={i} variant="caption">
           {line}
         </Text>
       ))}
@@ -54,4 +54,6 @@ export const EventCard = memo(function EventCard({
   )
 })
 
-const styles = StyleSheet.create({ card: { marginTop: 8, gap: 4 } })
+const styles = StyleSheet.create({
+  card: { marginTop: 8, gap: 2, paddingVertical: 12 },
+})

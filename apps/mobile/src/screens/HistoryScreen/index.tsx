@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Chips } from '../../components/Chips'
+import { Segments } from '../../components/Segments'
 import { MARGIN, MAX_WIDTH } from '../../theme/metrics'
 import { makeStyles } from '../../theme/useTheme'
 import { Changes } from './Changes'
@@ -17,12 +17,10 @@ export const HistoryScreen = (): ReactElement => {
   return (
     <View style={styles.ground}>
       <View style={styles.views}>
-        <Chips
+        <Segments
           label={t('history.view')}
-          options={VIEWS.map((value) => ({
-            value,
-            label: t(`history.views.${value}`),
-          }))}
+          choices={VIEWS}
+          wordFor={(name) => t(`history.views.${name}`)}
           value={view}
           onChange={setView}
         />
@@ -41,6 +39,7 @@ const useStyles = makeStyles((colors) => ({
     maxWidth: MAX_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: MARGIN,
-    paddingVertical: 8,
+    paddingTop: MARGIN,
+    paddingBottom: 4,
   },
 }))

@@ -59,14 +59,12 @@ export const OpeningSheet = ({
             control={control}
             name={`people.${index}.side`}
             render={({ field }) => (
-              <View style={styles.sides}>
-                <Chips
-                  label={t('months.books.side', { name: names[memberId] })}
-                  options={sides}
-                  value={field.value}
-                  onChange={field.onChange}
-                />
-              </View>
+              <Chips
+                label={t('months.books.side', { name: names[memberId] })}
+                options={sides}
+                value={field.value}
+                onChange={field.onChange}
+              />
             )}
           />
         </View>
@@ -76,8 +74,11 @@ export const OpeningSheet = ({
 }
 
 const styles = StyleSheet.create({
-  person: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
-  amount: { flex: 1, minWidth: 0 },
-  // Level with the input, below its label.
-  sides: { paddingTop: 25 },
+  person: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: 8,
+  },
+  amount: { flexGrow: 1, flexBasis: 128 },
 })

@@ -3,7 +3,7 @@ import type { Member } from '@mess/shared/ledger/rows'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Chips } from '../../components/Chips'
-import { Field } from '../../components/Field'
+import { SearchField } from '../../components/SearchField'
 import { Text } from '../../components/Text'
 import { useHouse } from '../../hooks/useHouse'
 
@@ -38,13 +38,7 @@ export const NameChips = ({
   return (
     <>
       {(people.length > MOST_SHOWN || search !== '') && (
-        <Field
-          label={t('housemates.search.label')}
-          autoCorrect={false}
-          value={search}
-          onChangeText={setSearch}
-          hint={matches.length ? undefined : t('housemates.search.none')}
-        />
+        <SearchField foundNobody={matches.length === 0} onSearch={setSearch} />
       )}
       <Chips
         label={label}

@@ -1,11 +1,13 @@
 import { LIMITS } from '@mess/shared/ledger/limits'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { IconButton } from '../../components/IconButton'
 import { Row } from '../../components/Row'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
+import { TARGET } from '../../theme/metrics'
+import { makeStyles } from '../../theme/useTheme'
 
 const STEP = 0.5
 
@@ -21,6 +23,7 @@ export const PortionRow = ({
   onChange,
 }: Props): ReactElement => {
   const { t } = useTranslation()
+  const styles = useStyles()
   const format = useFormat()
   return (
     <Row
@@ -47,8 +50,14 @@ export const PortionRow = ({
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   // The buttons reach into the row's padding, so the row stays one line high.
-  steps: { flexDirection: 'row', alignItems: 'center', margin: -10 },
+  steps: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -4,
+    borderRadius: TARGET / 2,
+    backgroundColor: colors.fill,
+  },
   count: { minWidth: 32, textAlign: 'center' },
-})
+}))

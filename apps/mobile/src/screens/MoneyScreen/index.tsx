@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Chips } from '../../components/Chips'
+import { Segments } from '../../components/Segments'
 import { Deposits } from './Deposits'
 import { SpecialMeals } from './SpecialMeals'
 import { Utilities } from './Utilities'
@@ -19,13 +19,10 @@ export const MoneyScreen = (): ReactElement => {
   return (
     <List
       header={
-        <Chips
-          scroll
+        <Segments
           label={t('money.list')}
-          options={(Object.keys(LISTS) as ListName[]).map((value) => ({
-            value,
-            label: t(`money.lists.${value}`),
-          }))}
+          choices={Object.keys(LISTS) as ListName[]}
+          wordFor={(name) => t(`money.lists.${name}`)}
           value={shown}
           onChange={setShown}
         />

@@ -10,7 +10,7 @@ import type { Notice } from '@mess/shared/ledger/rows'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SectionList, StyleSheet, View } from 'react-native'
-import { Chips } from '../../components/Chips'
+import { Segments } from '../../components/Segments'
 import { EmptyState } from '../../components/EmptyState'
 import { Fab } from '../../components/Fab'
 import { NotificationHint } from '../../components/NotificationHint'
@@ -80,12 +80,10 @@ export const NoticesScreen = (): ReactElement => {
       )}
       <NotificationHint />
       {pinned && past.length > 0 && (
-        <Chips
+        <Segments
           label={t('notices.show')}
-          options={LISTS.map((value) => ({
-            value,
-            label: t(`notices.${value}`),
-          }))}
+          choices={LISTS}
+          wordFor={(name) => t(`notices.${name}`)}
           value={list}
           onChange={setList}
         />

@@ -51,7 +51,7 @@ export const InviteCard = ({ house }: Props): ReactElement => {
     link && LOOPBACK.test(link) ? 'people.loopback' : 'people.inviteHint',
   )
   const houseId = (
-    <View style={styles.grow}>
+    <View style={styles.id}>
       <Text variant="heading">{t('people.houseId')}</Text>
       <Text selectable variant="figure" style={styles.code}>
         {code}
@@ -122,6 +122,7 @@ export const InviteCard = ({ house }: Props): ReactElement => {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 12, paddingBottom: 4 },
   code: { letterSpacing: 2 },
-  line: { flexDirection: 'row', alignItems: 'center' },
+  id: { flexGrow: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   grow: { flex: 1 },
 })

@@ -5,9 +5,10 @@ import type { Member } from '@mess/shared/ledger/rows'
 import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native'
+import { AboveKeyboard } from '../../components/AboveKeyboard'
 import { Button } from '../../components/Button'
 import { Fab } from '../../components/Fab'
-import { Field } from '../../components/Field'
+import { SearchField } from '../../components/SearchField'
 import { RequestAccess } from '../../components/RequestAccess'
 import { Text } from '../../components/Text'
 import { useHouse } from '../../hooks/useHouse'
@@ -62,7 +63,7 @@ export const PeopleScreen = (): ReactElement => {
   }
 
   return (
-    <>
+    <AboveKeyboard>
       <FlatList
         {...listStyles}
         data={found}
@@ -73,13 +74,9 @@ export const PeopleScreen = (): ReactElement => {
             <PendingRequests />
             {mayInvite && <InviteCard house={house} />}
             {(people.length > SEARCH_PAST || query !== '') && (
-              <Field
-                label={t('today.search')}
-                hint={found.length ? undefined : t('today.nobodyFound')}
-                autoCorrect={false}
-                returnKeyType="search"
-                value={query}
-                onChangeText={setQuery}
+              <SearchField
+                foundNobody={found.length === 0}
+                onSearch={setQuery}
               />
             )}
             <View style={styles.heading}>
@@ -127,7 +124,7 @@ export const PeopleScreen = (): ReactElement => {
           onClose={() => setOpenId(null)}
         />
       )}
-    </>
+    </AboveKeyboard>
   )
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
-import { Chips } from '../../components/Chips'
+import { Segments } from '../../components/Segments'
 import { Page } from '../../components/Page'
 import { canChooseServer } from '../../platform/server'
 import { useAppSelector } from '../../store/store'
@@ -74,12 +74,10 @@ export const SignInScreen = ({
       {!asked && (
         <Card padded style={styles.form}>
           {mode !== 'forgot' && (
-            <Chips
+            <Segments
               label={t('auth.mode')}
-              options={(['newHere', 'returning'] as const).map((value) => ({
-                value,
-                label: t(`auth.${value}`),
-              }))}
+              choices={['newHere', 'returning'] as const}
+              wordFor={(name) => t(`auth.${name}`)}
               value={mode}
               onChange={setMode}
             />

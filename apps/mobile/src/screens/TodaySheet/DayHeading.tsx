@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Banner } from '../../components/Banner'
 import { IconButton } from '../../components/IconButton'
-import { Stat } from '../../components/Stat'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
@@ -43,7 +42,7 @@ export const DayHeading = ({ date, onOpen }: DayHeadingProps): ReactElement => {
   )
   return (
     <>
-      <View style={styles.line}>
+      <View style={[styles.line, styles.dayLine]}>
         {arrow(-1)}
         <Text variant="title" aria-live="polite" style={styles.centred}>
           {date === today
@@ -61,13 +60,16 @@ export const DayHeading = ({ date, onOpen }: DayHeadingProps): ReactElement => {
       {!!special && (
         <Banner icon="star" text={t('today.special', { label: special })} />
       )}
-      <View style={styles.columns}>
+      <View style={styles.headcount}>
         {SLOTS.map((slot) => (
-          <Stat
-            key={slot}
-            label={t(`common.slots.${slot}`)}
-            value={format.count(headcount[slot])}
-          />
+          <View key={slot} accessible style={styles.grow}>
+            <Text variant="figure" style={styles.mealName}>
+              {format.count(headcount[slot])}
+            </Text>
+            <Text variant="heading" style={styles.mealName}>
+              {t(`common.slots.${slot}`)}
+            </Text>
+          </View>
         ))}
       </View>
     </>

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { useMake } from '../../hooks/useMake'
+import { choiceKeys } from '../../platform/focus'
 import { pressedStyle } from '../../theme/metrics'
 import { callsFor, freshest } from './freshest'
 import { useStyles } from './styles'
@@ -67,6 +68,7 @@ export const MyMeals = (): ReactElement | null => {
               aria-label={t('today.mine.meal', { meal })}
               aria-checked={count > 0}
               accessibilityHint={`${format.count(count)}, ${state}`}
+              {...choiceKeys()}
               onPress={() => void toggle(slot)}
               style={({ pressed }) => [
                 styles.tile,
@@ -78,7 +80,7 @@ export const MyMeals = (): ReactElement | null => {
               <Text variant="figure" tone={putDown ? 'accentText' : 'muted'}>
                 {format.count(count)}
               </Text>
-              <Text variant="heading" tone="text">
+              <Text variant="heading" tone="text" maxFontSizeMultiplier={1.3}>
                 {meal}
               </Text>
               <Text variant="caption">{state}</Text>

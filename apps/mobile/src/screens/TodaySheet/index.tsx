@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
-import { Field } from '../../components/Field'
 import { RequestAccess } from '../../components/RequestAccess'
+import { SearchField } from '../../components/SearchField'
 import { Sheet } from '../../components/Sheet'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
@@ -77,19 +77,14 @@ export const TodaySheet = ({ date: asked, onClose }: Props): ReactElement => {
       )}
       <DayHeading date={date} onOpen={setChosen} />
       {(residents.length > SEARCH_PAST || query !== '') && (
-        <Field
-          label={t('today.search')}
-          // Uncontrolled: a value reaches a sheet a frame late, and would drop letters.
-          onChangeText={setQuery}
-          autoCorrect={false}
-          returnKeyType="search"
-        />
+        <SearchField foundNobody={matches.length === 0} onSearch={setQuery} />
       )}
-      {matches.length === 0 ? (
+      {residents.length === 0 && (
         <Text tone="muted" style={styles.note}>
-          {t(query ? 'today.nobodyFound' : 'today.nobodyHere')}
+          {t('today.nobodyHere')}
         </Text>
-      ) : (
+      )}
+      {matches.length > 0 && (
         <Card>
           {matches.slice(0, limit).map((member) => (
             <ResidentRow

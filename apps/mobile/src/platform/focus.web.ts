@@ -1,0 +1,81 @@
+import type { KeyboardEvent as KeyEvent } from 'react'
+import type { PressableProps, View } from 'react-native'
+
+const STEPS: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowUp: -1,
+  ArrowRight: 1,
+  ArrowDown: 1,
+}
+
+const radioBeside = (radio: Element, step: number): HTMLElement | undefined => {
+  const group = radio.closest('[role=radiogroup]')
+  const radios = [
+    ...(group?.querySelectorAll<HTMLElement>('[role=radio]') ?? []),
+  ]
+  return radios.at(
+    (radios.indexOf(radio as HTMLElement) + step) % radios.length,
+  )
+}
+
+const handleChoiceKey = (event: KeyEvent<HTMLElement>): void => {
+  const { key, currentTarget } = event
+  const step = STEPS[key]
+  if (key === ' ') {
+    event.preventDefault()
+    if (!event.repeat) currentTarget.click()
+  } else if (step && currentTarget.role === 'radio') {
+    // Arrows only move the focus, since some choices are saved at once.
+    event.preventDefault()
+    radioBeside(currentTarget, step)?.focus()
+  }
+}
+
+/** Adds Space and the arrows, which react-native-web leaves out for these roles. */
+export const choiceKeys = (isTabStop = true): PressableProps =>
+  ({
+    tabIndex: isTabStop ? 0 : -1,
+    onKeyDown: handleChoiceKey,
+  }) as PressableProps
+
+const CONTROLS = 'button, input, select, textarea, [tabindex]'
+const dialogs: HTMLElement[] = []
+let lastOutside: HTMLElement | null = null
+
+// Noted ahead of time: a dialog's first field may take the focus before its ref is set.
+document.addEventListener('focusin', ({ target }) => {
+  const element = target as HTMLElement
+  if (!element.closest('[role=dialog]')) lastOutside = element
+})
+
+document.addEventListener('keydown', keepTabInside, true)
+
+function keepTabInside(event: KeyboardEvent): void {
+  const dialog = dialogs.at(-1)
+  if (!dialog || event.key !== 'Tab') return
+  const stops = [...dialog.querySelectorAll<HTMLElement>(CONTROLS)].filter(
+    (one) => one.tabIndex >= 0 && !one.matches(':disabled') && one.offsetParent,
+  )
+  if (event.shiftKey) stops.reverse()
+  const active = document.activeElement
+  const isInside = active !== dialog && dialog.contains(active)
+  if (isInside && active !== stops.at(-1)) return
+  event.preventDefault()
+  stops[0]?.focus()
+}
+
+/** A ref that moves the focus into a dialog, keeps it there and hands it back. */
+export const holdFocus = (view: View | null): (() => void) | undefined => {
+  const dialog = view as unknown as HTMLElement | null
+  if (!dialog) return
+  dialogs.push(dialog)
+  dialog.tabIndex = -1
+  dialog.style.outline = 'none'
+  if (!dialog.contains(document.activeElement))
+    dialog.focus({ preventScroll: true })
+  return () => {
+    dialogs.splice(dialogs.indexOf(dialog), 1)
+    const next = dialogs.at(-1) ?? lastOutside
+    next?.focus({ preventScroll: true })
+  }
+}
