@@ -68,7 +68,8 @@ const createFormat = (language: string, currency: string): Format => {
     },
     count: (count) => numbers.format(count),
     day: dates({ weekday: 'short', day: 'numeric', month: 'short' }),
-    weekday: dates({ weekday: 'short' }),
+    // Bangla's short Thursday is too long for a seventh of a small phone.
+    weekday: dates({ weekday: language === 'bn' ? 'narrow' : 'short' }),
     month: (monthId) => monthOfDay(dayIn(monthId, 1)),
     time,
     timeAt,
