@@ -1,5 +1,10 @@
-import type { KeyboardEvent as KeyEvent } from 'react'
-import type { PressableProps, View } from 'react-native'
+import {
+  useCallback,
+  useRef,
+  type KeyboardEvent as KeyEvent,
+  type Ref,
+} from 'react'
+import type { PressableProps, View, ViewStyle } from 'react-native'
 
 const STEPS: Record<string, number> = {
   ArrowLeft: -1,
@@ -48,9 +53,7 @@ document.addEventListener('focusin', ({ target }) => {
   if (!element.closest('[role=dialog]')) lastOutside = element
 })
 
-document.addEventListener('keydown', keepTabInside, true)
-
-function keepTabInside(event: KeyboardEvent): void {
+const keepTabInside = (event: KeyboardEvent): void => {
   const dialog = dialogs.at(-1)
   if (!dialog || event.key !== 'Tab') return
   const stops = [...dialog.querySelectorAll<HTMLElement>(CONTROLS)].filter(
@@ -64,10 +67,9 @@ function keepTabInside(event: KeyboardEvent): void {
   stops[0]?.focus()
 }
 
-/** A ref that moves the focus into a dialog, keeps it there and hands it back. */
-export const holdFocus = (view: View | null): (() => void) | undefined => {
-  const dialog = view as unknown as HTMLElement | null
-  if (!dialog) return
+document.addEventListener('keydown', keepTabInside, true)
+
+const holdFocus = (dialog: HTMLElement): (() => void) => {
   dialogs.push(dialog)
   dialog.tabIndex = -1
   dialog.style.outline = 'none'
@@ -79,3 +81,15 @@ export const holdFocus = (view: View | null): (() => void) | undefined => {
     next?.focus({ preventScroll: true })
   }
 }
+
+/** A ref that moves the focus into a dialog, keeps it there and hands it back. */
+export const useDialogFocus = (): Ref<View> => {
+  // react-native-web ignores the clean-up that a ref returns.
+  const release = useRef<() => void>(null)
+  return useCallback((view: View | null) => {
+    release.current?.()
+    release.current = view && holdFocus(view as unknown as HTMLElement)
+  }, [])
+}
+
+export const outOfReach = { visibility: 'hidden' } as ViewStyle
