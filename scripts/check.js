@@ -14,6 +14,7 @@ const CHECKS = {
   types: () => {
     for (const folder of TYPED) runTool('typescript', ['-p', folder])
   },
+  unused: () => runTool('knip', []),
   // The phone bundles catch imports that only the web accepts.
   bundles: () =>
     runExpo([

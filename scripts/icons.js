@@ -21,6 +21,8 @@ const PICTURES = [
   ['splash', 512, [ROUNDED]],
   ['favicon', 48, [ROUNDED, '#mark { scale: 1.2 }']],
   ['notification-icon', 96, [NO_GROUND, WHITE, '#mark { scale: 1.35 }']],
+  ['../public/icon-192', 192, []],
+  ['../public/icon-512', 512, []],
 ]
 
 await main(async () => {

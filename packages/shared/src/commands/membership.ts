@@ -12,7 +12,7 @@ import { Refusal } from './refusal'
 
 // The steps that the commands about people are made of.
 
-export const checkRoomFor = (books: Books, arrivals: number): void => {
+const checkRoomFor = (books: Books, arrivals: number): void => {
   if (activeMembers(books.members).length + arrivals > LIMITS.members) {
     throw new Refusal('too_many_members')
   }

@@ -8,7 +8,7 @@ import * as field from './fields'
 import { checkDistinct, findActive } from './guards'
 import { Refusal } from './refusal'
 
-export const PRODUCT_IDS = ['premium.single', 'premium.family'] as const
+const PRODUCT_IDS = ['premium.single', 'premium.family'] as const
 export type ProductId = (typeof PRODUCT_IDS)[number]
 
 const YEAR_MS = 365 * 86_400_000

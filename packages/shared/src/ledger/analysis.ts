@@ -3,7 +3,7 @@ import type { MonthId } from './dates'
 import type { Figures, MemberFigures, Totals } from './figures'
 import { splitMoney, type Hundredths } from './money'
 
-export const CATEGORIES = ['bazar', 'utilities', 'specialMeals'] as const
+const CATEGORIES = ['bazar', 'utilities', 'specialMeals'] as const
 export type Category = (typeof CATEGORIES)[number]
 
 export interface Spending {

@@ -46,7 +46,7 @@ type Movement = {
 
 export type StatementLine = Movement & { balance: Hundredths }
 
-export interface StatementPart {
+interface StatementPart {
   kind: LineKind
   amount: Hundredths
 }

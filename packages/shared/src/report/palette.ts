@@ -1,7 +1,7 @@
 import type { Category } from '../ledger/analysis'
 
 /** Okabe and Ito's colours, which colour-blind readers can tell apart. */
-export const OKABE_ITO = {
+const OKABE_ITO = {
   orange: '#e69f00',
   skyBlue: '#56b4e9',
   green: '#009e73',

@@ -15,7 +15,7 @@ import {
   type MealCell,
 } from '../ledger/rows'
 
-export type DroppedEntry = {
+type DroppedEntry = {
   [Name in EntryTable]: { table: Name; row: EntryTables[Name] }
 }[EntryTable]
 

@@ -17,7 +17,7 @@ export interface Clock {
   after(delayMs: number, task: () => void): () => void
 }
 
-export interface SocketListener {
+interface SocketListener {
   onOpen(): void
   onMessage(text: string): void
   onClose(): void

@@ -27,7 +27,7 @@ export interface ResetRecord {
 }
 
 /** How often one account or address has tried something that is rate-limited. */
-export interface TriesRecord {
+interface TriesRecord {
   id: string
   total: number
   expires_at: string

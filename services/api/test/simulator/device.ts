@@ -2,7 +2,7 @@ import { createClient } from '@mess/shared/api/client'
 import { SyncEngine } from '@mess/shared/sync/engine'
 import { adapterFor, openSocket } from './network'
 
-export const SERVER_ADDRESS = 'http://mess.test'
+const SERVER_ADDRESS = 'http://mess.test'
 
 /** One run of the app: the real engine, wired as the app wires it. */
 class Tab {

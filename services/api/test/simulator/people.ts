@@ -15,7 +15,7 @@ const sceneOn = (world, tab) => {
 }
 
 /** Does something that makes commands, and records them. False if it made none. */
-export const act = (world, tab, action, about = {}) => {
+const act = (world, tab, action, about = {}) => {
   const before = new Set(tab.state.pending)
   const done = action()
   const records = tab.state.pending
