@@ -1,5 +1,6 @@
 import { mkdirSync, renameSync, rmSync } from 'node:fs'
 import { join } from 'node:path'
+import { compressFiles } from './compress.js'
 import { install } from './install.js'
 import { readJson, ROOT, runExpo } from './run.js'
 import { writeServiceWorker } from './serviceWorker.js'
@@ -54,12 +55,14 @@ const buildWeb = () =>
       name: 'web',
       inputs: [
         ...COMMON_INPUTS,
+        'scripts/lib/compress.js',
         'scripts/lib/serviceWorker.js',
         ...[
           'app.config.ts',
           'assets',
           'babel.config.js',
           'index.ts',
+          'metro.config.js',
           'package.json',
           'public',
           'src',
@@ -77,6 +80,7 @@ const buildWeb = () =>
           EXPO_PUBLIC_API_URL: undefined,
         })
         await writeServiceWorker(draft)
+        await compressFiles(draft)
         mkdirSync(join(ROOT, 'dist'), { recursive: true })
         rmSync(WEB, { recursive: true, force: true })
         renameSync(draft, WEB)

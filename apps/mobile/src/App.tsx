@@ -1,13 +1,13 @@
 import './i18n'
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import { useEffect, type ReactElement } from 'react'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider } from 'react-redux'
 import { CrashBoundary } from './components/CrashBoundary'
 import { useReminderUpkeep } from './hooks/useReminderUpkeep'
 import { Root } from './navigation/Root'
+import { Sheets } from './navigation/Sheets'
 import { startCrashReports } from './platform/crashes'
+import { GestureRoot } from './platform/gestures'
 import { restore } from './store/connection'
 import { store, useAppSelector } from './store/store'
 import { ThemeContext } from './theme/useTheme'
@@ -19,11 +19,10 @@ const ThemedApp = (): ReactElement => {
   useReminderUpkeep()
   return (
     <ThemeContext value={theme}>
-      {/* Sheets are drawn by the provider, outside their screen's boundary. */}
+      {/* Sheets are drawn here, outside their screen's boundary. */}
       <CrashBoundary>
-        <BottomSheetModalProvider>
-          <Root />
-        </BottomSheetModalProvider>
+        <Root />
+        <Sheets />
       </CrashBoundary>
     </ThemeContext>
   )
@@ -32,13 +31,13 @@ const ThemedApp = (): ReactElement => {
 const App = (): ReactElement => {
   useEffect(() => void restore(), [])
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <Provider store={store}>
           <ThemedApp />
         </Provider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   )
 }
 

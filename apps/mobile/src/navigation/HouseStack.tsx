@@ -9,42 +9,30 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '../components/IconButton'
 import { resetAddress, screenAddresses } from '../platform/history'
-import { BalancesScreen } from '../screens/BalancesScreen'
-import { HistoryScreen } from '../screens/HistoryScreen'
-import { MonthSwitchScreen } from '../screens/MonthSwitchScreen'
-import { NotSavedScreen } from '../screens/NotSavedScreen'
-import { PeopleScreen } from '../screens/PeopleScreen'
-import { SettingsScreen } from '../screens/SettingsScreen'
-import { StatementScreen } from '../screens/StatementScreen'
 import { useColors, useScheme } from '../theme/useTheme'
 import { guardScreen } from './guardScreen'
 import { HouseAlerts } from './HouseAlerts'
+import { laterScreen } from './laterScreen'
 import type { HouseRoutes } from './routes'
 import { SyncBadge } from './SyncBadge'
 import { Tabs } from './Tabs'
-import { MemberStatsScreen } from '../screens/MemberStatsScreen'
-import { AnalysisScreen } from '../screens/AnalysisScreen'
-import { ReportScreen } from '../screens/ReportScreen'
-import { PremiumScreen } from '../screens/PremiumScreen'
-import { NoticesScreen } from '../screens/NoticesScreen'
-import { BazarPlanScreen } from '../screens/BazarPlanScreen'
 
 const Stack = createNativeStackNavigator<HouseRoutes>()
 
 const SCREENS = [
-  ['Balances', BalancesScreen],
-  ['Statement', StatementScreen],
-  ['People', PeopleScreen],
-  ['History', HistoryScreen],
-  ['MonthSwitch', MonthSwitchScreen],
-  ['NotSaved', NotSavedScreen],
-  ['Settings', SettingsScreen],
-  ['MemberStats', MemberStatsScreen],
-  ['Analysis', AnalysisScreen],
-  ['Report', ReportScreen],
-  ['Premium', PremiumScreen],
-  ['Notices', NoticesScreen],
-  ['BazarPlan', BazarPlanScreen],
+  ['Balances', laterScreen('BalancesScreen')],
+  ['Statement', laterScreen('StatementScreen')],
+  ['People', laterScreen('PeopleScreen')],
+  ['History', laterScreen('HistoryScreen')],
+  ['MonthSwitch', laterScreen('MonthSwitchScreen')],
+  ['NotSaved', laterScreen('NotSavedScreen')],
+  ['Settings', laterScreen('SettingsScreen')],
+  ['MemberStats', laterScreen('MemberStatsScreen')],
+  ['Analysis', laterScreen('AnalysisScreen')],
+  ['Report', laterScreen('ReportScreen')],
+  ['Premium', laterScreen('PremiumScreen')],
+  ['Notices', laterScreen('NoticesScreen')],
+  ['BazarPlan', laterScreen('BazarPlanScreen')],
 ] as const
 
 const useNavigationTheme = (): Theme => {

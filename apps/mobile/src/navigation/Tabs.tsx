@@ -3,11 +3,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '../components/Icon'
-import { BazarScreen } from '../screens/BazarScreen'
 import { DashboardScreen } from '../screens/DashboardScreen'
-import { MealGridScreen } from '../screens/MealGridScreen'
-import { MoneyScreen } from '../screens/MoneyScreen'
 import { useColors } from '../theme/useTheme'
+import { guardScreen } from './guardScreen'
+import { laterScreen } from './laterScreen'
 import type { TabRoutes } from './routes'
 import { TabHeader } from './TabHeader'
 
@@ -17,9 +16,9 @@ const TAB_BAR_HEIGHT = 56
 
 const TABS = [
   ['Dashboard', DashboardScreen, 'home'],
-  ['Meals', MealGridScreen, 'grid'],
-  ['Bazar', BazarScreen, 'shopping-bag'],
-  ['Money', MoneyScreen, 'credit-card'],
+  ['Meals', laterScreen('MealGridScreen'), 'grid'],
+  ['Bazar', laterScreen('BazarScreen'), 'shopping-bag'],
+  ['Money', laterScreen('MoneyScreen'), 'credit-card'],
 ] as const
 
 export const Tabs = (): ReactElement => {
@@ -28,6 +27,7 @@ export const Tabs = (): ReactElement => {
   const { bottom } = useSafeAreaInsets()
   return (
     <Tab.Navigator
+      screenLayout={guardScreen}
       screenOptions={{
         tabBarInactiveTintColor: muted,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },

@@ -7,3 +7,6 @@ export interface OfflineOptions {
 
 /** Keeps the app's own files on the device. An installed app has them already. */
 export const keepOffline: (options: OfflineOptions) => void = () => {}
+
+/** Starts the server's release if it is not this one. An installed app has one only. */
+export const restartIfReplaced = async (): Promise<void> => {}

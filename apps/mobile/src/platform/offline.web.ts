@@ -57,3 +57,13 @@ export const keepOffline = (options: OfflineOptions): void => {
   startWaitingRelease(navigator.serviceWorker).catch(() => {})
   register(navigator.serviceWorker, options).catch(() => {})
 }
+
+/** Only with the new page in hand: a reload with no network would lose this one. */
+export const restartIfReplaced = async (): Promise<void> => {
+  const own = [...document.querySelectorAll('body script[src]')]
+  const page = await fetch('/app', { cache: 'no-store' })
+    .then((reply) => (reply.ok ? reply.text() : null))
+    .catch(() => null)
+  if (page && own.some((tag) => !page.includes(`${tag.getAttribute('src')}`)))
+    location.reload()
+}

@@ -1,8 +1,8 @@
 import { SLOTS, type Slot } from '@mess/shared/ledger/rows'
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { useSyncExternalStore } from 'react'
 import { notifier } from '../platform/notifier'
 import type { NotifyPermission } from '../platform/notifying'
+import { createWatched, useWatched } from './watched'
 
 export interface Reminder {
   enabled: boolean
@@ -24,22 +24,16 @@ const DEFAULTS: ReminderState['reminders'] = {
   dinner: { enabled: false, time: '18:00' },
 }
 
-let state: ReminderState = { reminders: DEFAULTS, permission: null }
-const listeners = new Set<() => void>()
+const state = createWatched<ReminderState>({
+  reminders: DEFAULTS,
+  permission: null,
+})
 
-const update = (changes: Partial<ReminderState>): void => {
-  state = { ...state, ...changes }
-  for (const listener of listeners) listener()
-}
-
-const subscribe = (listener: () => void): (() => void) => {
-  listeners.add(listener)
-  return () => void listeners.delete(listener)
-}
+const update = (changes: Partial<ReminderState>): void =>
+  state.set({ ...state.get(), ...changes })
 
 /** What belongs to this device alone, and never reaches the server. */
-export const useReminders = (): ReminderState =>
-  useSyncExternalStore(subscribe, () => state)
+export const useReminders = (): ReminderState => useWatched(state)
 
 let lastTask: Promise<void> = Promise.resolve()
 
@@ -49,15 +43,15 @@ const inTurn = (task: () => Promise<void>): Promise<void> =>
 
 const reschedule = async (): Promise<void> => {
   for (const slot of SLOTS) {
-    const { enabled, time } = state.reminders[slot]
-    await (enabled && state.permission === 'granted'
+    const { enabled, time } = state.get().reminders[slot]
+    await (enabled && state.get().permission === 'granted'
       ? notifier.scheduleMealReminder(slot, time)
       : notifier.cancel(slot))
   }
 }
 
 const adopt = async (permission: NotifyPermission): Promise<void> => {
-  if (permission === state.permission) return
+  if (permission === state.get().permission) return
   update({ permission })
   await inTurn(reschedule)
 }
@@ -73,15 +67,15 @@ export const setReminder = async (
   slot: Slot,
   changes: Partial<Reminder>,
 ): Promise<void> => {
-  const reminder = { ...state.reminders[slot], ...changes }
-  update({ reminders: { ...state.reminders, [slot]: reminder } })
+  const reminder = { ...state.get().reminders[slot], ...changes }
+  update({ reminders: { ...state.get().reminders, [slot]: reminder } })
   await Promise.all([
     inTurn(async () => {
-      await AsyncStorage.setItem(KEY, JSON.stringify(state.reminders))
+      await AsyncStorage.setItem(KEY, JSON.stringify(state.get().reminders))
       await reschedule()
     }),
     // Not after the write: a browser asks only in direct answer to a tap.
-    changes.enabled && state.permission === 'unasked' && askPermission(),
+    changes.enabled && state.get().permission === 'unasked' && askPermission(),
   ])
 }
 

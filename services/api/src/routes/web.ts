@@ -4,7 +4,7 @@ import { RESET_PATH } from '@mess/shared/input/resetLink'
 import type { Api } from './api'
 
 const APP_PATHS = ['/', '/app', '/app/*', '/join/*', RESET_PATH]
-const HASHED_NAME = /[.-][\da-f]{32}(@\dx)?\.\w+$/
+const HASHED_NAME = /[.-][\da-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/
 
 /** Serves the app's web export, whose assets lie under a `.pnpm` folder. */
 export const webRoutes = async (api: Api, webRoot: string): Promise<void> => {
@@ -12,6 +12,7 @@ export const webRoutes = async (api: Api, webRoot: string): Promise<void> => {
     root: resolve(webRoot),
     dotfiles: 'allow',
     index: false,
+    preCompressed: true,
     cacheControl: false,
     setHeaders: (reply, path) => {
       reply.header(

@@ -4,10 +4,11 @@ import { Refusal } from '@mess/shared/commands/refusal'
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
-import { loadPrompt } from '../../platform/googleLoader'
 import { signIn } from '../../store/connection'
 import { Failure } from './Failure'
 import { useAttempt } from './useAttempt'
+
+const loadPrompt = () => import('../../platform/googlePrompt')
 
 interface GoogleButtonProps {
   server: string

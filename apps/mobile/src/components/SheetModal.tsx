@@ -1,0 +1,180 @@
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet'
+import {
+  useCallback,
+  useEffect,
+  useId,
+  useState,
+  type ReactElement,
+} from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { focusClearance, unscrollable } from '../platform/scrolling'
+import { useAppDispatch } from '../store/store'
+import { sheetClosed, sheetOpened } from '../store/ui'
+import { scrim } from '../theme/colors'
+import { MARGIN, MAX_WIDTH, TARGET } from '../theme/metrics'
+import { makeStyles } from '../theme/useTheme'
+import { Button } from './Button'
+import { IconButton } from './IconButton'
+import type { SheetProps } from './Sheet'
+import { SheetContext } from './sheetContext'
+import { Text } from './Text'
+import { ToastBar } from './ToastBar'
+import { useSheet } from './useSheet'
+
+/** The height of a field's label above it, or of its error below. */
+const FIELD_NOTE = 48
+
+export const SheetModal = ({
+  title,
+  onClose,
+  footer,
+  children,
+  dirty = false,
+}: SheetProps): ReactElement => {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const { width, height } = useWindowDimensions()
+  const { modal, asking, keepEditing, close, requestClose } = useSheet(
+    onClose,
+    dirty,
+  )
+  const [footerHeight, setFooterHeight] = useState(0)
+  const topInset = insets.top + 8
+  const dispatch = useAppDispatch()
+  const id = useId()
+
+  useEffect(() => {
+    dispatch(sheetOpened(id))
+    return () => void dispatch(sheetClosed(id))
+  }, [dispatch, id])
+
+  const renderBackdrop = useCallback(
+    ({ style }: BottomSheetBackdropProps) => (
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={requestClose}
+        style={[style, styles.backdrop]}
+      />
+    ),
+    [requestClose, styles],
+  )
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      stackBehavior="push"
+      topInset={topInset}
+      maxDynamicContentSize={height - topInset}
+      enablePanDownToClose={!dirty}
+      keyboardBehavior="interactive"
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      containerStyle={unscrollable}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+      onDismiss={close}
+    >
+      <SheetContext value>
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          onAccessibilityEscape={requestClose}
+          style={styles.dialog}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            stickyHeaderIndices={[0]}
+            style={focusClearance({
+              top: TARGET + FIELD_NOTE,
+              bottom: footerHeight + FIELD_NOTE,
+            })}
+          >
+            <View>
+              <View style={styles.header}>
+                <Text variant="title" role="heading" style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton
+                  icon="x"
+                  label={t('common.close')}
+                  onPress={requestClose}
+                />
+              </View>
+            </View>
+            <View style={styles.body}>{children}</View>
+            {/* The sheet sizes to its scroll content, so the footer needs room here. */}
+            <View style={{ height: footerHeight }} />
+          </BottomSheetScrollView>
+          <View
+            onLayout={({ nativeEvent }) =>
+              setFooterHeight(nativeEvent.layout.height)
+            }
+            style={[
+              styles.footer,
+              { paddingBottom: Math.max(insets.bottom, MARGIN) },
+            ]}
+          >
+            {asking ? (
+              <>
+                <Text strong role="alert" aria-live="polite">
+                  {t('common.discardQuestion')}
+                </Text>
+                <Button label={t('common.keepEditing')} onPress={keepEditing} />
+                <Button
+                  kind="danger"
+                  label={t('common.discard')}
+                  onPress={close}
+                />
+              </>
+            ) : (
+              footer
+            )}
+          </View>
+          <ToastBar sheetId={id} />
+        </View>
+      </SheetContext>
+    </BottomSheetModal>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  backdrop: { backgroundColor: scrim },
+  background: {
+    backgroundColor: colors.ground,
+    borderRadius: 20,
+    borderWidth: 1,
+    borderColor: colors.separator,
+  },
+  handle: { backgroundColor: colors.muted },
+  dialog: { flex: 1, marginHorizontal: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: MARGIN,
+    paddingEnd: 6,
+    backgroundColor: colors.ground,
+  },
+  title: { flex: 1 },
+  body: { paddingHorizontal: MARGIN, paddingVertical: 8, gap: MARGIN },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    gap: 8,
+    paddingTop: 8,
+    paddingHorizontal: MARGIN,
+    backgroundColor: colors.ground,
+  },
+}))

@@ -1,0 +1,2 @@
+// A browser's gestures need no root, so their library can load with the sheets.
+export { Fragment as GestureRoot } from 'react'

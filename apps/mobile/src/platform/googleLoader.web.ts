@@ -1,2 +1,0 @@
-export const loadPrompt = (): Promise<typeof import('./googlePrompt')> =>
-  import('./googlePrompt')
