@@ -4,7 +4,7 @@ import { SLOTS, type Pattern } from '@mess/shared/ledger/rows'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
-import { Icon } from '../../components/Icon'
+
 import { useFormat } from '../../hooks/useFormat'
 import { pressedStyle } from '../../theme/metrics'
 import { Label } from './Label'
@@ -50,27 +50,16 @@ export const DayHeader = memo(function DayHeader({
       ]}
     >
       <View style={[styles.date, isToday && styles.today]}>
-        {isSpecial && <Icon name="star" size={13} tone={tone} />}
-        <Label variant="heading" tone={tone} style={styles.grow}>
-          {day}
+        <Label variant="caption" tone={tone} style={styles.small}>
+          {format.weekday(date)}
         </Label>
-        <Label variant="heading" tone={tone} testID={`day-total-${date}`}>
-          {total}
+        <Label strong tone={tone} style={styles.dayNumber}>
+          {format.count(dayNumber(date))}
         </Label>
       </View>
-      <View style={styles.slots}>
-        {SLOTS.map((slot) => (
-          <View key={slot} style={styles.slot}>
-            <Label variant="caption" style={styles.slotText}>
-              {t(`common.slots.${slot}`)}
-            </Label>
-            <Label variant="heading" tone="text">
-              {format.count(headcount[slot])}
-            </Label>
-          </View>
-        ))}
-      </View>
-      <View style={styles.dayEdge} />
+      <Label variant="caption" testID={`day-total-${date}`}>
+        {total}
+      </Label>
     </Pressable>
   )
 })

@@ -16,7 +16,7 @@ import type { CellActions } from './Cell'
 import { DayHeader } from './DayHeader'
 import { Frame } from './Frame'
 import { HomePill } from './HomePill'
-import { DAY_WIDTH, ROW_HEIGHT, type Scroller } from './layout'
+import { CELL_HEIGHT, DAY_WIDTH, ROW_HEIGHT, type Scroller } from './layout'
 import { MemberRow } from './MemberRow'
 import { MonthTotal } from './MonthTotal'
 import { NameCell } from './NameCell'
@@ -63,12 +63,14 @@ export const Grid = ({
 
   const { meals, specialMeals } = ledgerOf(books, monthId)
   const specials = specialLabels(specialMeals)
-  const specialRows = !query && Object.keys(specials).length > 0 ? 1 : 0
+  const hasSpecials = !query && Object.keys(specials).length > 0
+  const topOf = (index: number): number =>
+    (hasSpecials ? CELL_HEIGHT : 0) + index * ROW_HEIGHT
   const rows = memberIds
     .slice(viewport.rows.from, viewport.rows.to)
     .map((id, offset) => ({
       id,
-      index: specialRows + viewport.rows.from + offset,
+      top: topOf(viewport.rows.from + offset),
       name: names[id] ?? '',
       cells: meals[id] ?? NO_CELLS,
     }))
@@ -92,7 +94,7 @@ export const Grid = ({
       <Frame
         ref={scroller}
         bodyWidth={month.length * DAY_WIDTH}
-        bodyHeight={(specialRows + memberIds.length) * ROW_HEIGHT}
+        bodyHeight={topOf(memberIds.length)}
         startX={viewport.homeX}
         onScroll={viewport.onScroll}
         corner={
@@ -101,11 +103,11 @@ export const Grid = ({
         dates={<View style={styles.dates}>{dates}</View>}
         names={
           <>
-            {specialRows > 0 && <SpecialName />}
-            {rows.map(({ id, index, name, cells }) => (
+            {hasSpecials && <SpecialName />}
+            {rows.map(({ id, top, name, cells }) => (
               <NameCell
                 key={id}
-                index={index}
+                top={top}
                 name={name}
                 isMe={id === me.id}
                 total={totalOfCells(cells)}
@@ -114,7 +116,9 @@ export const Grid = ({
           </>
         }
       >
-        {specialRows > 0 && <SpecialRow days={days} labels={specials} />}
+        {hasSpecials && (
+          <SpecialRow days={days} labels={specials} onOpen={onOpenDay} />
+        )}
         {rows.map(({ id, ...row }) => (
           <MemberRow
             key={id}

@@ -5,13 +5,13 @@ import { SLOTS, type MealCell } from '@mess/shared/ledger/rows'
 import { memo } from 'react'
 import { View } from 'react-native'
 import { Cell, type CellActions } from './Cell'
-import { DAY_WIDTH, ROW_HEIGHT } from './layout'
+import { DAY_WIDTH } from './layout'
 import { useStyles } from './styles'
 import type { CellWords } from './useCellWords'
 import type { IsLocked } from './useLocks'
 
 interface MemberRowProps extends CellActions {
-  index: number
+  top: number
   memberId: string
   name: string
   /** The days in view. */
@@ -25,7 +25,7 @@ interface MemberRowProps extends CellActions {
 }
 
 export const MemberRow = memo(function MemberRow({
-  index,
+  top,
   memberId,
   name,
   days,
@@ -38,7 +38,7 @@ export const MemberRow = memo(function MemberRow({
 }: MemberRowProps) {
   const styles = useStyles()
   return (
-    <View style={[styles.row, { top: index * ROW_HEIGHT }]}>
+    <View style={[styles.row, { top }]}>
       {days.map((date) => (
         <View
           key={date}
@@ -65,7 +65,6 @@ export const MemberRow = memo(function MemberRow({
               />
             )
           })}
-          <View style={styles.dayEdge} />
         </View>
       ))}
     </View>

@@ -1,21 +1,21 @@
+import { SLOTS } from '@mess/shared/ledger/rows'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useFormat } from '../../hooks/useFormat'
 import { Label } from './Label'
-import { ROW_HEIGHT } from './layout'
-import { shortName } from './shortName'
+
 import { useStyles } from './styles'
 
 interface NameCellProps {
-  index: number
+  top: number
   name: string
   isMe: boolean
   total: number
 }
 
 export const NameCell = memo(function NameCell({
-  index,
+  top,
   name,
   isMe,
   total,
@@ -24,19 +24,26 @@ export const NameCell = memo(function NameCell({
   const styles = useStyles()
   const format = useFormat()
   return (
-    <View
-      accessible
-      style={[styles.name, isMe && styles.ownName, { top: index * ROW_HEIGHT }]}
-    >
-      <Label strong aria-label={name} style={styles.nameText}>
-        {shortName(name)}
-      </Label>
-      <Label variant="caption">
-        <Label variant="heading" testID={`member-total-${name}`}>
-          {format.count(total)}
-        </Label>{' '}
-        {t(isMe ? 'meals.ownUnit' : 'meals.unit', { count: total })}
-      </Label>
+    <View style={[styles.frozen, isMe && styles.ownName, { top }]}>
+      <View accessible style={styles.name}>
+        <Label strong numberOfLines={5} style={styles.nameText}>
+          {name}
+        </Label>
+        <Label variant="caption" numberOfLines={2}>
+          <Label variant="heading" testID={`member-total-${name}`}>
+            {format.count(total)}
+          </Label>{' '}
+          {t(isMe ? 'meals.ownUnit' : 'meals.unit', { count: total })}
+        </Label>
+      </View>
+      {/* Each cell says its own meal to a screen reader. */}
+      <View aria-hidden style={styles.slots}>
+        {SLOTS.map((slot) => (
+          <Label key={slot} variant="caption" style={styles.small}>
+            {t(`common.slots.${slot}`)}
+          </Label>
+        ))}
+      </View>
     </View>
   )
 })

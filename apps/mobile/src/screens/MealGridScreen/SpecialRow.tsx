@@ -2,9 +2,10 @@ import type { ById } from '@mess/shared/ledger/books'
 import { dayNumber, type Day } from '@mess/shared/ledger/dates'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { Icon } from '../../components/Icon'
 import { useFormat } from '../../hooks/useFormat'
+import { pressedStyle } from '../../theme/metrics'
 import { Label } from './Label'
 import { DAY_WIDTH } from './layout'
 import { useStyles } from './styles'
@@ -13,13 +14,15 @@ interface SpecialRowProps {
   days: Day[]
   /** What was served, by day. */
   labels: ById<string>
+  /** Opens the day's sheet, which names the meal; left out in a closed month. */
+  onOpen?(date: Day): void
 }
 
 export const SpecialName = (): ReactElement => {
   const { t } = useTranslation()
   const styles = useStyles()
   return (
-    <View accessible style={styles.name}>
+    <View accessible style={styles.specialName}>
       <Label strong style={styles.nameText}>
         {t('meals.special.title')}
       </Label>
@@ -32,36 +35,36 @@ export const SpecialName = (): ReactElement => {
 export const SpecialRow = memo(function SpecialRow({
   days,
   labels,
+  onOpen,
 }: SpecialRowProps) {
   const { t } = useTranslation()
   const styles = useStyles()
   const format = useFormat()
   return (
-    <View style={styles.row}>
-      {days.map((date) => (
-        <View
-          key={date}
-          style={[styles.day, { left: (dayNumber(date) - 1) * DAY_WIDTH }]}
-        >
-          {!!labels[date] && (
-            <View
-              accessible
-              role="note"
-              aria-label={t('meals.special.on', {
-                day: format.day(date),
-                label: labels[date],
-              })}
-              style={styles.special}
-            >
-              <Icon name="star" size={14} tone="warning" />
-              <Label variant="heading" tone="warning" style={styles.grow}>
-                {labels[date]}
-              </Label>
+    <View style={[styles.row, styles.specialRow]}>
+      {days
+        .filter((date) => labels[date])
+        .map((date) => (
+          <Pressable
+            key={date}
+            role={onOpen ? 'button' : 'note'}
+            aria-label={t('meals.special.on', {
+              day: format.day(date),
+              label: labels[date],
+            })}
+            onPress={() => onOpen?.(date)}
+            style={({ pressed }) => [
+              styles.cell,
+              styles.specialDay,
+              { left: (dayNumber(date) - 1) * DAY_WIDTH },
+              pressed && onOpen && pressedStyle,
+            ]}
+          >
+            <View style={[styles.tile, styles.special]}>
+              <Icon name="star" size={18} tone="warning" />
             </View>
-          )}
-          <View style={styles.dayEdge} />
-        </View>
-      ))}
+          </Pressable>
+        ))}
     </View>
   )
 })

@@ -2,15 +2,19 @@ import { SLOTS } from '@mess/shared/ledger/rows'
 import type { ReactNode, Ref } from 'react'
 import { PixelRatio } from 'react-native'
 
-/** The grid grows with the reader's text until a name and one day fill a phone. */
-export const MAX_TEXT_SCALE = 1.4
+/** The grid grows with the reader's text until the frozen part fills half a phone. */
+export const MAX_TEXT_SCALE = 1.3
 const scale = Math.min(Math.max(PixelRatio.getFontScale(), 1), MAX_TEXT_SCALE)
 
-export const CELL_WIDTH = Math.round(52 * scale)
-export const DAY_WIDTH = CELL_WIDTH * SLOTS.length
-export const NAME_WIDTH = 132
-export const ROW_HEIGHT = Math.round(50 * scale)
-export const HEADER_HEIGHT = Math.round(76 * scale)
+export const DAY_WIDTH = Math.round(48 * scale)
+export const CELL_HEIGHT = Math.round(44 * scale)
+export const ROW_PADDING = 3
+/** One member: a line of cells for each meal. */
+export const ROW_HEIGHT = CELL_HEIGHT * SLOTS.length + 2 * ROW_PADDING
+export const SLOT_WIDTH = Math.round(56 * scale)
+/** The frozen columns together: the name, and the meal types. */
+export const NAME_WIDTH = 94 + SLOT_WIDTH
+export const HEADER_HEIGHT = Math.round(68 * scale)
 /** Room under the last row, so that it can scroll clear of the pill and the undo bar. */
 export const END_ROOM = 132
 

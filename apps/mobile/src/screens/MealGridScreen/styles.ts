@@ -2,11 +2,13 @@ import { StyleSheet } from 'react-native'
 import { MARGIN } from '../../theme/metrics'
 import { makeStyles } from '../../theme/useTheme'
 import {
-  CELL_WIDTH,
+  CELL_HEIGHT,
   DAY_WIDTH,
   HEADER_HEIGHT,
   NAME_WIDTH,
   ROW_HEIGHT,
+  ROW_PADDING,
+  SLOT_WIDTH,
 } from './layout'
 
 const { hairlineWidth } = StyleSheet
@@ -21,8 +23,7 @@ export const useStyles = makeStyles((colors) => {
     ...ruled,
     width: NAME_WIDTH,
     justifyContent: 'center',
-    paddingLeft: MARGIN,
-    paddingRight: 4,
+    paddingLeft: 12,
     borderRightWidth: 1,
   } as const
 
@@ -49,9 +50,23 @@ export const useStyles = makeStyles((colors) => {
     pinned: { position: 'absolute', top: 0, left: 0, width: NAME_WIDTH },
     besideNames: { marginLeft: NAME_WIDTH },
     corner: { ...frozenColumn, height: HEADER_HEIGHT },
-    name: { ...frozenColumn, position: 'absolute', height: ROW_HEIGHT },
+    frozen: {
+      ...frozenColumn,
+      position: 'absolute',
+      height: ROW_HEIGHT,
+      flexDirection: 'row',
+    },
+    name: { flex: 1, justifyContent: 'center' },
+    slots: {
+      width: SLOT_WIDTH,
+      justifyContent: 'space-around',
+      alignItems: 'flex-end',
+      paddingVertical: ROW_PADDING,
+      paddingRight: 4,
+    },
+    small: { fontSize: 11, lineHeight: 15, letterSpacing: -0.2 },
     ownName: { backgroundColor: colors.accentTint },
-    nameText: { fontSize: 14, lineHeight: 20 },
+    nameText: { fontSize: 13, lineHeight: 18 },
 
     dates: { ...ruled, height: HEADER_HEIGHT },
     dayHeader: {
@@ -59,22 +74,17 @@ export const useStyles = makeStyles((colors) => {
       top: 0,
       bottom: 0,
       width: DAY_WIDTH,
+      alignItems: 'center',
       justifyContent: 'space-evenly',
     },
     date: {
-      flexDirection: 'row',
+      width: DAY_WIDTH - 6,
       alignItems: 'center',
-      gap: 4,
-      marginHorizontal: 4,
-      paddingHorizontal: 10,
-      paddingVertical: 4,
-      borderRadius: 16,
-      backgroundColor: colors.fill,
+      paddingVertical: 2,
+      borderRadius: 10,
     },
     today: { backgroundColor: colors.accent },
-    slots: { flexDirection: 'row' },
-    slot: { width: CELL_WIDTH, alignItems: 'center' },
-    slotText: { fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
+    dayNumber: { lineHeight: 20 },
 
     row: {
       ...ruled,
@@ -83,32 +93,15 @@ export const useStyles = makeStyles((colors) => {
       right: 0,
       height: ROW_HEIGHT,
     },
-    day: {
-      position: 'absolute',
-      top: 0,
-      bottom: 0,
-      width: DAY_WIDTH,
-      flexDirection: 'row',
-    },
+    day: { position: 'absolute', top: ROW_PADDING, width: DAY_WIDTH },
+    specialName: { ...frozenColumn, position: 'absolute', height: CELL_HEIGHT },
+    specialRow: { height: CELL_HEIGHT },
+    specialDay: { position: 'absolute', width: DAY_WIDTH },
     special: {
-      flex: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 6,
-      margin: 5,
-      paddingHorizontal: 10,
-      borderRadius: 10,
+      borderColor: colors.warningTint,
       backgroundColor: colors.warningTint,
     },
-    dayEdge: {
-      position: 'absolute',
-      top: 0,
-      bottom: 0,
-      right: 0,
-      width: 1,
-      backgroundColor: colors.separator,
-    },
-    cell: { width: CELL_WIDTH, padding: 5 },
+    cell: { height: CELL_HEIGHT, padding: 3 },
     tile: {
       flex: 1,
       alignItems: 'center',

@@ -26,10 +26,8 @@ interface Viewport {
   onScroll: FrameProps['onScroll']
 }
 
-const SPARE_DAYS = 1
-const SPARE_ROWS = 6
-/** Rows are drawn in batches, so that most scroll events draw nothing. */
-const ROW_STEP = 3
+const SPARE_DAYS = 2
+const SPARE_ROWS = 1
 
 const spanOf = (first: number, shown: number, spare: number): Span => ({
   from: Math.max(0, first - spare),
@@ -44,27 +42,25 @@ export const useViewport = (
 ): Viewport => {
   const bodyWidth = width - NAME_WIDTH
   const daysShown = bodyWidth / DAY_WIDTH
-  const daysBefore = Math.max(0, Math.floor((daysShown - 1) / 2))
+  // Mostly days gone by, which are the ones that hold something.
+  const daysBefore = Math.max(0, Math.floor(daysShown) - 2)
   const maxX = dayCount * DAY_WIDTH - bodyWidth
   const homeX = Math.max(
     0,
     Math.min((homeIndex - daysBefore) * DAY_WIDTH, maxX),
   )
 
-  const [halfDays, setHalfDays] = useState(Math.floor((2 * homeX) / DAY_WIDTH))
+  const [firstDay, setFirstDay] = useState(Math.round(homeX / DAY_WIDTH))
   const [firstRow, setFirstRow] = useState(0)
   const onScroll = useCallback<Viewport['onScroll']>(({ x, y }) => {
-    if (x !== undefined) setHalfDays(Math.floor((2 * x) / DAY_WIDTH))
-    if (y !== undefined) {
-      setFirstRow(Math.floor(Math.max(0, y) / ROW_HEIGHT / ROW_STEP) * ROW_STEP)
-    }
+    if (x !== undefined) setFirstDay(Math.round(x / DAY_WIDTH))
+    if (y !== undefined) setFirstRow(Math.floor(Math.max(0, y) / ROW_HEIGHT))
   }, [])
 
-  const firstDay = halfDays / 2
   const isPast = firstDay > homeIndex
   const isAhead = firstDay + daysShown + 0.5 < homeIndex + 1
   return {
-    days: spanOf(Math.floor(firstDay), daysShown, SPARE_DAYS),
+    days: spanOf(firstDay, daysShown, SPARE_DAYS),
     rows: spanOf(firstRow, (height - HEADER_HEIGHT) / ROW_HEIGHT, SPARE_ROWS),
     homeX,
     homeSide: isPast ? 'left' : isAhead ? 'right' : null,
