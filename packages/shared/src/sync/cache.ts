@@ -64,6 +64,17 @@ const closedVersion = ({ closedAt }: Month): string =>
 const fits = ([, json]: [string, string]): boolean =>
   json.length <= RECORD_CHARS
 
+/** Kept, since a restored backup may open them again without their last entries. */
+const closedSince = (books: Books, wasOpen: MonthId = ''): [string, string][] =>
+  Object.entries(books.ledgers)
+    .flatMap(([id, ledger]) => {
+      const month = books.months[id]
+      return month?.status === 'closed' && id >= wasOpen
+        ? [monthRecord(id, closedVersion(month), ledger)]
+        : []
+    })
+    .filter(fits)
+
 /** The last confirmed books of one house: a record for it, and one a month. */
 export class Cache {
   private readonly shelf: Shelf
@@ -107,7 +118,12 @@ export class Cache {
       )
       records.push(['house', JSON.stringify(house)])
       if (!records.every(fits)) return this.shelf.clear()
-      await this.shelf.write(...records).catch(() => this.shelf.clear())
+      const justClosed = closedSince(books, stored?.packed.house.currentMonthId)
+      await this.shelf
+        .write(...justClosed, ...records)
+        .catch(() => this.shelf.clear())
+      if (justClosed.length)
+        await this.dropOldMonths(books.house.currentMonthId)
     })
   }
 
@@ -127,11 +143,13 @@ export class Cache {
     return this.inTurn(async () => {
       const record = monthRecord(month.id, closedVersion(month), ledger)
       if (fits(record)) await this.shelf.write(record)
-      const closed = (await this.shelf.keys()).filter(
-        (key) => key < openMonthId,
-      )
-      await this.shelf.remove(closed.sort().slice(0, -CLOSED_MONTHS_KEPT))
+      await this.dropOldMonths(openMonthId)
     })
+  }
+
+  private async dropOldMonths(openMonthId: MonthId): Promise<void> {
+    const closed = (await this.shelf.keys()).filter((key) => key < openMonthId)
+    await this.shelf.remove(closed.sort().slice(0, -CLOSED_MONTHS_KEPT))
   }
 
   /** Nothing is cleared, or saved over, until `first` has settled. */

@@ -4,6 +4,7 @@ import {
   entriesIn,
   ledgerOf,
   type Books,
+  type ById,
 } from '../ledger/books'
 import type { MonthId } from '../ledger/dates'
 import { cellAt, cellId } from '../ledger/meals'
@@ -13,6 +14,8 @@ import {
   type EntryTable,
   type EntryTables,
   type MealCell,
+  type Member,
+  type Month,
 } from '../ledger/rows'
 
 type DroppedEntry = {
@@ -26,6 +29,9 @@ export interface Dropped {
   /** Names by id of the people whom the server has forgotten. */
   members: Record<string, string>
   reopenedMonths: MonthId[]
+  /** People whose role, permissions or place in the house went back. */
+  revertedIds: string[]
+  isRateReverted: boolean
 }
 
 /** What an entry says, whatever the order of its fields and whenever it arrived. */
@@ -45,6 +51,21 @@ const isLost = (seen: Entry, kept: Entry | undefined): boolean => {
   if (kept.version !== seen.version) return kept.version < seen.version
   return contentOf(kept) !== contentOf(seen)
 }
+
+const standingOf = (member: Member): string =>
+  [member.role, member.active, member.userId, ...member.permissions].join()
+
+const pricingOf = ({ pricingMode, fixedRate }: Month): string =>
+  `${pricingMode} ${fixedRate}`
+
+const differing = <Row extends { id: string }>(
+  seen: ById<Row>,
+  now: ById<Row>,
+  aspectOf: (row: Row) => string,
+): string[] =>
+  Object.values(seen)
+    .filter((row) => aspectOf(row) !== aspectOf(now[row.id] ?? row))
+    .map(({ id }) => id)
 
 export const findDropped = (seen: Books, now: Books): Dropped => {
   const comparable = Object.entries(seen.ledgers).filter(
@@ -76,6 +97,10 @@ export const findDropped = (seen: Books, now: Books): Dropped => {
         .filter(({ id }) => !now.members[id])
         .map(({ id, displayName }) => [id, displayName]),
     ),
+    revertedIds: differing(seen.members, now.members, standingOf),
+    isRateReverted: differing(seen.months, now.months, pricingOf).includes(
+      now.house.currentMonthId,
+    ),
     reopenedMonths: Object.values(seen.months)
       .filter(
         ({ id, status }) =>
@@ -92,16 +117,23 @@ const lastOfEach = <Item>(
 
 /** Two losses as one, when the second comes before the first was read. */
 export const joinDropped = (
-  earlier: Dropped | null,
-  later: Dropped,
-): Dropped => ({
-  entries: lastOfEach(
-    [...(earlier?.entries ?? []), ...later.entries],
-    ({ row }) => row.id,
-  ),
-  cells: lastOfEach([...(earlier?.cells ?? []), ...later.cells], cellId),
-  members: { ...earlier?.members, ...later.members },
-  reopenedMonths: [
-    ...new Set([...(earlier?.reopenedMonths ?? []), ...later.reopenedMonths]),
-  ],
-})
+  ...losses: (Partial<Dropped> | null)[]
+): Dropped => {
+  const all = <Item>(
+    part: (loss: Partial<Dropped>) => Item[] | undefined,
+  ): Item[] => losses.flatMap((loss) => (loss && part(loss)) ?? [])
+  return {
+    entries: lastOfEach(
+      all((loss) => loss.entries),
+      ({ row }) => row.id,
+    ),
+    cells: lastOfEach(
+      all((loss) => loss.cells),
+      cellId,
+    ),
+    members: Object.assign({}, ...losses.map((loss) => loss?.members)),
+    reopenedMonths: [...new Set(all((loss) => loss.reopenedMonths))],
+    revertedIds: [...new Set(all((loss) => loss.revertedIds))],
+    isRateReverted: losses.some((loss) => loss?.isRateReverted),
+  }
+}

@@ -25,8 +25,7 @@ export class Losses {
     return this.inTurn(async () => {
       const [stored] = await this.shelf.read<Dropped>(houseId)
       if (!stored) return
-      const known = this.of(houseId)
-      this.known.set(houseId, known ? joinDropped(stored, known) : stored)
+      this.known.set(houseId, joinDropped(stored, this.of(houseId)))
     })
   }
 

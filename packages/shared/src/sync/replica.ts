@@ -44,10 +44,20 @@ export class Replica {
       if (page.diverged) break
       if (this.offer(page.changes) && !page.more) return
     }
+    await this.recallClosedMonths()
     const fresh = await this.readAfresh()
     const lost = this.books
     this.books = fresh
     this.listener.onReload(lost)
+  }
+
+  private async recallClosedMonths(): Promise<void> {
+    for (const month of Object.values(this.books?.months ?? {})) {
+      if (month.status !== 'closed' || this.books?.ledgers[month.id]) continue
+      const ledger = await this.cache.loadClosed(month).catch(() => null)
+      if (ledger && this.books)
+        this.books = withLedger(this.books, month.id, ledger)
+    }
   }
 
   /** With the months that have closed unseen, or what they lost would go untold. */

@@ -77,6 +77,34 @@ describe('after a restored backup, a phone', () => {
       })
     }))
 
+  it('names the last entries of a month that is open again, also after a restart', () =>
+    staged(async ({ world, time, server, phone, tab, make, deposit }) => {
+      const backup = await server.backUp()
+      await make(tab, deposit(500))
+      await time.pass(3000)
+      await closeMonth(world)
+      await time.pass(3000)
+      const next = await phone.restart()
+      await time.pass(3000)
+      await server.restore(backup)
+      await time.pass(A_WHILE_MS)
+      expect(amountsDropped(next)).toEqual([500])
+    }))
+
+  it('names a handover and a rate that went back', () =>
+    staged(async ({ world, time, server, members, tab }) => {
+      const backup = await server.backUp()
+      await world.write('PATCH', '', { fixedRate: 12_345 })
+      await world.write('PUT', '/manager', { memberId: members[1].id })
+      await time.pass(3000)
+      await server.restore(backup)
+      await time.pass(A_WHILE_MS)
+      expect(tab.state.dropped).toMatchObject({
+        revertedIds: [members[0].id, members[1].id],
+        isRateReverted: true,
+      })
+    }))
+
   it('keeps an unread loss when a second comes while the house is not open', () =>
     staged(async ({ world, time, server, phone, tab, make, deposit }) => {
       const backup = await server.backUp()

@@ -18,6 +18,10 @@ export const describeDropped = (
       lines: Object.values(dropped.members),
     },
     {
+      title: t('sync.dropped.reverted'),
+      lines: dropped.revertedIds.map((id) => wording.names[id] ?? ''),
+    },
+    {
       title: t('sync.commands.meals'),
       lines: dropped.cells.map((cell) => describeCell(wording, cell)),
     },
@@ -27,6 +31,9 @@ export const describeDropped = (
       title: t('sync.dropped.month', { month: format.month(id) }),
       lines: [],
     })),
+    ...(dropped.isRateReverted
+      ? [{ title: t('sync.dropped.rate'), lines: [] }]
+      : []),
     ...dropped.entries.map(({ table, row }) => {
       const written = row.version > 1 ? 'edit' : 'add'
       return describeEntry(
