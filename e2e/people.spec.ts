@@ -35,6 +35,8 @@ test('someone who leaves is told that they left', async ({ page, second }) => {
   await openScreen(second, 'People')
   await button(second, /Babu \(you\)/).click()
   await button(second, 'Leave house').click()
+  await expect(button(second, 'Leave Flat 3B')).toBeDisabled()
+  await second.getByRole('radio', { name: 'Stops sharing' }).click()
   await button(second, 'Leave Flat 3B').click()
   await expect(second.getByText('No house yet')).toBeVisible()
   await expect(second.getByRole('alert')).toHaveText('You left Flat 3B')

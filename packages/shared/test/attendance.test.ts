@@ -89,6 +89,23 @@ describe('unfilledDays', () => {
     ])
   })
 
+  it('watches a month that is being copied in from its first day', () => {
+    const books = booksOf([...typedDay('a', 3, 1), ...typedDay('b', 3, 1)])
+    const house = { ...books.house, createdAt: '2027-01-31T12:00:00.000Z' }
+    expect(unfilledDays({ ...books, house }, MONTH, day(4))).toEqual([])
+    house.createdAt = '2027-02-02T12:00:00.000Z'
+    const members = Object.fromEntries(
+      ['a', 'b'].map((id) => [
+        id,
+        { ...member(id), joinedAt: house.createdAt },
+      ]),
+    )
+    expect(unfilledDays({ ...books, house, members }, MONTH, day(4))).toEqual([
+      day(1),
+      day(2),
+    ])
+  })
+
   it('skips days on which everyone is away', () => {
     const books = booksOf(typedDay('a', 1, 1), [
       member('a', { from: day(2), to: day(3) }),

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { beforeEach, describe, expect, it } from 'vitest'
+import { residentsOn } from '@mess/shared/ledger/attendance'
+import { unpackBooks } from '@mess/shared/ledger/packing'
 import { outcome } from './support/http'
 import { MONTH, TODAY, openHouse, serveWorld } from './support/world'
 
@@ -149,3 +151,52 @@ describe('a closed month', () => {
 it('a month that has not begun takes no entries', async () => {
   expect(await outcome(depositOn('2026-04-01'))).toBe('409 month_not_open')
 })
+
+it('a count of the box takes in the cash of entries that wait', async () => {
+  const { must } = world.manager
+  const waiting = `${house.path}/months/${MONTH}`
+  await must(
+    'POST',
+    `${waiting}/deposits`,
+    house.deposit({ date: TODAY, amount: 20_000 }),
+  )
+  await must(
+    'POST',
+    `${waiting}/bazar`,
+    house.receipt({ date: TODAY, amount: 3000 }),
+  )
+  // 1,000 − 400 in the open month, 200 − 30 waiting, and 5 missing.
+  await must('POST', `${house.month}/cash-counts`, {
+    id: randomUUID(),
+    counted: 76_500,
+  })
+  expect((await house.balances()).cashInHand).toBe(59_500)
+  await house.switchTo(MONTH)
+  expect((await house.balances(MONTH)).cashInHand).toBe(76_500)
+})
+
+it.each(['Asia/Dhaka', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
+  'someone in %s who left before their removal is not expected after leaving',
+  async (timeZone) => {
+    const { path, memberId } = await openHouse(world, {
+      firstMonth: '2026-02',
+      timeZone,
+    })
+    const remove = (day) =>
+      outcome(
+        world.manager.send(
+          'DELETE',
+          `${path}/members/${memberId}?leftOn=${day}`,
+        ),
+      )
+    expect(await remove('2026-01-31')).toBe('422 bad_leaving_day')
+    expect(await remove('2026-03-17')).toBe('422 bad_leaving_day')
+    expect(await remove('2026-02-20')).toBe('ok')
+    const books = unpackBooks(await world.manager.get(`${path}/snapshot`))
+    expect(
+      ['2026-02-19', '2026-02-20', '2026-03-01'].map(
+        (day) => residentsOn(books, day).length,
+      ),
+    ).toEqual([2, 1, 1])
+  },
+)

@@ -10,6 +10,8 @@ interface Props {
   label?: string
   hint?: string
   monthId: MonthId | readonly MonthId[]
+  /** The last day on offer. */
+  until?: Day
   value: Day
   onChange: (day: Day) => void
 }
@@ -19,6 +21,7 @@ export const DayChooser = ({
   label,
   hint,
   monthId,
+  until,
   value,
   onChange,
 }: Props): ReactElement => {
@@ -28,6 +31,7 @@ export const DayChooser = ({
   const options = [monthId]
     .flat()
     .flatMap(daysOf)
+    .filter((day) => !until || day <= until)
     .map((day) => ({
       value: day,
       label: day === today ? t('common.today') : format.day(day),

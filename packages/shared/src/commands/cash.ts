@@ -1,8 +1,8 @@
 import * as z from 'zod'
 import { dayIn, nearestDayIn } from '../ledger/dates'
-import { openFigures } from '../ledger/figures'
+import { cashInBox } from '../ledger/figures'
 import { LIMITS } from '../ledger/limits'
-import { todayIn } from '../ledger/months'
+import { liveMonthIds, todayIn } from '../ledger/months'
 import type { CashCount, Deposit } from '../ledger/rows'
 import { demand } from './access'
 import { defineCommand } from './define'
@@ -29,8 +29,8 @@ export const countCash = defineCommand({
     counted: field.amountOrZero,
   }),
   offline: false,
-  reads: ({ id }, { house }) => [
-    { monthId: house.currentMonthId },
+  reads: ({ id }, { months }) => [
+    ...liveMonthIds(Object.values(months)).map((monthId) => ({ monthId })),
     { table: 'cashCounts', ids: [id] },
   ],
   decide: (context, { monthId, id, counted }) => {
@@ -43,7 +43,7 @@ export const countCash = defineCommand({
     const count: CashCount = {
       ...newEntry(context, { id, monthId, date }),
       counted,
-      amount: counted - openFigures(books).cashInHand,
+      amount: counted - cashInBox(books),
     }
     return entryOutcome(context, 'cashCounts', 'create', null, count)
   },

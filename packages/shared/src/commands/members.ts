@@ -1,6 +1,8 @@
 import * as z from 'zod'
 import type { Books } from '../ledger/books'
+import { momentOn, monthOf, type Day, type Instant } from '../ledger/dates'
 import { LIMITS } from '../ledger/limits'
+import { todayIn } from '../ledger/months'
 import { PERMISSIONS, type AccessRequest, type Member } from '../ledger/rows'
 import { demand, isManager, planningNeed } from './access'
 import {
@@ -179,16 +181,30 @@ export const editMember = defineCommand({
   uses: ({ id }) => [id],
 })
 
+const leavingMoment = (
+  { books: { house }, now }: Context,
+  leftOn?: Day,
+): Instant => {
+  if (!leftOn) return now
+  if (leftOn > todayIn(house, now) || monthOf(leftOn) < house.currentMonthId)
+    throw new Refusal('bad_leaving_day', { field: 'leftOn' })
+  return momentOn(leftOn, house.timeZone)
+}
+
 export const removeMember = defineCommand({
   summary: 'Remove a member, or leave the house',
   method: 'DELETE',
   path: '/members/:id',
-  input: target.extend({ sharesUtilities: field.flag.optional() }),
+  input: target.extend({
+    sharesUtilities: field.flag.optional(),
+    /** Their first day away, where that was before today. */
+    leftOn: field.day.optional(),
+  }),
   offline: false,
-  decide: (context, { id, sharesUtilities }) => {
-    const { books, actor, now } = context
+  decide: (context, { id, sharesUtilities, leftOn }) => {
+    const { books, actor } = context
     const isLeaving = id === actor.id
-    if (!isLeaving) demand(context, 'managePeople')
+    if (!isLeaving || leftOn) demand(context, 'managePeople')
     const member = findMember(books, id)
     if (member.role === 'manager') {
       throw isManager(books.house, actor)
@@ -197,7 +213,12 @@ export const removeMember = defineCommand({
     }
     if (!member.active) return memberUnchanged(books, member)
     const departure = isLeaving ? 'left' : 'removed'
-    const after = departed(member, departure, now, sharesUtilities ?? false)
+    const after = departed(
+      member,
+      departure,
+      leavingMoment(context, leftOn),
+      sharesUtilities ?? false,
+    )
     checkSomeoneShares(books, [after])
     return memberOutcome(books, 'delete', after)
   },

@@ -67,7 +67,8 @@ export const headcountOn = (books: Books, date: Day): Pattern => {
  * The past days of a month that look forgotten: most of those who usually eat
  * have no count at all, or some have none and nobody ate. One member's own
  * entry says nothing about the others.
- * A new house is watched from its first count on.
+ * A new house is watched from its first count on or, if it is copying in an
+ * earlier month, from that month's first day.
  */
 export const unfilledDays = (
   books: Books,
@@ -94,7 +95,9 @@ export const unfilledDays = (
     ? 0
     : days.findIndex((day) => everyone.some((one) => hasCount(one, day)))
   if (first < 0) return []
-  return days.slice(first).filter((day) => {
+  const isBackdated =
+    monthId < monthOf(todayIn(books.house, books.house.createdAt))
+  return days.slice(isBackdated ? 0 : first).filter((day) => {
     const due = everyone.filter((member) => isDue(member, day))
     const blank = due.filter(
       (one) => !hasCount(one, day) && livedThereOn(books.house, one, day),

@@ -197,6 +197,12 @@ export const monthCsv = (
     [words.month, monthId],
     [words.currency, books.house.currency],
     [words.rate, money(figures.mealRate)],
+    [words.breakEven, money(figures.breakEvenRate)],
+    [words.surplus, money(figures.mealSurplus)],
+    [words.houseBalance, money(figures.houseBalance)],
+    [words.openingCash, money(figures.totals.openingCash)],
+    [words.corrections, money(figures.totals.corrections)],
+    [words.cashInHand, money(figures.cashInHand)],
     ...TABLES.flatMap((table) => [[], ...table(source)]),
   ])
 }

@@ -82,6 +82,13 @@ export const dayInZone = (instant: Instant, timeZone: string): Day => {
   return day
 }
 
+/** A moment that falls on `day` in a time zone. */
+export const momentOn = (day: Day, timeZone: string): Instant => {
+  const noon = toInstant(noonOf(day).getTime())
+  // Noon UTC is the next day already in zones from +12 on.
+  return dayInZone(noon, timeZone) === day ? noon : `${day}T00:00:00.000Z`
+}
+
 export const isTimeZone = (name: string): boolean => {
   try {
     dayInZone(toInstant(0), name)

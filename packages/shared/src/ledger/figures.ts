@@ -5,7 +5,7 @@ import {
   type Books,
   type Ledger,
 } from './books'
-import type { MonthId } from './dates'
+import { shiftMonth, type MonthId } from './dates'
 import { totalOfCells } from './meals'
 import {
   costOfMeals,
@@ -208,3 +208,15 @@ export const figuresOf = (books: Books, monthId: MonthId): Figures | null => {
 
 export const openFigures = (books: Books): Figures =>
   figuresOf(books, books.house.currentMonthId) as Figures
+
+/** What entries that wait for the next month have put in the box, or taken out. */
+export const waitingCash = (books: Books): Hundredths => {
+  const waiting = books.months[shiftMonth(books.house.currentMonthId, 1)]
+  return waiting
+    ? computeFigures(waiting, [], ledgerOf(books, waiting.id)).cashInHand
+    : 0
+}
+
+/** What a count should find today: there is one box, whichever month is open. */
+export const cashInBox = (books: Books): Hundredths =>
+  openFigures(books).cashInHand + waitingCash(books)

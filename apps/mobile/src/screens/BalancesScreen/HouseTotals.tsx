@@ -10,6 +10,7 @@ import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { useHouseNavigation, type TabRoutes } from '../../navigation/routes'
+import { useCashHint } from './useCashHint'
 import { useSurplusWords } from './useSurplusWords'
 
 interface Props {
@@ -23,6 +24,7 @@ export const HouseTotals = ({ figures }: Props): ReactElement => {
   const { books, monthId, isClosed } = useHouse()
   const [showsAll, setShowsAll] = useState(false)
   const isFixed = books.months[monthId]?.pricingMode === 'fixed'
+  const cashHint = useCashHint()
   const surplus = useSurplusWords(figures, isFixed)
   const { totals, totalMeals, mealRate } = figures
   const worked = isClosed ? 'rateFinal' : 'rateEstimate'
@@ -80,7 +82,7 @@ export const HouseTotals = ({ figures }: Props): ReactElement => {
         />
         <Row
           title={t('balances.cash')}
-          subtitle={t('balances.cashHint')}
+          subtitle={cashHint}
           right={money(figures.cashInHand)}
         />
         {showsAll && [

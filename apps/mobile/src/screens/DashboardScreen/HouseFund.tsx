@@ -7,6 +7,7 @@ import { Row } from '../../components/Row'
 import { Section } from '../../components/Section'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
+import { useCashHint } from '../BalancesScreen/useCashHint'
 import { useSurplusWords } from '../BalancesScreen/useSurplusWords'
 
 interface HouseFundProps {
@@ -22,6 +23,7 @@ export const HouseFund = ({
 }: HouseFundProps): ReactElement => {
   const { t } = useTranslation()
   const { money } = useFormat()
+  const cashHint = useCashHint()
   const surplus = useSurplusWords(figures, isFixed)
   const row = (
     title: string,
@@ -44,12 +46,7 @@ export const HouseFund = ({
   return (
     <Section title={t('dashboard.houseFund')}>
       <Card>
-        {row(
-          t('balances.cash'),
-          t('balances.cashHint'),
-          cashInHand,
-          cashInHand < 0,
-        )}
+        {row(t('balances.cash'), cashHint, cashInHand, cashInHand < 0)}
         {row(
           surplus.title,
           surplus.hint,

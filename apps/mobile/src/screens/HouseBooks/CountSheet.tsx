@@ -1,5 +1,5 @@
 import { parseAmount } from '@mess/shared/input/amount'
-import { openFigures } from '@mess/shared/ledger/figures'
+import { cashInBox, waitingCash } from '@mess/shared/ledger/figures'
 import { useState, type ReactElement } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -31,7 +31,8 @@ export const CountSheet = ({
   const parse = (text: string) =>
     parseAmount(text, { currency: house.currency, allowZero: true })
   const counted = parse(useWatch({ control, name: 'counted' })).value
-  const expected = openFigures(books).cashInHand
+  const expected = cashInBox(books)
+  const waiting = waitingCash(books)
 
   const difference = (): string => {
     if (counted === undefined) return format.money(null)
@@ -66,6 +67,13 @@ export const CountSheet = ({
       <Card>
         <Row
           title={t('months.books.expected')}
+          subtitle={
+            waiting
+              ? t('months.books.expectedWithWaiting', {
+                  amount: format.money(waiting),
+                })
+              : undefined
+          }
           right={format.money(expected)}
         />
         <Row title={t('months.books.difference')} right={difference()} />

@@ -1,8 +1,10 @@
 import { someoneShares } from '@mess/shared/commands/membership'
+import { monthOf, shiftMonth } from '@mess/shared/ledger/dates'
 import { openFigures } from '@mess/shared/ledger/figures'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { DayChooser } from '../../components/DayChooser'
 import { Text } from '../../components/Text'
 import { Toggle } from '../../components/Toggle'
 import { useFormat } from '../../hooks/useFormat'
@@ -26,12 +28,13 @@ export const DeparturePanel = ({
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
   const format = useFormat()
-  const { books, house, me } = useHouse()
+  const { books, house, me, today } = useHouse()
   const { make, report } = useMake()
   const balance = useBalanceWords()(member.id)
   const hasUtilities = openFigures(books).totals.utilities > 0
-  // Once there are bills the answer moves money, so neither is chosen for them.
-  const [shares, setShares] = useState(hasUtilities ? null : false)
+  // The answer moves money, now or when the bills come, so neither is chosen for them.
+  const [shares, setShares] = useState<boolean | null>(null)
+  const [leftOn, setLeftOn] = useState(today)
   const [regenerates, setRegenerates] = useState(false)
 
   if (member.role === 'manager') {
@@ -44,6 +47,8 @@ export const DeparturePanel = ({
   ])
   const isAsked = member.sharesUtilities && !isLastSharer
   const sharesUtilities = isAsked ? shares === true : isLastSharer
+  const openId = house.currentMonthId
+  const months = [...new Set([openId, shiftMonth(openId, 1), monthOf(today)])]
   const about = {
     name,
     house: house.name,
@@ -67,7 +72,11 @@ export const DeparturePanel = ({
       disabled={isAsked && shares === null}
       call={{
         name: 'members.remove',
-        input: { id: member.id, sharesUtilities },
+        input: {
+          id: member.id,
+          sharesUtilities,
+          leftOn: leftOn < today ? leftOn : undefined,
+        },
       }}
       words={{
         explain:
@@ -80,6 +89,16 @@ export const DeparturePanel = ({
       onDone={handleDone}
     >
       {!!balance && !(isAsked && hasUtilities) && <Text strong>{balance}</Text>}
+      {verb === 'remove' && openId <= monthOf(today) && (
+        <DayChooser
+          label={t('housemates.remove.leftOn')}
+          hint={t('housemates.remove.leftOnHint')}
+          monthId={months}
+          until={today}
+          value={leftOn}
+          onChange={setLeftOn}
+        />
+      )}
       {isLastSharer && (
         <Text variant="caption">{t('housemates.departure.lastSharer')}</Text>
       )}

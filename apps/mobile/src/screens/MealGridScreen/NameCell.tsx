@@ -27,13 +27,13 @@ export const NameCell = memo(function NameCell({
     <View style={[styles.frozen, isMe && styles.ownName, { top }]}>
       <View accessible style={styles.name}>
         <Label strong numberOfLines={5} style={styles.nameText}>
-          {name}
+          {isMe ? t('common.you', { name }) : name}
         </Label>
         <Label variant="caption" numberOfLines={2}>
           <Label variant="heading" testID={`member-total-${name}`}>
             {format.count(total)}
           </Label>{' '}
-          {t(isMe ? 'meals.ownUnit' : 'meals.unit', { count: total })}
+          {t('meals.unit', { count: total })}
         </Label>
       </View>
       {/* Each cell says its own meal to a screen reader. */}
