@@ -91,6 +91,8 @@ test('a deposit whose reply was lost is a success, though the month has closed',
   await page.unrouteAll({ behavior: 'ignoreErrors' })
   await openTab(page, 'Dashboard')
   await expect(page.getByTestId('sync-badge')).toHaveCount(0)
+  // With its socket silent, the phone hears of the new month when it next starts.
+  await page.reload()
   await expect(shown(page, 'April 2025')).toBeVisible()
   await expect(button(page, 'Review')).toHaveCount(0)
   expect(await mess.events('deposits')).toHaveLength(1)

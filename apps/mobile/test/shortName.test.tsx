@@ -1,4 +1,4 @@
-import { shortName } from '../src/screens/MealGridScreen/shortName'
+import { shortName } from '../src/components/shortName'
 
 test('long names that start alike are told apart in the grid', () => {
   expect(shortName('Mohammad Abdur Rahman Chowdhury')).toBe('M.A.R. Chowdhury')

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useFormat } from '../hooks/useFormat'
-import { shortName } from '../screens/MealGridScreen/shortName'
 import { Avatar } from './Avatar'
 import { Badge } from './Badge'
 import { Icon, type IconName } from './Icon'
 import { Row } from './Row'
+import { shortName } from './shortName'
 import { Text } from './Text'
 
 /** Two lines on a small phone. Cutting a longer name would lose what tells it apart. */
