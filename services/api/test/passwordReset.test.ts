@@ -87,6 +87,14 @@ it("works once, even if used twice at once, and ends the account's other links",
     expect(await outcome(reset(dead))).toBe('422 reset_link_invalid')
 })
 
+it('is mailed in the language that it was asked in', async () => {
+  const email = await newEmail()
+  await post('/auth/forgot', { email, language: 'bn' })
+  await eventually(() => expect(mailsTo(email)).toHaveLength(1))
+  const [, body] = mailsTo(email)[0].source.split('\r\n\r\n')
+  expect(String(Buffer.from(body, 'base64'))).toMatch(/পাসওয়ার্ড[^]*\/reset#\w+/)
+})
+
 it('lasts an hour', async () => {
   const early = await tokenFor(await newEmail())
   const late = await tokenFor(await newEmail())

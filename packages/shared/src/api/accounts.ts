@@ -1,3 +1,4 @@
+import type { Language } from '../locales/languages'
 import type { Client } from './client'
 import type { Session } from './protocol'
 
@@ -24,11 +25,17 @@ export const logInWithGoogle = (
 /** Where a server sends its reset links. */
 export type ResetDelivery = 'mail' | 'console'
 
+export interface ResetRequest {
+  email: string
+  /** Of the mail. */
+  language: Language
+}
+
 export const requestReset = (
   client: Client,
-  email: string,
+  data: ResetRequest,
 ): Promise<{ delivery: ResetDelivery }> =>
-  client.request({ method: 'POST', url: '/auth/forgot', data: { email } })
+  client.request({ method: 'POST', url: '/auth/forgot', data })
 
 export interface NewPassword {
   /** From the reset link. */

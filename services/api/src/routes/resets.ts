@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net'
 import * as z from 'zod'
 import * as field from '@mess/shared/commands/fields'
+import { LANGUAGES } from '@mess/shared/locales/languages'
 import { localUrl } from '../addresses'
 import { PasswordResets } from '../services/passwordResets'
 import {
@@ -36,11 +37,14 @@ export const resetRoutes = (
     {
       schema: {
         summary: 'Send a reset link, if the email has a password account',
-        body: z.object({ email: field.email }),
+        body: z.object({
+          email: field.email,
+          language: z.enum(LANGUAGES).default('en'),
+        }),
       },
     },
     async ({ body, ip }) => ({
-      delivery: await resets.request(body.email, ip),
+      delivery: await resets.request(body, ip),
     }),
   )
   api.post(

@@ -95,6 +95,8 @@ export class Connection {
     }
     rooms.connect(listener)
     this.signedIn = { listener, token }
+    // A sign-out just before it was connected would have passed it by.
+    await this.recheck()
   }
 
   private async announce(

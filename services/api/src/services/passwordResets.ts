@@ -1,6 +1,10 @@
 import { randomBytes } from 'node:crypto'
 import { setImmediate } from 'node:timers/promises'
-import type { NewPassword, ResetDelivery } from '@mess/shared/api/accounts'
+import type {
+  NewPassword,
+  ResetDelivery,
+  ResetRequest,
+} from '@mess/shared/api/accounts'
 import type { Session } from '@mess/shared/api/protocol'
 import { Refusal } from '@mess/shared/commands/refusal'
 import { resetLink } from '@mess/shared/input/resetLink'
@@ -39,13 +43,16 @@ export class PasswordResets {
   }
 
   /** Answers before it looks for the account, so its timing gives nothing away. */
-  async request(email: string, address: string): Promise<ResetDelivery> {
+  async request(
+    { email, language }: ResetRequest,
+    address: string,
+  ): Promise<ResetDelivery> {
     const asker = { account: email, address }
     await this.requestLimit.check(asker)
     await this.requestLimit.count(asker)
     const origin = this.origin()
     const sent: Promise<void> = setImmediate()
-      .then(() => this.sendLink(email, origin))
+      .then(() => this.sendLink({ email, language }, origin))
       .catch((error: unknown) =>
         console.error(`A reset link was not sent: ${messageOf(error)}`),
       )
@@ -84,7 +91,10 @@ export class PasswordResets {
     await Promise.all(this.sending)
   }
 
-  private async sendLink(email: string, origin: string): Promise<void> {
+  private async sendLink(
+    { email, language }: ResetRequest,
+    origin: string,
+  ): Promise<void> {
     const { db } = this.services
     const record = await userByLogin(db, email)
     if (!record) return
@@ -96,6 +106,6 @@ export class PasswordResets {
       user_id: record.id,
       expires_at: toInstant(now + LIFETIME_MS),
     })
-    await this.sender.send(record.email, resetLink(origin, token))
+    await this.sender.send(record.email, resetLink(origin, token), language)
   }
 }

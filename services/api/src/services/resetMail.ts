@@ -1,8 +1,11 @@
 import { createTransport } from 'nodemailer'
 import type { ResetDelivery } from '@mess/shared/api/accounts'
-import words from '@mess/shared/locales/en/auth.json'
+import bn from '@mess/shared/locales/bn/auth.json'
+import en from '@mess/shared/locales/en/auth.json'
+import type { Language } from '@mess/shared/locales/languages'
 
 const TIMEOUT_MS = 15_000
+const WORDS: Record<Language, typeof en.mail> = { en: en.mail, bn: bn.mail }
 
 export interface MailOptions {
   smtpUrl: string
@@ -11,7 +14,7 @@ export interface MailOptions {
 
 export interface ResetSender {
   delivery: ResetDelivery
-  send(email: string, link: string): Promise<void>
+  send(email: string, link: string, language: Language): Promise<void>
 }
 
 export const consoleSender: ResetSender = {
@@ -32,13 +35,14 @@ export const mailSender = ({ smtpUrl, from }: MailOptions): ResetSender => {
   })
   return {
     delivery: 'mail',
-    send: async (email, link) => {
+    send: async (email, link, language) => {
+      const { subject, text } = WORDS[language]
       await transport.sendMail({
         from,
         // As an object it is one mailbox, and is not parsed as a list or group.
         to: { name: '', address: email },
-        subject: words.mail.subject,
-        text: words.mail.text.replace('{{link}}', link),
+        subject,
+        text: text.replace('{{link}}', link),
       })
     },
   }

@@ -1,3 +1,5 @@
+import { preferredLanguage } from '@mess/shared/locales/languages'
+import i18next from 'i18next'
 import {
   enterDemo,
   logIn,
@@ -70,7 +72,10 @@ export const useSignIn = (firstMode: Mode): SignIn => {
   }: Values): Promise<void> => {
     const client = createClient({ server })
     if (mode === 'forgot') {
-      const { delivery } = await requestReset(client, email)
+      const { delivery } = await requestReset(client, {
+        email,
+        language: preferredLanguage([i18next.language]),
+      })
       return setAsked({ email: email.trim(), delivery })
     }
     const session = await (mode === 'newHere'
