@@ -11,9 +11,6 @@ import { Row } from './Row'
 import { shortName } from './shortName'
 import { Text } from './Text'
 
-/** Two lines on a small phone. Cutting a longer name would lose what tells it apart. */
-const LONG_NAME = 26
-
 interface Props {
   name: string
   /** Takes the avatar's place for an entry that is nobody's. */
@@ -44,7 +41,7 @@ export const EntryRow = ({
   return (
     <Row
       lines={2}
-      title={!icon && name.length > LONG_NAME ? shortName(name) : name}
+      title={icon ? name : shortName(name)}
       subtitle={[format.day(date), detail.replace(/\s+/g, ' ')]
         .filter(Boolean)
         .join(' · ')}

@@ -44,7 +44,7 @@ export const Row = ({
         )}
       </View>
       {typeof right === 'string' ? (
-        <Text tone="muted" numberOfLines={lines} style={styles.value}>
+        <Text tone="muted" style={styles.value}>
           {right}
         </Text>
       ) : (

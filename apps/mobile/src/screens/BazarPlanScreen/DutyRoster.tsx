@@ -7,6 +7,7 @@ import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { Row } from '../../components/Row'
 import { Section } from '../../components/Section'
+import { shortName } from '../../components/shortName'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 
@@ -29,9 +30,10 @@ export const DutyRoster = ({ onOpen }: Props): ReactElement => {
     return (
       <Row
         key={day}
-        lines={2}
         title={day === today ? t('common.today') : format.day(day)}
-        right={memberId ? names[memberId] : t('plan.duty.nobody')}
+        right={
+          memberId ? shortName(names[memberId] ?? '') : t('plan.duty.nobody')
+        }
         chevron={!!onOpen}
         onPress={onOpen && (() => onOpen(day))}
       />

@@ -66,7 +66,11 @@ export const DayHeading = ({ date, onOpen }: DayHeadingProps): ReactElement => {
             <Text variant="figure" style={styles.mealName}>
               {format.count(headcount[slot])}
             </Text>
-            <Text variant="heading" style={styles.mealName}>
+            <Text
+              variant="heading"
+              maxFontSizeMultiplier={1.4}
+              style={styles.mealName}
+            >
               {t(`common.slots.${slot}`)}
             </Text>
           </View>

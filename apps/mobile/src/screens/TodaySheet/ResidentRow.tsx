@@ -71,7 +71,11 @@ export const ResidentRow = ({
                   onStep && ((direction) => onStep(member, slot, direction))
                 }
               />
-              <Text variant="caption" style={styles.mealName}>
+              <Text
+                variant="caption"
+                maxFontSizeMultiplier={1.4}
+                style={styles.mealName}
+              >
                 {meal}
               </Text>
             </View>
