@@ -1,15 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import {
+  act,
+  fireEvent,
+  render,
+  renderHook,
+  screen,
+  waitFor,
+} from '@testing-library/react-native'
 import {
   BackHandler,
   DeviceEventEmitter,
   KeyboardAvoidingView,
   Platform,
+  TextInput,
 } from 'react-native'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
 import { Fab } from '../src/components/Fab'
 import { Page } from '../src/components/Page'
 import { Text } from '../src/components/Text'
+import { useFieldInView } from '../src/components/useFieldInView'
 import {
   ASHA,
   openApp,
@@ -19,6 +28,8 @@ import {
   type,
 } from './support/app'
 import { answer } from './support/network'
+
+const KEYBOARD = { screenX: 0, screenY: 380, width: 320, height: 260 }
 
 const onSmallPhone = (content) =>
   render(
@@ -70,10 +81,24 @@ test('a screen ends where the keyboard begins', async () => {
   await act(async () =>
     DeviceEventEmitter.emit(
       Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow',
-      { endCoordinates: { screenX: 0, screenY: 380, width: 320, height: 260 } },
+      { endCoordinates: KEYBOARD },
     ),
   )
   expect(frame().children[0]).toHaveStyle({ paddingBottom: 260 })
+})
+
+test('a sheet scrolls the focused field clear of the keyboard and of Save', async () => {
+  const field = {}
+  const scroll = jest.fn()
+  TextInput.State = { currentlyFocusedInput: () => field }
+  const { result } = renderHook(() => useFieldInView(150))
+  result.current.current = {
+    getScrollResponder: () => ({
+      scrollResponderScrollNativeHandleToKeyboard: scroll,
+    }),
+  }
+  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: KEYBOARD })
+  await waitFor(() => expect(scroll).toHaveBeenCalledWith(field, 150, true))
 })
 
 test('the add button stays above the system bar where no tab bar lifts it', () => {

@@ -13,18 +13,22 @@ import {
 import { useTranslation } from 'react-i18next'
 import { Pressable, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useDialogFocus } from '../platform/focus'
 import { focusClearance, unscrollable } from '../platform/scrolling'
 import { useAppDispatch } from '../store/store'
 import { sheetClosed, sheetOpened } from '../store/ui'
 import { scrim } from '../theme/colors'
-import { MARGIN, MAX_WIDTH, TARGET } from '../theme/metrics'
+import { MARGIN, TARGET } from '../theme/metrics'
+import { useGutter } from '../theme/useGutter'
 import { makeStyles } from '../theme/useTheme'
 import { Button } from './Button'
 import { IconButton } from './IconButton'
 import type { SheetProps } from './Sheet'
 import { SheetContext } from './sheetContext'
+import { SheetBackground, SheetHandle } from './SheetSurface'
 import { Text } from './Text'
 import { ToastBar } from './ToastBar'
+import { useFieldInView } from './useFieldInView'
 import { useSheet } from './useSheet'
 
 /** The height of a field's label above it, or of its error below. */
@@ -40,13 +44,16 @@ export const SheetModal = ({
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const { width, height } = useWindowDimensions()
+  const { height } = useWindowDimensions()
+  const gutter = useGutter()
+  const dialog = useDialogFocus()
   const { modal, asking, keepEditing, close, requestClose } = useSheet(
     onClose,
     dirty,
   )
   const [footerHeight, setFooterHeight] = useState(0)
   const topInset = insets.top + 8
+  const scroller = useFieldInView(topInset + footerHeight + FIELD_NOTE)
   const dispatch = useAppDispatch()
   const id = useId()
 
@@ -71,6 +78,8 @@ export const SheetModal = ({
     <BottomSheetModal
       ref={modal}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       topInset={topInset}
       maxDynamicContentSize={height - topInset}
@@ -79,13 +88,14 @@ export const SheetModal = ({
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}
       containerStyle={unscrollable}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      style={{ marginHorizontal: gutter }}
       onDismiss={close}
     >
       <SheetContext value>
         <View
+          ref={dialog}
           role="dialog"
           aria-label={title}
           aria-modal
@@ -93,6 +103,7 @@ export const SheetModal = ({
           style={styles.dialog}
         >
           <BottomSheetScrollView
+            ref={scroller}
             keyboardShouldPersistTaps="handled"
             stickyHeaderIndices={[0]}
             style={focusClearance({
@@ -122,7 +133,8 @@ export const SheetModal = ({
             }
             style={[
               styles.footer,
-              { paddingBottom: Math.max(insets.bottom, MARGIN) },
+              // Android's keyboard covers the inset, so Save needs room of its own.
+              { paddingBottom: Math.max(insets.bottom + 8, MARGIN) },
             ]}
           >
             {asking ? (
@@ -150,14 +162,7 @@ export const SheetModal = ({
 
 const useStyles = makeStyles((colors) => ({
   backdrop: { backgroundColor: scrim },
-  background: {
-    backgroundColor: colors.ground,
-    borderRadius: 20,
-    borderWidth: 1,
-    borderColor: colors.separator,
-  },
-  handle: { backgroundColor: colors.muted },
-  dialog: { flex: 1, marginHorizontal: 1 },
+  dialog: { flex: 1, marginHorizontal: 1, backgroundColor: colors.ground },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '../components/IconButton'
+import { fontStyle } from '../platform/font'
 import { resetAddress, screenAddresses } from '../platform/history'
 import { useColors, useScheme } from '../theme/useTheme'
 import { guardScreen } from './guardScreen'
@@ -64,7 +65,11 @@ export const HouseStack = (): ReactElement => {
       <Stack.Navigator
         screenLayout={guardScreen}
         screenOptions={({ navigation }) => ({
-          headerTitleStyle: { fontSize: 17, fontWeight: '600' },
+          headerTitleStyle: {
+            fontFamily: fontStyle.fontFamily,
+            fontSize: 17,
+            fontWeight: '600',
+          },
           // The stock arrow is an image, which a browser that is offline may lack.
           headerLeft: () => (
             <IconButton

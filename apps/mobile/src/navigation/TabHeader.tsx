@@ -8,6 +8,7 @@ import { Text } from '../components/Text'
 import { useFormat } from '../hooks/useFormat'
 import { useHouse } from '../hooks/useHouse'
 import { openHouse } from '../store/connection'
+import { HEADER_HEIGHT } from '../theme/metrics'
 import { makeStyles } from '../theme/useTheme'
 import { Bell } from './Bell'
 import { SyncBadge } from './SyncBadge'
@@ -63,7 +64,7 @@ const useStyles = makeStyles((colors) => ({
   },
   house: {
     width: 44,
-    height: 56,
+    height: HEADER_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,8 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import type { NavigationState } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '../components/Icon'
+import { outOfReach } from '../platform/focus'
+import { fontStyle } from '../platform/font'
 import { DashboardScreen } from '../screens/DashboardScreen'
 import { useColors } from '../theme/useTheme'
 import { guardScreen } from './guardScreen'
@@ -21,6 +24,9 @@ const TABS = [
   ['Money', laterScreen('MoneyScreen'), 'credit-card'],
 ] as const
 
+const isChosen = ({ routes, index }: NavigationState, key: string): boolean =>
+  routes[index]?.key === key
+
 export const Tabs = (): ReactElement => {
   const { t } = useTranslation()
   const { muted } = useColors()
@@ -31,7 +37,7 @@ export const Tabs = (): ReactElement => {
       screenOptions={{
         tabBarInactiveTintColor: muted,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-        tabBarLabelStyle: { fontSize: 11, fontWeight: '600' },
+        tabBarLabelStyle: { ...fontStyle, fontSize: 11, fontWeight: '600' },
       }}
     >
       {TABS.map(([name, component, icon]) => (
@@ -39,7 +45,9 @@ export const Tabs = (): ReactElement => {
           key={name}
           name={name}
           component={component}
-          options={{
+          options={({ navigation, route }) => ({
+            sceneStyle:
+              !isChosen(navigation.getState(), route.key) && outOfReach,
             title: t(`dashboard.tabs.${name}`),
             tabBarAccessibilityLabel: t(`dashboard.tabs.${name}`),
             header: () => (
@@ -56,7 +64,7 @@ export const Tabs = (): ReactElement => {
                 tone={focused ? 'accentText' : 'muted'}
               />
             ),
-          }}
+          })}
         />
       ))}
     </Tab.Navigator>

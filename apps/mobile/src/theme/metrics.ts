@@ -4,6 +4,7 @@ import type { Colors } from './colors'
 export const TARGET = 44
 export const MARGIN = 16
 export const RADIUS = 14
+export const HEADER_HEIGHT = 56
 export const MAX_WIDTH = 640
 /** Space under scrolling content that keeps its end clear of a Fab. */
 export const FAB_CLEARANCE = 88

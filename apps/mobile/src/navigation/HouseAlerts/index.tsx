@@ -6,6 +6,7 @@ import { notifier } from '../../platform/notifier'
 import type { Topic } from '../../platform/notifying'
 import { useAppDispatch } from '../../store/store'
 import { monthViewed } from '../../store/ui'
+import { HEADER_HEIGHT } from '../../theme/metrics'
 import { useHouseNavigation } from '../routes'
 import { AlertCard } from './AlertCard'
 import { useArrivedNotice } from './useArrivedNotice'
@@ -31,7 +32,7 @@ export const HouseAlerts = (): ReactElement => {
   useEffect(() => notifier.onOpen(open), [open])
 
   return (
-    <View style={[styles.alerts, { top }]}>
+    <View style={[styles.alerts, { top: top + HEADER_HEIGHT }]}>
       {notice && (
         <AlertCard
           icon="message-square"

@@ -89,9 +89,7 @@ export const DashboardScreen = (): ReactElement => {
     <Screen>
       <Alerts />
       <NoticeBanner />
-      <PendingRequests />
       <ClaimPrompt />
-      {!isClosed && <MissedDays onOpen={(date) => setSheet({ date })} />}
       {mine && (
         <MyBalance
           title={
@@ -104,6 +102,16 @@ export const DashboardScreen = (): ReactElement => {
           onPress={openStatement}
         />
       )}
+      {!isClosed && (
+        <View style={styles.row}>
+          <QuickAction kind="addMeals" onPress={openToday} />
+          <QuickAction kind="addBazar" onPress={() => setSheet('receipt')} />
+          {manages && <QuickAction kind="addDeposit" onPress={addDeposit} />}
+        </View>
+      )}
+      {figures && isFirstMonth && manages && <FirstSteps steps={steps} />}
+      {!isClosed && <MyMeals />}
+      {!isClosed && <MissedDays onOpen={(date) => setSheet({ date })} />}
       <View style={styles.row}>
         {figures && (
           <Stat
@@ -118,17 +126,8 @@ export const DashboardScreen = (): ReactElement => {
           onPress={openToday}
         />
       </View>
-      {!isClosed && (
-        <View style={styles.row}>
-          <QuickAction kind="addMeals" onPress={openToday} />
-          <QuickAction kind="addBazar" onPress={() => setSheet('receipt')} />
-          {manages && <QuickAction kind="addDeposit" onPress={addDeposit} />}
-        </View>
-      )}
-      {figures && isFirstMonth && manages && <FirstSteps steps={steps} />}
-      {!isClosed && <MyMeals />}
       {!isClosed && <BazarToday />}
-
+      <PendingRequests />
       {figures && (
         <HouseFund figures={figures} isFixed={isFixed} onPress={openBalances} />
       )}

@@ -7,6 +7,7 @@ import {
   type ReactElement,
   type UIEvent,
 } from 'react'
+import { handleGridKey } from './gridKeys'
 import { END_ROOM, HEADER_HEIGHT, NAME_WIDTH, type FrameProps } from './layout'
 
 const css = {
@@ -62,7 +63,12 @@ export const Frame = ({
     onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })
 
   return (
-    <div ref={scroller} onScroll={handleScroll} style={css.scroller}>
+    <div
+      ref={scroller}
+      onScroll={handleScroll}
+      onKeyDown={handleGridKey}
+      style={css.scroller}
+    >
       <div
         style={{
           display: 'grid',
