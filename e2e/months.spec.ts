@@ -110,11 +110,14 @@ test('missed days are filled in one go at month switch, and the grid then opens 
   await page.keyboard.press('Escape')
   await openScreen(page, 'Switch month')
   await button(page, 'Fill in').click()
-  await button(page, 'Usual for all 3 missed days').click()
+  const days = new Date(new Date().setDate(0)).getDate()
+  await button(page, `Usual for all ${days - 1} missed days`).click()
   await page.keyboard.press('Escape')
   await expect(button(page, 'Fill in')).toHaveCount(0)
   await closeMonth(page)
-  await expect(page.getByTestId('my-balance')).toContainText('৳360.00Owes')
+  await expect(page.getByTestId('my-balance')).toContainText(
+    `৳${(days * 2 * 45).toLocaleString('en')}.00Owes`,
+  )
   await openTab(page, 'Meals')
   await expect(todaysCell(page, 'Asha', 'Lunch')).toBeInViewport()
 })
