@@ -1,3 +1,5 @@
+// Sets up the loader of split scripts, which Bangla needs before the first screen.
+import 'expo'
 import type { ReadCallback } from 'i18next'
 
 const KEY = 'language'
