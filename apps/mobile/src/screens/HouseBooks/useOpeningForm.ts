@@ -10,7 +10,7 @@ import { useSave, type Saving } from './useSave'
 
 export const SIDES = ['credit', 'owes'] as const
 
-export interface OpeningValues {
+interface OpeningValues {
   cash: string
   people: {
     id: string
