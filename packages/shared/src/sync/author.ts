@@ -189,6 +189,7 @@ export class Author {
       const envelope = this.envelope(call, isSecondTry ? last.id : undefined)
       undos.push(this.undoOf(envelope, this.books))
       this.unanswered = { text, id: envelope.id, at }
+      if (!isSecondTry) this.house.awaited.sent(envelope.id)
       const result = await sendCommand(this.around.client, envelope).catch(
         problemOf,
       )
@@ -199,7 +200,7 @@ export class Author {
         void this.house.catchUp()
         throw new Refusal(result)
       }
-      await this.house.receive(result.change)
+      await this.house.receiveOwn(result.change)
     }
     return undos
   }

@@ -4,12 +4,13 @@ import type { Change, Head } from '../api/protocol'
 import { Refusal, problem, type Problem } from '../commands/refusal'
 import type { Books } from '../ledger/books'
 import type { MonthId } from '../ledger/dates'
+import { Awaited } from './awaited'
 import { Cache } from './cache'
 import { findDropped, type Dropped } from './dropped'
 import { dependantsOf, type Outbox, type OutboxEntry } from './outbox'
 import type { Ports } from './ports'
 import { Progress, type Answer } from './progress'
-import { replay } from './replay'
+import { isAddedAlready, replay } from './replay'
 import { Replica } from './replica'
 import { Backoff, Timer, singleFlight } from './timers'
 
@@ -47,6 +48,7 @@ export class HouseSync {
   /** What the screens show: confirmed books with the outbox replayed. */
   view: Books | null = null
   status: HouseStatus = 'loading'
+  readonly awaited = new Awaited()
   private isStopped = false
   /** Entries that the view does not show, since they no longer fit. */
   private skipped: ReadonlySet<string> = new Set()
@@ -176,7 +178,15 @@ export class HouseSync {
     void this.catchUp()
   }
 
-  /** A change from the socket, or from the reply to an online command. */
+  /** The reply to an online command. It resolves once the cache holds it, if it can. */
+  async receiveOwn(change: Change): Promise<void> {
+    this.awaited.answer(change)
+    this.replica.offer([change])
+    if (this.awaited.has(change.commandId)) await this.catchUp()
+    await this.save().catch(() => {})
+  }
+
+  /** A change from the socket. */
   receive(change: Change): Promise<void> {
     return this.catchUpUnless(() => this.replica.offer([change]))
   }
@@ -201,6 +211,7 @@ export class HouseSync {
     if (this.isStopped) return
     this.refetch.clear()
     const answeredBefore = this.progress.answered
+    const awaitedBefore = this.awaited.answered
     const failure = await this.replica.catchUp().catch(problemOf)
     if (this.isStopped) return
     if (failure?.code === 'house_not_found') return this.leave()
@@ -210,6 +221,8 @@ export class HouseSync {
     } else {
       this.refetch.reset()
       this.settle(answeredBefore)
+      const dropped = this.view && this.awaited.giveUp(awaitedBefore, this.view)
+      if (dropped) this.around.onDropped(this.houseId, dropped).catch(() => {})
     }
     this.around.onReachable(!failure)
     this.around.onUpdate()
@@ -241,6 +254,7 @@ export class HouseSync {
         backlog.all.find((entry) => this.isReplayed(entry))?.id === id &&
         !this.skipped.has(id)
       if (backlog.get(id)) this.progress.confirm(id)
+      this.awaited.arrived(id)
     }
     this.scheduleSave()
     this.showStep(isShownAlready)
@@ -248,6 +262,7 @@ export class HouseSync {
 
   private startOver(lost: Books | null): void {
     this.progress.forget(this.progress.takenIds)
+    this.confirmLateArrivals()
     this.rebuildView()
     if (lost && this.view) {
       const dropped = findDropped(lost, this.view)
@@ -259,10 +274,22 @@ export class HouseSync {
     this.sendWhenDue()
   }
 
+  /** A late copy of a refused request can get through, and fresh books name no commands. */
+  private confirmLateArrivals(): void {
+    const { books } = this.replica
+    const { outbox, userId } = this.around
+    for (const entry of outbox.backlog.all) {
+      const isRefusedHere = entry.refusal && entry.houseId === this.houseId
+      if (isRefusedHere && books && isAddedAlready(books, userId, entry))
+        this.progress.confirm(entry.id)
+    }
+  }
+
   /** The user is no longer in the house, so nothing of it stays on the phone. */
   private async leave(): Promise<void> {
     this.replica.books = null
     this.status = 'gone'
+this.awaited.clear()
     this.saveSoon.clear()
     const retired = this.retire(this.progress.takenIds)
     this.rebuildView()

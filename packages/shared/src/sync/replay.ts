@@ -50,3 +50,17 @@ export const replay = (
   }
   return { books, skipped }
 }
+
+/** Whether the books hold the very row that a command would add. */
+export const isAddedAlready = (
+  books: Books,
+  userId: string,
+  command: Envelope,
+): boolean => {
+  try {
+    foresee(books, userId, command)
+    return false
+  } catch (error) {
+    return error instanceof Refusal && error.problem.code === 'duplicate_id'
+  }
+}

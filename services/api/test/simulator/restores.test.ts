@@ -105,6 +105,25 @@ describe('after a restored backup, a phone', () => {
       })
     }))
 
+  it('names an online command that it had an answer to, and never saw arrive', () =>
+    staged(async ({ world, time, server, phone, tab, make, deposit }) => {
+      const backup = await server.backUp()
+      // It misses a change, so that its own answer lies beyond a gap.
+      phone.isOffline = true
+      await world.write('POST', DEPOSITS, deposit(20).input)
+      await time.pass(500)
+      phone.isOffline = false
+      const input = { monthId: MONTH, id: world.dice.uuid(), counted: 720 }
+      const made = make(tab, { name: 'cashCounts.add', input })
+      tab.engine.options.client.onServerTime(() => (phone.isOffline = true))
+      expect(await made).toBe('saved')
+      await server.restore(backup)
+      tab.engine.options.client.onServerTime(() => {})
+      phone.isOffline = false
+      await time.pass(A_WHILE_MS)
+      expect(amountsDropped(tab)).toEqual([700])
+    }))
+
   it('keeps an unread loss when a second comes while the house is not open', () =>
     staged(async ({ world, time, server, phone, tab, make, deposit }) => {
       const backup = await server.backUp()
