@@ -69,6 +69,10 @@ export default defineConfig(
       'react-hooks/exhaustive-deps': 'error',
     },
   },
+  {
+    files: ['**/src/**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
   forbidImports('apps/mobile/src', [SERVER, NODE]),
   forbidImports('services/api/src', [APP, REACT]),
   forbidImports('packages/shared/src', [APP, SERVER, REACT, NODE]),

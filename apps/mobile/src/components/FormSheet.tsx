@@ -1,14 +1,16 @@
 import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Button } from './Button'
 import { Sheet } from './Sheet'
 import { Text } from './Text'
 
 interface FormSheetProps {
   title: string
-  submitLabel: string
+  /** "Save" if left out. */
+  submitLabel?: string
   dirty: boolean
   failure?: string
-  onSubmit(): Promise<void>
+  onSubmit(): Promise<unknown>
   onClose(): void
   children: ReactNode
 }
@@ -20,6 +22,7 @@ export const FormSheet = ({
   children,
   ...sheet
 }: FormSheetProps): ReactElement => {
+  const { t } = useTranslation()
   return (
     <Sheet
       {...sheet}
@@ -30,7 +33,10 @@ export const FormSheet = ({
               {failure}
             </Text>
           )}
-          <Button label={submitLabel} onPress={() => onSubmit()} />
+          <Button
+            label={submitLabel ?? t('common.save')}
+            onPress={() => onSubmit()}
+          />
         </>
       }
     >

@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather'
-import type { ComponentProps } from 'react'
+import type { ComponentProps, ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Colors } from '../theme/colors'
 import { useColors } from '../theme/useTheme'
@@ -12,7 +12,11 @@ interface Props {
   tone?: keyof Colors
 }
 
-export const Icon = ({ name, size = 20, tone = 'text' }: Props) => {
+export const Icon = ({
+  name,
+  size = 20,
+  tone = 'text',
+}: Props): ReactElement => {
   const colors = useColors()
   return (
     <View aria-hidden>

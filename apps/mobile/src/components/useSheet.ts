@@ -5,11 +5,24 @@ import {
   useLayoutEffect,
   useRef,
   useState,
+  type RefObject,
 } from 'react'
 import { onSystemBack } from './onSystemBack'
 
+interface SheetControls {
+  modal: RefObject<BottomSheetModal | null>
+  /** Closing has stopped to ask about what was typed. */
+  asking: boolean
+  keepEditing(): void
+  close(): void
+  requestClose(): void
+}
+
 /** Ties a modal to its owner's lifetime, and reports its closing once. */
-export const useSheet = (onClose: () => void, guarded: boolean) => {
+export const useSheet = (
+  onClose: () => void,
+  guarded: boolean,
+): SheetControls => {
   const modal = useRef<BottomSheetModal>(null)
   const closed = useRef(false)
   const latest = useRef({ onClose, guarded })

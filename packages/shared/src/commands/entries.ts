@@ -109,10 +109,12 @@ const callOn = (
   { monthId, id }: { monthId: MonthId; id: string },
 ) => [{ name, input: { monthId, id } }]
 
+type TrashCommands = Record<'delete' | 'restore', Command<typeof target>>
+
 /** Delete and restore. Doing either twice has the effect of once. */
 export const trashCommands = <Name extends EntryTable>(
   kind: EntryKind<Name>,
-) => {
+): TrashCommands => {
   const { table, list, noun } = kind
   const decideTo =
     (deleted: boolean) =>
@@ -149,6 +151,20 @@ export const trashCommands = <Name extends EntryTable>(
   }
 }
 
+interface EntryCommands<Shape extends z.ZodRawShape> extends TrashCommands {
+  add: Command<z.ZodObject<typeof fresh.shape & Shape>>
+  edit: Command<
+    z.ZodObject<
+      typeof editTarget.shape &
+        Optional<Shape & Pick<typeof fresh.shape, 'date'>>
+    >
+  >
+}
+
+type Optional<Shape extends z.ZodRawShape> = {
+  [Key in keyof Shape]: z.ZodOptional<Shape[Key]>
+}
+
 /** Add, edit, delete and restore for one kind of money entry. */
 export const entryCommands = <
   Name extends EntryTable,
@@ -161,7 +177,7 @@ export const entryCommands = <
     /** The members that some of the fields name. */
     people(fields: Partial<OwnFields<Name>>): (string | undefined)[]
   },
-) => {
+): EntryCommands<Shape> => {
   const { table, list, noun } = kind
   const own = z.object(kind.fields)
   const addInput = fresh.extend(own.shape)
@@ -229,8 +245,8 @@ export const entryCommands = <
   }
 
   return {
-    add: add as unknown as Command<typeof addInput>,
-    edit: edit as unknown as Command<typeof editInput>,
+    add: add as never,
+    edit: edit as never,
     ...trashCommands(kind),
   }
 }

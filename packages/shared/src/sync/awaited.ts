@@ -23,10 +23,10 @@ export class Awaited {
   }
 
   clear(): void {
-this.answers.clear()
-}
+    this.answers.clear()
+  }
 
-has(commandId: string): boolean {
+  has(commandId: string): boolean {
     return this.answers.has(commandId)
   }
 

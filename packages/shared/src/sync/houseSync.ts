@@ -289,7 +289,7 @@ export class HouseSync {
   private async leave(): Promise<void> {
     this.replica.books = null
     this.status = 'gone'
-this.awaited.clear()
+    this.awaited.clear()
     this.saveSoon.clear()
     const retired = this.retire(this.progress.takenIds)
     this.rebuildView()

@@ -40,7 +40,10 @@ export const overList = <Item extends object, Row>(
 }
 
 /** The rows of a table that have any of some two-column keys. */
-export const byKeys = <Row>(table: string, [first, second]: [string, string]) =>
+export const byKeys = <Row>(
+  table: string,
+  [first, second]: [string, string],
+): ((db: Db, keys: readonly [string, string][]) => Statements<Row>) =>
   overList((db, keys: [string, string][]) => {
     const pairs = sql.join(keys.map(([a, b]) => sql`(${a}, ${b})`))
     const query: RawBuilder<Row> = sql`select found.*

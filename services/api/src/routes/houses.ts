@@ -1,7 +1,7 @@
 import { joinInput, newHouseInput } from '@mess/shared/commands/founding'
 import { housesOfUser } from '../db/directory'
 import { authorOf, callerOf, writeHeaders } from '../http/caller'
-import { acceptInvitation, createHouse } from '../services/founding'
+import { joinByInvite, createHouse } from '../services/founding'
 import { premiumOf } from '../services/premium'
 import type { Services } from '../services/services'
 import type { Api } from './api'
@@ -36,6 +36,6 @@ export const houseRoutes = (api: Api, services: Services): void => {
       },
     },
     (request) =>
-      acceptInvitation(services, authorOf(request), request.body, request.ip),
+      joinByInvite(services, authorOf(request), request.body, request.ip),
   )
 }

@@ -53,7 +53,7 @@ const invitedTo = async (
   return joinToken ? houseWithToken(db, typed) : houseWithCode(db, typed)
 }
 
-export const acceptInvitation = async (
+export const joinByInvite = async (
   services: Services,
   author: Author,
   invitation: Invitation,

@@ -124,6 +124,27 @@ describe('after a restored backup, a phone', () => {
       expect(amountsDropped(tab)).toEqual([700])
     }))
 
+  it('stops listing a refused entry that a late copy of its request has stored', () =>
+    staged(async ({ world, time, server, phone, tab, make, deposit }) => {
+      const backup = await server.backUp()
+      phone.isOffline = true
+      await make(tab, deposit(500))
+      await closeMonth(world)
+      phone.isOffline = false
+      await time.pass(A_WHILE_MS)
+      expect(tab.state.notSaved).toHaveLength(1)
+      phone.isOffline = true
+      await server.restore(backup)
+      await time.pass(5000)
+      await world.deliver(
+        tab.requests.findLast(({ method }) => method === 'POST'),
+        tab,
+      )
+      phone.isOffline = false
+      await time.pass(A_WHILE_MS)
+      expect(tab.state.notSaved).toEqual([])
+    }))
+
   it('keeps an unread loss when a second comes while the house is not open', () =>
     staged(async ({ world, time, server, phone, tab, make, deposit }) => {
       const backup = await server.backUp()

@@ -26,10 +26,9 @@ export const NoteSheet = ({ onClose }: Props): ReactElement => {
   return (
     <FormSheet
       title={t('plan.note.title')}
-      submitLabel={t('common.save')}
       dirty={isDirty}
       failure={failure}
-      onSubmit={async () => void (await submit())}
+      onSubmit={submit}
       onClose={onClose}
     >
       <FormField

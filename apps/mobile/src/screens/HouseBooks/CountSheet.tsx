@@ -49,10 +49,9 @@ export const CountSheet = ({
   return (
     <FormSheet
       title={t('months.books.count')}
-      submitLabel={t('common.save')}
       dirty={formState.isDirty}
       failure={failure}
-      onSubmit={async () => void (await submit())}
+      onSubmit={submit}
       onClose={onClose}
     >
       <FormField

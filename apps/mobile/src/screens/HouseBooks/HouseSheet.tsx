@@ -34,10 +34,9 @@ export const HouseSheet = ({ onClose }: Props): ReactElement => {
   return (
     <FormSheet
       title={t('costs.house.edit')}
-      submitLabel={t('common.save')}
       dirty={formState.isDirty}
       failure={failure}
-      onSubmit={async () => void (await submit())}
+      onSubmit={submit}
       onClose={onClose}
     >
       <FormField

@@ -32,7 +32,6 @@ export const OpeningSheet = ({
   return (
     <FormSheet
       title={t('months.books.opening')}
-      submitLabel={t('common.save')}
       dirty={dirty}
       failure={failure}
       onSubmit={submit}

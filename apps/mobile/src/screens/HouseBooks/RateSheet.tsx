@@ -52,10 +52,9 @@ export const RateSheet = ({
   return (
     <FormSheet
       title={t('months.books.rate')}
-      submitLabel={t('common.save')}
       dirty={formState.isDirty}
       failure={failure}
-      onSubmit={async () => void (await submit())}
+      onSubmit={submit}
       onClose={onClose}
     >
       <Text tone="muted">

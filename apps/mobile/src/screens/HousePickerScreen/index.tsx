@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccountSection } from '../../components/AccountSection'
+import { SignedInAs } from '../../components/SignedInAs'
 import { Avatar } from '../../components/Avatar'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
@@ -102,7 +102,7 @@ export const HousePickerScreen = (): ReactElement => {
         onPress={() => setSheet('join')}
       />
       {stranded.length > 0 && <NotSavedList entries={stranded} />}
-      <AccountSection />
+      <SignedInAs />
       {sheet === 'create' && <CreateSheet onClose={closeSheet} />}
       {sheet === 'join' && <JoinSheet onClose={closeSheet} />}
     </Page>

@@ -30,7 +30,7 @@ export const NoticeSheet = ({ onClose }: NoticeSheetProps): ReactElement => {
       submitLabel={t('notices.pin')}
       dirty={formState.isDirty}
       failure={failure}
-      onSubmit={async () => void (await submit())}
+      onSubmit={submit}
       onClose={onClose}
     >
       <FormField

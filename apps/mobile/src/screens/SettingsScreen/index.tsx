@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccountSection } from '../../components/AccountSection'
+import { SignedInAs } from '../../components/SignedInAs'
 import { Card } from '../../components/Card'
 import { Chips } from '../../components/Chips'
 import { Icon } from '../../components/Icon'
@@ -47,7 +47,7 @@ export const SettingsScreen = (): ReactElement => {
           onPress={() => navigation.navigate('Premium')}
         />
       </Card>
-      <AccountSection />
+      <SignedInAs />
     </Screen>
   )
 }

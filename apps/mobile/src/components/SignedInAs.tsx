@@ -10,7 +10,7 @@ import { Row } from './Row'
 import { Section } from './Section'
 
 /** Who is signed in, and the way out, which first warns of unsent entries. */
-export const AccountSection = (): ReactElement | null => {
+export const SignedInAs = (): ReactElement | null => {
   const { t } = useTranslation()
   const user = useAppSelector((state) => state.account.session?.user)
   const unsent = useAppSelector((state) => state.sync.pending.length)
