@@ -12,6 +12,7 @@ import { guardScreen } from './guardScreen'
 import { laterScreen } from './laterScreen'
 import type { TabRoutes } from './routes'
 import { TabHeader } from './TabHeader'
+import { WhileChosen } from './WhileChosen'
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 
@@ -33,7 +34,9 @@ export const Tabs = (): ReactElement => {
   const { bottom } = useSafeAreaInsets()
   return (
     <Tab.Navigator
-      screenLayout={guardScreen}
+      screenLayout={(screen) => (
+        <WhileChosen tab={screen.route.name}>{guardScreen(screen)}</WhileChosen>
+      )}
       screenOptions={{
         tabBarInactiveTintColor: muted,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
@@ -51,11 +54,15 @@ export const Tabs = (): ReactElement => {
             title: t(`dashboard.tabs.${name}`),
             tabBarAccessibilityLabel: t(`dashboard.tabs.${name}`),
             header: () => (
-              <TabHeader
-                title={
-                  name === 'Dashboard' ? undefined : t(`dashboard.tabs.${name}`)
-                }
-              />
+              <WhileChosen tab={name}>
+                <TabHeader
+                  title={
+                    name === 'Dashboard'
+                      ? undefined
+                      : t(`dashboard.tabs.${name}`)
+                  }
+                />
+              </WhileChosen>
             ),
             tabBarIcon: ({ focused }) => (
               <Icon

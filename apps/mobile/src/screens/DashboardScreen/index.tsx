@@ -10,18 +10,17 @@ import { View } from 'react-native'
 import { Screen } from '../../components/Screen'
 import { Stat } from '../../components/Stat'
 import { useFormat } from '../../hooks/useFormat'
+import { useHasPainted } from '../../hooks/useHasPainted'
 import { useHouse } from '../../hooks/useHouse'
+import { laterSheet } from '../../navigation/laterSheet'
 import { useHouseNavigation } from '../../navigation/routes'
 import { useAppDispatch } from '../../store/store'
 import { monthViewed } from '../../store/ui'
 import { BazarToday } from '../BazarPlanScreen/BazarToday'
-import { ReceiptSheet } from '../BazarScreen/ReceiptSheet'
 import { ClaimPrompt } from '../Housemates/ClaimPrompt'
 import { PendingRequests } from '../Housemates/PendingRequests'
-import { DepositSheet } from '../MoneyScreen/DepositSheet'
 import { NoticeBanner } from '../NoticesScreen/NoticeBanner'
 import { PremiumOffer } from '../PremiumScreen/PremiumOffer'
-import { TodaySheet } from '../TodaySheet'
 import { MissedDays } from '../TodaySheet/MissedDays'
 import { MyMeals } from '../TodaySheet/MyMeals'
 import { Alerts } from './Alerts'
@@ -31,6 +30,10 @@ import { HouseLinks } from './HouseLinks'
 import { MyBalance } from './MyBalance'
 import { QuickAction } from './QuickAction'
 import { useStyles } from './styles'
+
+const ReceiptSheet = laterSheet('ReceiptSheet')
+const DepositSheet = laterSheet('DepositSheet')
+const TodaySheet = laterSheet('TodaySheet')
 
 export const DashboardScreen = (): ReactElement => {
   const { t } = useTranslation()
@@ -42,6 +45,8 @@ export const DashboardScreen = (): ReactElement => {
   const [sheet, setSheet] = useState<
     'receipt' | 'deposit' | { date?: Day } | null
   >(null)
+
+  const hasPainted = useHasPainted()
 
   const figures = figuresOf(books, monthId)
   // A waiting month bills nobody, so the open month's balance still stands.
@@ -131,8 +136,8 @@ export const DashboardScreen = (): ReactElement => {
       {figures && (
         <HouseFund figures={figures} isFixed={isFixed} onPress={openBalances} />
       )}
-      <HouseLinks />
-      <PremiumOffer />
+      {hasPainted && <HouseLinks />}
+      {hasPainted && <PremiumOffer />}
       {sheet === 'receipt' && <ReceiptSheet onClose={closeSheet} />}
       {sheet === 'deposit' && <DepositSheet onClose={closeSheet} />}
       {sheet && typeof sheet === 'object' && (

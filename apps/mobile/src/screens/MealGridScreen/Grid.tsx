@@ -12,6 +12,7 @@ import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { usePendingIds } from '../../hooks/usePendingIds'
+import { cached } from './cached'
 import type { CellActions } from './Cell'
 import { DayHeader } from './DayHeader'
 import { Frame } from './Frame'
@@ -74,6 +75,10 @@ export const Grid = ({
       name: names[id] ?? '',
       cells: meals[id] ?? NO_CELLS,
     }))
+  const headcount = useMemo(
+    () => cached((date: Day) => headcountOn(books, date)),
+    [books],
+  )
   const dates = useMemo(
     () =>
       days.map((date) => (
@@ -83,10 +88,10 @@ export const Grid = ({
           isToday={date === today}
           isSpecial={date in specials}
           onOpen={onOpenDay}
-          {...headcountOn(books, date)}
+          {...headcount(date)}
         />
       )),
-    [books, days, today, specials, onOpenDay],
+    [headcount, days, today, specials, onOpenDay],
   )
 
   return (

@@ -1,71 +1,25 @@
-import type { ById } from '@mess/shared/ledger/books'
-import { dayNumber, type Day } from '@mess/shared/ledger/dates'
-import { cellId } from '@mess/shared/ledger/meals'
-import { SLOTS, type MealCell } from '@mess/shared/ledger/rows'
+import type { Day } from '@mess/shared/ledger/dates'
 import { memo } from 'react'
 import { View } from 'react-native'
-import { Cell, type CellActions } from './Cell'
-import { DAY_WIDTH } from './layout'
+import { DayCells, type MemberCells } from './DayCells'
 import { useStyles } from './styles'
-import type { CellWords } from './useCellWords'
-import type { IsLocked } from './useLocks'
 
-interface MemberRowProps extends CellActions {
+interface MemberRowProps extends MemberCells {
   top: number
-  memberId: string
-  name: string
   /** The days in view. */
   days: Day[]
-  cells?: ById<MealCell>
-  /** Left out unless one of this row's cells is in it, so other rows stay put. */
-  pendingIds?: ReadonlySet<string>
-  words: CellWords
-  isLocked: IsLocked
-  isClosed: boolean
 }
 
 export const MemberRow = memo(function MemberRow({
   top,
-  memberId,
-  name,
   days,
-  cells,
-  pendingIds,
-  words,
-  isLocked,
-  isClosed,
-  ...actions
+  ...member
 }: MemberRowProps) {
   const styles = useStyles()
   return (
     <View style={[styles.row, { top }]}>
       {days.map((date) => (
-        <View
-          key={date}
-          style={[styles.day, { left: (dayNumber(date) - 1) * DAY_WIDTH }]}
-        >
-          {SLOTS.map((slot) => {
-            const at = { memberId, date, slot }
-            const cell = cells?.[cellId(at)]
-            const count = cell?.count ?? null
-            const text = words.count(count)
-            const isPending = cell && pendingIds?.has(cell.commandId)
-            return (
-              <Cell
-                key={slot}
-                {...at}
-                {...actions}
-                label={words.label(name, at, text)}
-                holdLabel={words.hold}
-                isLocked={isLocked(at)}
-                isClosed={isClosed}
-                count={count}
-                text={text}
-                pendingText={isPending ? words.pending : undefined}
-              />
-            )
-          })}
-        </View>
+        <DayCells key={date} date={date} {...member} />
       ))}
     </View>
   )

@@ -1,7 +1,10 @@
+import type { Day } from '@mess/shared/ledger/dates'
 import type { CellAddress } from '@mess/shared/ledger/meals'
+import type { Slot } from '@mess/shared/ledger/rows'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../hooks/useFormat'
+import { cached } from './cached'
 
 export interface CellWords {
   count(count: number | null): string
@@ -10,35 +13,33 @@ export interface CellWords {
   pending: string
 }
 
-const cached = <Key>(wordFor: (key: Key) => string): ((key: Key) => string) => {
-  const known = new Map<Key, string>()
-  return (key) => {
-    const word = known.get(key) ?? wordFor(key)
-    known.set(key, word)
-    return word
-  }
-}
+/** Stands for the name in a label that every row shares. */
+const NAME = '\uFFFC'
 
 /** Hundreds of cells share a few dates and counts, and `Intl` is slow on a phone. */
 export const useCellWords = (): CellWords => {
   const { t } = useTranslation()
   const format = useFormat()
   return useMemo(() => {
-    const dayWord = cached(format.day)
-    const slotWord = cached((slot: CellAddress['slot']) =>
-      t(`common.slots.${slot}`),
-    )
+    const labelOn = cached((date: Day) => {
+      const day = format.day(date)
+      return cached((slot: Slot) =>
+        cached((value: string) =>
+          t('meals.cell', {
+            name: NAME,
+            slot: t(`common.slots.${slot}`),
+            day,
+            value,
+          }),
+        ),
+      )
+    })
     return {
       count: cached((count: number | null) =>
         count === null ? t('meals.empty') : format.count(count),
       ),
       label: (name, { slot, date }, value) =>
-        t('meals.cell', {
-          name,
-          slot: slotWord(slot),
-          day: dayWord(date),
-          value,
-        }),
+        labelOn(date)(slot)(value).replace(NAME, () => name),
       hold: t('meals.details'),
       pending: t('common.pendingSync'),
     }

@@ -1,5 +1,6 @@
-import { useCallback, useState } from 'react'
+import { useCallback, useDeferredValue, useState } from 'react'
 import type { LayoutRectangle } from 'react-native'
+import { useHasPainted } from '../../hooks/useHasPainted'
 import {
   DAY_WIDTH,
   HEADER_HEIGHT,
@@ -29,10 +30,20 @@ interface Viewport {
 const SPARE_DAYS = 2
 const SPARE_ROWS = 1
 
-const spanOf = (first: number, shown: number, spare: number): Span => ({
-  from: Math.max(0, first - spare),
-  to: first + Math.ceil(shown) + spare + 1,
-})
+/**
+ * What is in view is drawn at once. The spare ones around it follow between
+ * frames, so neither opening nor scrolling waits for them.
+ */
+const useSpan = (first: number, shown: number, spare: number): Span => {
+  const hasPainted = useHasPainted()
+  const settled = useDeferredValue(first)
+  if (!hasPainted) return { from: first, to: first + Math.ceil(shown) }
+  const start = Math.min(Math.max(settled, first - spare), first + spare)
+  return {
+    from: Math.max(0, start - spare),
+    to: start + Math.ceil(shown) + spare + 1,
+  }
+}
 
 /** Which days and rows are worth drawing. It changes by steps, not by pixels. */
 export const useViewport = (
@@ -50,18 +61,18 @@ export const useViewport = (
     Math.min((homeIndex - daysBefore) * DAY_WIDTH, maxX),
   )
 
-  const [firstDay, setFirstDay] = useState(Math.round(homeX / DAY_WIDTH))
+  const [firstDay, setFirstDay] = useState(Math.floor(homeX / DAY_WIDTH))
   const [firstRow, setFirstRow] = useState(0)
   const onScroll = useCallback<Viewport['onScroll']>(({ x, y }) => {
-    if (x !== undefined) setFirstDay(Math.round(x / DAY_WIDTH))
+    if (x !== undefined) setFirstDay(Math.floor(Math.max(0, x) / DAY_WIDTH))
     if (y !== undefined) setFirstRow(Math.floor(Math.max(0, y) / ROW_HEIGHT))
   }, [])
 
   const isPast = firstDay > homeIndex
-  const isAhead = firstDay + daysShown + 0.5 < homeIndex + 1
+  const isAhead = firstDay + daysShown < homeIndex
   return {
-    days: spanOf(firstDay, daysShown, SPARE_DAYS),
-    rows: spanOf(firstRow, (height - HEADER_HEIGHT) / ROW_HEIGHT, SPARE_ROWS),
+    days: useSpan(firstDay, daysShown, SPARE_DAYS),
+    rows: useSpan(firstRow, (height - HEADER_HEIGHT) / ROW_HEIGHT, SPARE_ROWS),
     homeX,
     homeSide: isPast ? 'left' : isAhead ? 'right' : null,
     onScroll,
