@@ -20,8 +20,14 @@ const Fetcher = (): null => {
   // `online` is here so that a failed fetch is made again when the network returns.
   useEffect(() => {
     if (!isRestored) return
-    const timer = setTimeout(loadLaterParts, HEAD_START_MS)
-    return () => clearTimeout(timer)
+    let timer: ReturnType<typeof setTimeout> | undefined
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(loadLaterParts, HEAD_START_MS)
+    })
+    return () => {
+      cancelAnimationFrame(frame)
+      clearTimeout(timer)
+    }
   }, [isRestored, online])
 
   useEffect(() => {
