@@ -54,15 +54,11 @@ export const Tabs = (): ReactElement => {
             title: t(`dashboard.tabs.${name}`),
             tabBarAccessibilityLabel: t(`dashboard.tabs.${name}`),
             header: () => (
-              <WhileChosen tab={name}>
-                <TabHeader
-                  title={
-                    name === 'Dashboard'
-                      ? undefined
-                      : t(`dashboard.tabs.${name}`)
-                  }
-                />
-              </WhileChosen>
+              <TabHeader
+                title={
+                  name === 'Dashboard' ? undefined : t(`dashboard.tabs.${name}`)
+                }
+              />
             ),
             tabBarIcon: ({ focused }) => (
               <Icon

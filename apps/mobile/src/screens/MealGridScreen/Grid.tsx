@@ -5,7 +5,13 @@ import { totalOfCells } from '@mess/shared/ledger/meals'
 import { sumBy } from '@mess/shared/ledger/money'
 import type { MealCell } from '@mess/shared/ledger/rows'
 import { specialLabels } from '@mess/shared/ledger/specialDays'
-import { useEffect, useMemo, useRef, type ReactElement } from 'react'
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Text } from '../../components/Text'
@@ -75,9 +81,11 @@ export const Grid = ({
       name: names[id] ?? '',
       cells: meals[id] ?? NO_CELLS,
     }))
+  // The days' totals take every member's cells, so a tap is painted before them.
+  const counted = useDeferredValue(books)
   const headcount = useMemo(
-    () => cached((date: Day) => headcountOn(books, date)),
-    [books],
+    () => cached((date: Day) => headcountOn(counted, date)),
+    [counted],
   )
   const dates = useMemo(
     () =>
