@@ -1,3 +1,5 @@
+// Expo sets up the loading of chunks, which a start in Bangla needs at once.
+import 'expo'
 import './i18n'
 import { useEffect, type ReactElement } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
