@@ -5,11 +5,11 @@ import { brotliCompress, gzip } from 'node:zlib'
 
 const PACKERS = { br: promisify(brotliCompress), gz: promisify(gzip) }
 
-/** Puts `.br` and `.gz` copies beside the files, so no request waits for packing. */
+/** Puts `.br` and `.gz` copies beside the scripts and fonts that never change. */
 export const compressFiles = (folder) =>
   Promise.all(
     readdirSync(folder, { recursive: true })
-      .filter((name) => /\.(js|html|json|ttf|ico)$/.test(name))
+      .filter((name) => /[\da-f]{32}\.(js|ttf)$/.test(name))
       .flatMap((name) =>
         Object.entries(PACKERS).map(async ([ending, pack]) => {
           const file = join(folder, name)
