@@ -3,7 +3,8 @@ import { Kysely, SqliteDialect, sql } from 'kysely'
 import { expect, it } from 'vitest'
 import { first } from '../src/db/migrations/001-first'
 import { accounts } from '../src/db/migrations/002-accounts'
-import { userByLogin, userOfSession } from '../src/db/users'
+import { userByLogin, usersOfSessions } from '../src/db/users'
+import { run } from '../src/db/statements'
 
 it('keeps the accounts and sessions of the first release', async () => {
   const db = new Kysely({
@@ -18,6 +19,8 @@ it('keeps the accounts and sessions of the first release', async () => {
 
   const asha = { id: 'u', email: 'a@example.com', password_hash: 'hash' }
   expect(await userByLogin(db, 'a@example.com')).toMatchObject(asha)
-  expect(await userOfSession(db, 'token', '2026')).toMatchObject(asha)
+  expect(await run(db, usersOfSessions(db, [['token']]))).toMatchObject([
+    [{ id: asha.id, email: asha.email }],
+  ])
   await db.destroy()
 })
