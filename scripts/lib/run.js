@@ -2,7 +2,7 @@
 // JavaScript and import nothing but Node at the top level.
 import { spawnSync } from 'node:child_process'
 import { existsSync, readFileSync } from 'node:fs'
-import { createRequire } from 'node:module'
+
 import { dirname, join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 
@@ -29,8 +29,7 @@ export const run = (label, command, args, { env, ...options } = {}) => {
 
 /** Runs a package's command as installed in `cwd`, with no shell. */
 export const runTool = (name, args, { cwd = ROOT, ...options } = {}) => {
-  const require = createRequire(join(cwd, 'package.json'))
-  const manifest = require.resolve(`${name}/package.json`)
+  const manifest = join(cwd, 'node_modules', name, 'package.json')
   const { bin } = readJson(manifest)
   const entry = typeof bin === 'string' ? bin : Object.values(bin)[0]
   run(name, process.execPath, [join(dirname(manifest), entry), ...args], {

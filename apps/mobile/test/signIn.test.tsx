@@ -49,7 +49,9 @@ test('a forgotten password asks for a link with the email already typed', async 
   await press('Send reset link')
 
   expect(await screen.findByText('Check your mail')).toBeOnTheScreen()
-  expect(sentTo('POST /auth/forgot')).toEqual([{ email: ASHA.email }])
+  expect(sentTo('POST /auth/forgot')).toEqual([
+    { email: ASHA.email, language: 'en' },
+  ])
   await press('Back to sign in')
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(ASHA.email)
 })
