@@ -16,7 +16,7 @@ it('no token, password, hash or join link reaches a log, or a member who may not
   await nobody.send('POST', '/auth/login', { email, password: `${PASSWORD}!` })
   await manager.must('PATCH', path, { name: 'Mess 4C' })
   const { joinToken } = await manager.must('POST', `${path}/invite`, {})
-  await nobody.send('GET', `/join/${joinToken}`)
+  await fetch(`${server.url}/join/${joinToken}`).then((page) => page.text())
   await eventually(() => expect(room.changes()).toHaveLength(2))
 
   const lists = ['members', 'snapshot', 'changes', 'audit']
