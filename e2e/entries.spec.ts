@@ -22,7 +22,7 @@ import {
   save,
 } from './support/steps'
 
-test('from the Dashboard a deposit takes three taps and a receipt two, besides the amount', async ({
+test('a deposit starts with nobody chosen, a receipt with its author, and each is confirmed in words', async ({
   page,
 }) => {
   await createHouse(page)

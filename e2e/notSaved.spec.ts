@@ -55,6 +55,7 @@ test('receipts that missed their month wait with the reason, and each moves once
   await cards(page).nth(2).getByRole('button', { name: 'Discard' }).dblclick()
   await expect(cards(page)).toHaveCount(3)
   await button(page, 'Discard for good').click()
+  await expect(cards(page)).toHaveCount(2)
   await button(page, 'Move to April 2025')
     .last()
     .evaluate((move: HTMLElement) => {

@@ -90,16 +90,13 @@ test('a new release waits for a half-typed form, and takes over the outbox', asy
 
   appendFileSync(join(server.web, 'index.html'), '<i id="next-release"></i>')
   await writeServiceWorker(server.web)
-  await page.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange')),
+  await page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        navigator.serviceWorker.oncontrollerchange = () => resolve(null)
+        document.dispatchEvent(new Event('visibilitychange'))
+      }),
   )
-  await expect
-    .poll(() =>
-      page.evaluate(
-        async () => !!(await navigator.serviceWorker.ready).waiting,
-      ),
-    )
-    .toBe(true)
   await expect(field(page, 'Total')).toHaveValue('13')
   await field(page, 'Total').fill('130')
   await save(page)

@@ -22,6 +22,8 @@ export const writeServiceWorker = async (folder) => {
     dontCacheBustURLsMatching: /[.-][\da-f]{32}(@\dx)?\.\w+$/,
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: APP_PATHS,
+    // An open page has its scripts already, and runs on undisturbed.
+    skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,

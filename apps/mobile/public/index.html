@@ -39,9 +39,67 @@
         }
       }
     </style>
+    <style>
+      #launch {
+        position: fixed;
+        inset: 0;
+        z-index: 1;
+        background: var(--ground);
+        color: var(--muted);
+        font:
+          13px/18px system-ui,
+          sans-serif;
+        font-variant-numeric: tabular-nums;
+      }
+      #launch header {
+        padding: 7px 56px;
+        background: var(--card);
+        white-space: nowrap;
+      }
+      #launch section {
+        box-sizing: border-box;
+        width: min(100% - 32px, 608px);
+        min-height: 124px;
+        margin: 16px auto;
+        padding: 16px;
+        border-radius: 14px;
+        background: var(--card);
+        font-weight: 600;
+      }
+      #launch [data-word='house'] {
+        overflow: hidden;
+        color: var(--text);
+        font-size: 17px;
+        font-weight: 600;
+        line-height: 24px;
+        text-overflow: ellipsis;
+      }
+      #launch span {
+        margin-right: 4px;
+        color: var(--tone);
+        font-size: 16px;
+      }
+      #launch [data-word='amount'] {
+        font-size: 34px;
+        font-weight: 700;
+        line-height: 48px;
+      }
+    </style>
   </head>
   <body>
     <noscript>Turn on JavaScript to use this app.</noscript>
+    <div id="launch" aria-busy="true" hidden>
+      <header>
+        <div data-word="house"></div>
+        <div data-word="month"></div>
+      </header>
+      <section>
+        <div data-word="title"></div>
+        <span data-word="amount"></span>
+        <span data-word="standing"></span>
+      </section>
+    </div>
+    <script src="/launch.js"></script>
     <div id="root"></div>
   </body>
 </html>

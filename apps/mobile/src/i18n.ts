@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next's plurals need.
-import 'intl-pluralrules'
 import { english } from '@mess/shared/locales/english'
 import {
   isLanguage,
@@ -7,11 +5,11 @@ import {
   type Language,
 } from '@mess/shared/locales/languages'
 import { numbersIn } from '@mess/shared/locales/numbers'
-import { getLocales } from 'expo-localization'
 import i18next, { type BackendModule, type FormatterModule } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 import { AppState } from 'react-native'
 import {
+  deviceLanguages,
   keepLanguage,
   loadBangla,
   markLanguage,
@@ -40,9 +38,7 @@ let choice = storedChoice()
 export const languageChoice = (): LanguageChoice => choice
 
 const languageOf = (chosen: LanguageChoice): Language =>
-  chosen === 'system'
-    ? preferredLanguage(getLocales().map(({ languageTag }) => languageTag))
-    : chosen
+  chosen === 'system' ? preferredLanguage(deviceLanguages()) : chosen
 
 const isLoaded = (language: string): boolean =>
   i18next.hasResourceBundle(language, 'translation')

@@ -1,10 +1,15 @@
 import { act, render, screen } from '@testing-library/react-native'
 import { Provider } from 'react-redux'
+import { FormatContext, useHouseFormat } from '../src/hooks/useFormat'
 import '../src/i18n'
 import { SpendingPie } from '../src/screens/AnalysisScreen/SpendingPie'
 import { TrendLine } from '../src/screens/AnalysisScreen/TrendLine'
 import { DayBars } from '../src/screens/MemberStatsScreen/DayBars'
 import { store } from '../src/store/store'
+
+const Formatted = ({ children }) => (
+  <FormatContext value={useHouseFormat()}>{children}</FormatContext>
+)
 
 test('the charts draw with the native SVG components', () => {
   const points = [
@@ -13,9 +18,11 @@ test('the charts draw with the native SVG components', () => {
   ]
   render(
     <Provider store={store}>
-      <SpendingPie totals={{ bazar: 300, utilities: 100, specialMeals: 0 }} />
-      <TrendLine points={points} />
-      <DayBars monthId="2027-02" meals={{ '2027-02-01': 2.5 }} />
+      <Formatted>
+        <SpendingPie totals={{ bazar: 300, utilities: 100, specialMeals: 0 }} />
+        <TrendLine points={points} />
+        <DayBars monthId="2027-02" meals={{ '2027-02-01': 2.5 }} />
+      </Formatted>
     </Provider>,
   )
   const layout = { width: 200, height: 100 }

@@ -7,9 +7,7 @@ const firstLunch = async () =>
 beforeEach(async () => {
   await openNewHouse()
   fireEvent.press(screen.getAllByLabelText('Meals')[0])
-  fireEvent(await screen.findByTestId('meal-grid'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 600 } },
-  })
+  await screen.findByTestId('meal-grid')
 })
 
 test("a tapped cell reads as person, meal, date and count, and a screen reader's hold says who set it", async () => {

@@ -48,7 +48,9 @@ test('with notifications denied, the alert has a hint, and goes with its notice'
   expect(screen.getByText(/^Notifications are off/)).toBeOnTheScreen()
 
   await act(async () => play({ notices: [{ ...notice, pinned: false }] }))
-  expect(screen.queryByText('New notice')).toBeNull()
+  await waitFor(() =>
+    expect(screen.queryByText('New notice')).not.toBeOnTheScreen(),
+  )
 })
 
 test('a blank notice is refused, and its author is not alerted to a real one', async () => {

@@ -1,5 +1,6 @@
+import { cached } from '@mess/shared/ledger/cached'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { makeStyles } from '../theme/useTheme'
 import { Text } from './Text'
 
@@ -10,26 +11,28 @@ interface Props {
 
 export const Avatar = ({ name, size = 36 }: Props): ReactElement => {
   const styles = useStyles()
+  const sized = stylesAt(size)
   const [initial = ''] = name.trim()
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.circle,
-        { width: size, height: size, borderRadius: size / 2 },
-      ]}
-    >
+    <View aria-hidden style={[styles.circle, sized.circle]}>
       <Text
         strong
         tone="accentText"
         allowFontScaling={false}
-        style={{ fontSize: size * 0.45, lineHeight: size * 0.7 }}
+        style={sized.initial}
       >
         {initial.toUpperCase()}
       </Text>
     </View>
   )
 }
+
+const stylesAt = cached((size: number) =>
+  StyleSheet.create({
+    circle: { width: size, height: size, borderRadius: size / 2 },
+    initial: { fontSize: size * 0.45, lineHeight: size * 0.7 },
+  }),
+)
 
 const useStyles = makeStyles((colors) => ({
   circle: {

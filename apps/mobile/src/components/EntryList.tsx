@@ -20,6 +20,7 @@ import {
 } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native'
+import useLatestCallback from 'use-latest-callback'
 import { useFormat } from '../hooks/useFormat'
 import { useHouse } from '../hooks/useHouse'
 import { usePendingIds } from '../hooks/usePendingIds'
@@ -95,6 +96,7 @@ export const EntryList = <Item extends MoneyEntry>({
   )
   const days = useMemo(() => groupBy(rows, (row) => row.date), [rows])
   const lookalikes = useMemo(() => lookalikeIds(rows), [rows])
+  const handleOpen = useLatestCallback((id: string) => onOpen(entries[id]))
 
   const renderItem: ListRenderItem<Item> = ({ item }) => {
     const { amount = amountOf(item), icon, details } = describe(item)
@@ -110,6 +112,7 @@ export const EntryList = <Item extends MoneyEntry>({
           >{`${format.day(item.date)} · ${format.money(sumBy(group, amountOf))}`}</Text>
         )}
         <EntryRow
+          id={item.id}
           name={subjectOf(item, names)}
           icon={icon}
           date={item.date}
@@ -117,8 +120,9 @@ export const EntryList = <Item extends MoneyEntry>({
           detail={details.filter(Boolean).join(' · ')}
           pending={pending.has(item.id)}
           lookalike={lookalikes.has(item.id)}
-          position={{ first, last: item === group.at(-1) }}
-          onPress={() => onOpen(item)}
+          first={first}
+          last={item === group.at(-1)}
+          onOpen={handleOpen}
         />
       </>
     )
@@ -130,7 +134,6 @@ export const EntryList = <Item extends MoneyEntry>({
         {...listStyles}
         data={rows}
         renderItem={renderItem}
-        initialNumToRender={14}
         ListHeaderComponent={
           <View style={styles.header}>
             {header}

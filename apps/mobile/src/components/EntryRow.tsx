@@ -1,6 +1,6 @@
 import type { Day } from '@mess/shared/ledger/dates'
 import type { Hundredths } from '@mess/shared/ledger/money'
-import type { ReactElement } from 'react'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useFormat } from '../hooks/useFormat'
@@ -12,6 +12,7 @@ import { shortName } from './shortName'
 import { Text } from './Text'
 
 interface Props {
+  id: string
   name: string
   /** Takes the avatar's place for an entry that is nobody's. */
   icon?: IconName
@@ -21,11 +22,13 @@ interface Props {
   detail: string
   pending: boolean
   lookalike: boolean
-  position: { first: boolean; last: boolean }
-  onPress: () => void
+  first: boolean
+  last: boolean
+  onOpen: (id: string) => void
 }
 
-export const EntryRow = ({
+export const EntryRow = memo(function EntryRow({
+  id,
   name,
   icon,
   date,
@@ -33,9 +36,10 @@ export const EntryRow = ({
   detail,
   pending,
   lookalike,
-  position,
-  onPress,
-}: Props): ReactElement => {
+  first,
+  last,
+  onOpen,
+}: Props) {
   const { t } = useTranslation()
   const format = useFormat()
   return (
@@ -61,11 +65,11 @@ export const EntryRow = ({
           )}
         </View>
       }
-      position={position}
-      onPress={onPress}
+      position={{ first, last }}
+      onPress={() => onOpen(id)}
     />
   )
-}
+})
 
 const styles = StyleSheet.create({
   end: { maxWidth: '50%', alignItems: 'flex-end', gap: 4 },

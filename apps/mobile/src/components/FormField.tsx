@@ -12,14 +12,23 @@ interface Rule {
   safeParse(value: string): { error?: { issues: { message: string }[] } }
 }
 
+export type Check = (
+  text: string,
+) => string | undefined | Promise<string | undefined>
+
 interface FormFieldProps<Values extends FieldValues> extends ComponentProps<
   typeof Field
 > {
   control: Control<Values>
   name: Path<Values>
   /** The shared schema for this input, or a check that returns the cause. */
-  rule: Rule | ((text: string) => string | undefined)
+  rule: Rule | Check
 }
+
+export const checkBy =
+  (rule: Rule): Check =>
+  (text) =>
+    rule.safeParse(text).error?.issues[0]?.message
 
 /** A text field of a form, checked by the same rule as on the server. */
 export const FormField = <Values extends FieldValues>({
@@ -29,10 +38,7 @@ export const FormField = <Values extends FieldValues>({
   ...rest
 }: FormFieldProps<Values>): ReactElement => {
   const problemText = useProblemText()
-  const validate = (text: string): string | undefined =>
-    typeof rule === 'function'
-      ? rule(text)
-      : rule.safeParse(text).error?.issues[0]?.message
+  const validate = typeof rule === 'function' ? rule : checkBy(rule)
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },

@@ -1,10 +1,12 @@
 import Feather from '@expo/vector-icons/Feather'
-import type { ComponentProps, ReactElement } from 'react'
-import { View } from 'react-native'
+import { cached } from '@mess/shared/ledger/cached'
+import { memo } from 'react'
+import { StyleSheet, Text } from 'react-native'
+import { createWatched, useWatched } from '../store/watched'
 import type { Colors } from '../theme/colors'
-import { useColors } from '../theme/useTheme'
+import { useInks } from '../theme/useTheme'
 
-export type IconName = ComponentProps<typeof Feather>['name']
+export type IconName = keyof typeof Feather.glyphMap
 
 interface Props {
   name: IconName
@@ -12,15 +14,37 @@ interface Props {
   tone?: keyof Colors
 }
 
-export const Icon = ({
+const hasFont = createWatched(false)
+// A browser that gives up waiting still draws the font once it arrives.
+const showIcons = (): void => hasFont.set(true)
+Feather.loadFont().then(showIcons, showIcons)
+
+/** One glyph as plain text, which is several times cheaper than the font's own component. */
+export const Icon = memo(function Icon({
   name,
   size = 20,
   tone = 'text',
-}: Props): ReactElement => {
-  const colors = useColors()
+}: Props) {
   return (
-    <View aria-hidden>
-      <Feather name={name} size={size} color={colors[tone]} />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[stylesAt(size).glyph, useInks()[tone]]}
+    >
+      {useWatched(hasFont) &&
+        String.fromCodePoint(Number(Feather.glyphMap[name]))}
+    </Text>
   )
-}
+})
+
+const stylesAt = cached((size: number) =>
+  StyleSheet.create({
+    glyph: {
+      minWidth: size,
+      minHeight: size,
+      fontFamily: Feather.getFontFamily(),
+      fontSize: size,
+      userSelect: 'none',
+    },
+  }),
+)

@@ -1,9 +1,9 @@
-import {
-  BottomSheetModal,
+import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet'
 import {
+  startTransition,
   useCallback,
   useEffect,
   useId,
@@ -24,7 +24,7 @@ import { makeStyles } from '../theme/useTheme'
 import { Button } from './Button'
 import { IconButton } from './IconButton'
 import type { SheetProps } from './Sheet'
-import { SheetContext } from './sheetContext'
+import { SheetContext, type SheetStage } from './sheetContext'
 import { SheetBackground, SheetHandle } from './SheetSurface'
 import { Text } from './Text'
 import { ToastBar } from './ToastBar'
@@ -47,10 +47,7 @@ export const SheetModal = ({
   const { height } = useWindowDimensions()
   const gutter = useGutter()
   const dialog = useDialogFocus()
-  const { modal, asking, keepEditing, close, requestClose } = useSheet(
-    onClose,
-    dirty,
-  )
+  const { asking, keepEditing, close, requestClose } = useSheet(onClose, dirty)
   const [footerHeight, setFooterHeight] = useState(0)
   const topInset = insets.top + 8
   const scroller = useFieldInView(topInset + footerHeight + FIELD_NOTE)
@@ -61,6 +58,12 @@ export const SheetModal = ({
     dispatch(sheetOpened(id))
     return () => void dispatch(sheetClosed(id))
   }, [dispatch, id])
+
+  const [stage, setStage] = useState<SheetStage>('opening')
+  const handleSettled = useCallback(
+    () => startTransition(() => setStage('open')),
+    [],
+  )
 
   const renderBackdrop = useCallback(
     ({ style }: BottomSheetBackdropProps) => (
@@ -75,12 +78,10 @@ export const SheetModal = ({
   )
 
   return (
-    <BottomSheetModal
-      ref={modal}
+    <BottomSheet
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      stackBehavior="push"
       topInset={topInset}
       maxDynamicContentSize={height - topInset}
       enablePanDownToClose={!dirty}
@@ -91,9 +92,10 @@ export const SheetModal = ({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       style={{ marginHorizontal: gutter }}
-      onDismiss={close}
+      onChange={handleSettled}
+      onClose={close}
     >
-      <SheetContext value>
+      <SheetContext value={stage}>
         <View
           ref={dialog}
           role="dialog"
@@ -156,7 +158,7 @@ export const SheetModal = ({
           <ToastBar sheetId={id} />
         </View>
       </SheetContext>
-    </BottomSheetModal>
+    </BottomSheet>
   )
 }
 

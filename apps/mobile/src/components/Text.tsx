@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native'
 import { fontStyle } from '../platform/font'
 import type { Colors } from '../theme/colors'
-import { useColors } from '../theme/useTheme'
+import { useInks } from '../theme/useTheme'
 
 interface Props extends TextProps {
   variant?: 'title' | 'body' | 'heading' | 'figure' | 'hero' | 'caption'
@@ -17,18 +17,16 @@ export const Text = ({
   style,
   ...rest
 }: Props): ReactElement => {
-  const colors = useColors()
   const quiet = variant === 'heading' || variant === 'caption'
-  const color = colors[tone ?? (quiet ? 'muted' : 'text')]
+  const ink = useInks()[tone ?? (quiet ? 'muted' : 'text')]
   return (
     <NativeText
       {...rest}
       style={[
-        fontStyle,
         styles.base,
         styles[variant],
         strong && styles.strong,
-        { color },
+        ink,
         style,
       ]}
     />
@@ -36,7 +34,7 @@ export const Text = ({
 }
 
 const styles = StyleSheet.create({
-  base: { fontVariant: ['tabular-nums'] },
+  base: { ...fontStyle, fontVariant: ['tabular-nums'] },
   title: { fontSize: 17, lineHeight: 24, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 22 },
   heading: { fontSize: 13, lineHeight: 18, fontWeight: '600' },

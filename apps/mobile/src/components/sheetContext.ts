@@ -1,4 +1,7 @@
 import { createContext } from 'react'
 
-/** True inside a Sheet, whose inputs must report their focus to it. */
-export const SheetContext = createContext(false)
+/** While it slides in, a sheet can leave out what is not in view. */
+export type SheetStage = 'opening' | 'open'
+
+/** Null outside a sheet. */
+export const SheetContext = createContext<SheetStage | null>(null)

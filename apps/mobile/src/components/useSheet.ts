@@ -1,16 +1,8 @@
-import type { BottomSheetModal } from '@gorhom/bottom-sheet'
-import {
-  useCallback,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type RefObject,
-} from 'react'
+import { useEffect, useRef, useState } from 'react'
+import useLatestCallback from 'use-latest-callback'
 import { onSystemBack } from './onSystemBack'
 
 interface SheetControls {
-  modal: RefObject<BottomSheetModal | null>
   /** Closing has stopped to ask about what was typed. */
   asking: boolean
   keepEditing(): void
@@ -18,46 +10,26 @@ interface SheetControls {
   requestClose(): void
 }
 
-/** Ties a modal to its owner's lifetime, and reports its closing once. */
+/** The ways out of a sheet, which report its closing once. */
 export const useSheet = (
   onClose: () => void,
   guarded: boolean,
 ): SheetControls => {
-  const modal = useRef<BottomSheetModal>(null)
   const closed = useRef(false)
-  const latest = useRef({ onClose, guarded })
   const [asking, setAsking] = useState(false)
 
-  useLayoutEffect(() => {
-    latest.current = { onClose, guarded }
-  })
-
-  useLayoutEffect(() => {
-    const sheet = modal.current
-    closed.current = false
-    sheet?.present()
-    return () => {
-      closed.current = true
-      // The modal lives in a portal, where it would outlast its owner.
-      sheet?.dismiss({ duration: 1 })
-    }
-  }, [])
-
-  const close = useCallback(() => {
+  const close = useLatestCallback(() => {
     if (closed.current) return
     closed.current = true
-    latest.current.onClose()
-  }, [])
-
-  const requestClose = useCallback(() => {
-    if (latest.current.guarded) setAsking(true)
-    else close()
-  }, [close])
+    onClose()
+  })
+  const requestClose = useLatestCallback(() =>
+    guarded ? setAsking(true) : close(),
+  )
 
   useEffect(() => onSystemBack(requestClose), [requestClose])
 
   return {
-    modal,
     asking: asking && guarded,
     keepEditing: () => setAsking(false),
     close,

@@ -1,3 +1,4 @@
+import { cached } from '@mess/shared/ledger/cached'
 import {
   dayIn,
   dayInZone,
@@ -10,7 +11,7 @@ import type { Hundredths } from '@mess/shared/ledger/money'
 import { partOfDay, timeInZone } from '@mess/shared/locales/clock'
 import { numbersIn } from '@mess/shared/locales/numbers'
 import { getFixedT } from 'i18next'
-import { useMemo } from 'react'
+import { createContext, useContext, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAppSelector } from '../store/store'
 
@@ -32,16 +33,21 @@ export interface Format {
 }
 
 const createFormat = (language: string, currency: string): Format => {
-  const numbers = numbersIn(language)
-  const twoDigits = new Intl.NumberFormat(language, { minimumIntegerDigits: 2 })
-  const decimalMark = numbers.format(0.5).charAt(1)
+  // `Intl` is slow on a phone, so nothing is set up before it is needed, and a
+  // day or a count is formatted once.
+  const count = cached((value: number) => numbersIn(language).format(value))
+  const twoDigits = (value: number): string =>
+    count(value).padStart(2, count(0))
   const symbol = /[A-Za-z]$/.test(currency) ? `${currency}\u00a0` : currency
   const dates = (options: Intl.DateTimeFormatOptions) => {
-    const format = new Intl.DateTimeFormat(language, {
-      ...options,
-      timeZone: 'UTC',
+    let format: Intl.DateTimeFormat | undefined
+    return cached((day: Day) => {
+      format ??= new Intl.DateTimeFormat(language, {
+        ...options,
+        timeZone: 'UTC',
+      })
+      return format.format(noonOf(day))
     })
-    return (day: Day): string => format.format(noonOf(day))
   }
   const monthOfDay = dates({ month: 'long', year: 'numeric' })
   const dateWithYear = dates({
@@ -53,7 +59,7 @@ const createFormat = (language: string, currency: string): Format => {
   const time = (text: string): string => {
     const [hour = 0, minute = 0] = text.split(':').map(Number)
     return t(`clock.${partOfDay(hour)}`, {
-      time: `${numbers.format(hour % 12 || 12)}:${twoDigits.format(minute)}`,
+      time: `${count(hour % 12 || 12)}:${twoDigits(minute)}`,
     })
   }
   const timeAt = (instant: Instant, timeZone: string): string =>
@@ -63,10 +69,13 @@ const createFormat = (language: string, currency: string): Format => {
     money: (amount) => {
       if (amount === null) return '—'
       const hundredths = Math.abs(amount) % 100
-      const units = numbers.format((Math.abs(amount) - hundredths) / 100)
-      return `${amount < 0 ? '−' : ''}${symbol}${units}${decimalMark}${twoDigits.format(hundredths)}`
+      const units = numbersIn(language).format(
+        (Math.abs(amount) - hundredths) / 100,
+      )
+      const decimalMark = count(0.5).charAt(1)
+      return `${amount < 0 ? '−' : ''}${symbol}${units}${decimalMark}${twoDigits(hundredths)}`
     },
-    count: (count) => numbers.format(count),
+    count,
     day: dates({ weekday: 'short', day: 'numeric', month: 'short' }),
     // Bangla's short Thursday is too long for a seventh of a small phone.
     weekday: dates({ weekday: language === 'bn' ? 'narrow' : 'short' }),
@@ -81,18 +90,15 @@ const createFormat = (language: string, currency: string): Format => {
   }
 }
 
-/** Formatters are slow to make on a phone, so every screen shares them. */
-const formats = new Map<string, Format>()
-
-export const useFormat = (): Format => {
+/** The format of the reader's language and the open house's currency. */
+export const useHouseFormat = (): Format => {
   const { language } = useTranslation().i18n
   const currency = useAppSelector(
     (state) => state.sync.books?.house.currency ?? '',
   )
-  return useMemo(() => {
-    const key = `${language} ${currency}`
-    const format = formats.get(key) ?? createFormat(language, currency)
-    formats.set(key, format)
-    return format
-  }, [language, currency])
+  return useMemo(() => createFormat(language, currency), [language, currency])
 }
+
+export const FormatContext = createContext<Format | null>(null)
+
+export const useFormat = (): Format => useContext(FormatContext) as Format

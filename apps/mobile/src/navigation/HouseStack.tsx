@@ -8,32 +8,46 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '../components/IconButton'
+import { useGlimpse } from '../hooks/useGlimpse'
 import { fontStyle } from '../platform/font'
 import { resetAddress, screenAddresses } from '../platform/history'
+import { AnalysisScreen } from '../screens/AnalysisScreen'
+import { BalancesScreen } from '../screens/BalancesScreen'
+import { BazarPlanScreen } from '../screens/BazarPlanScreen'
+import { HistoryScreen } from '../screens/HistoryScreen'
+import { MemberStatsScreen } from '../screens/MemberStatsScreen'
+import { MonthSwitchScreen } from '../screens/MonthSwitchScreen'
+import { NoticesScreen } from '../screens/NoticesScreen'
+import { NotSavedScreen } from '../screens/NotSavedScreen'
+import { PeopleScreen } from '../screens/PeopleScreen'
+import { PremiumScreen } from '../screens/PremiumScreen'
+import { ReportScreen } from '../screens/ReportScreen'
+import { SettingsScreen } from '../screens/SettingsScreen'
+import { StatementScreen } from '../screens/StatementScreen'
 import { useColors, useScheme } from '../theme/useTheme'
 import { guardScreen } from './guardScreen'
 import { HouseAlerts } from './HouseAlerts'
-import { laterScreen } from './laterScreen'
 import type { HouseRoutes } from './routes'
 import { SyncBadge } from './SyncBadge'
 import { Tabs } from './Tabs'
 
 const Stack = createNativeStackNavigator<HouseRoutes>()
 
+/** Each behind a function, so that its module runs when it is first opened. */
 const SCREENS = [
-  ['Balances', laterScreen('BalancesScreen')],
-  ['Statement', laterScreen('StatementScreen')],
-  ['People', laterScreen('PeopleScreen')],
-  ['History', laterScreen('HistoryScreen')],
-  ['MonthSwitch', laterScreen('MonthSwitchScreen')],
-  ['NotSaved', laterScreen('NotSavedScreen')],
-  ['Settings', laterScreen('SettingsScreen')],
-  ['MemberStats', laterScreen('MemberStatsScreen')],
-  ['Analysis', laterScreen('AnalysisScreen')],
-  ['Report', laterScreen('ReportScreen')],
-  ['Premium', laterScreen('PremiumScreen')],
-  ['Notices', laterScreen('NoticesScreen')],
-  ['BazarPlan', laterScreen('BazarPlanScreen')],
+  ['Balances', () => BalancesScreen],
+  ['Statement', () => StatementScreen],
+  ['People', () => PeopleScreen],
+  ['History', () => HistoryScreen],
+  ['MonthSwitch', () => MonthSwitchScreen],
+  ['NotSaved', () => NotSavedScreen],
+  ['Settings', () => SettingsScreen],
+  ['MemberStats', () => MemberStatsScreen],
+  ['Analysis', () => AnalysisScreen],
+  ['Report', () => ReportScreen],
+  ['Premium', () => PremiumScreen],
+  ['Notices', () => NoticesScreen],
+  ['BazarPlan', () => BazarPlanScreen],
 ] as const
 
 const useNavigationTheme = (): Theme => {
@@ -56,6 +70,7 @@ export const HouseStack = (): ReactElement => {
   const { t } = useTranslation()
   // Before the container reads the address: a house opens on its Dashboard.
   useState(resetAddress)
+  useGlimpse()
   return (
     <NavigationContainer
       linking={screenAddresses}
@@ -86,11 +101,11 @@ export const HouseStack = (): ReactElement => {
           component={Tabs}
           options={{ headerShown: false, title: t('dashboard.tabs.Dashboard') }}
         />
-        {SCREENS.map(([name, component]) => (
+        {SCREENS.map(([name, getComponent]) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={{ title: t(`dashboard.titles.${name}`) }}
           />
         ))}

@@ -3,14 +3,17 @@ import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { ToastBar } from '../components/ToastBar'
 import { useJoinLinks } from '../hooks/useJoinLinks'
+import { LaterPartsFetcher } from '../later/LaterPartsFetcher'
+import { holdUp, laterParts } from '../later/load'
 import { OtherServerScreen } from '../screens/OtherServerScreen'
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen'
 import { SignInScreen } from '../screens/SignInScreen'
 import { useAppSelector } from '../store/store'
+import { useWatched } from '../store/watched'
 import { makeStyles, useScheme } from '../theme/useTheme'
-import { SignedIn } from './SignedIn'
 
-const CurrentScreen = (): ReactElement => {
+const CurrentScreen = (): ReactElement | null => {
+  const parts = useWatched(laterParts)
   const token = useAppSelector((state) => state.account.session?.token)
   const resetToken = useAppSelector((state) => state.account.resetToken)
   const foreignLink = useAppSelector((state) => state.account.foreignLink)
@@ -28,23 +31,25 @@ const CurrentScreen = (): ReactElement => {
   }
   if (!token)
     return <SignInScreen firstMode={needsLink ? 'forgot' : undefined} />
-  return foreignLink ? (
-    <OtherServerScreen link={foreignLink} />
-  ) : (
-    <SignedIn key={token} />
-  )
+  if (foreignLink) return <OtherServerScreen link={foreignLink} />
+  return parts && <parts.SignedIn key={token} />
 }
 
 export const Root = (): ReactElement => {
   const styles = useStyles()
   const scheme = useScheme()
   const isRestored = useAppSelector((state) => state.account.isRestored)
-  const isLinkRead = useJoinLinks()
+  const isReady = useJoinLinks() && isRestored
+  const isSignedIn = useAppSelector((state) => state.account.session !== null)
+  const parts = useWatched(laterParts)
+  const hasFailed = useWatched(holdUp) === 'failed'
   return (
     <View style={styles.root}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      {isRestored && isLinkRead && <CurrentScreen />}
+      {(isReady || hasFailed) && <LaterPartsFetcher />}
+      {isReady && <CurrentScreen />}
       <ToastBar />
+      {isSignedIn && parts && <parts.SheetHost />}
     </View>
   )
 }

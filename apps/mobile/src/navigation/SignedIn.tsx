@@ -6,13 +6,11 @@ import { Page } from '../components/Page'
 import { Skeleton } from '../components/Skeleton'
 import { selectMe } from '../hooks/useHouse'
 import { useWakeUps } from '../hooks/useWakeUps'
+import { HousePickerScreen } from '../screens/HousePickerScreen'
 import { connection, openHouse } from '../store/connection'
 import { useAppDispatch, useAppSelector } from '../store/store'
 import { toastSet } from '../store/ui'
 import { HouseStack } from './HouseStack'
-import { laterScreen } from './laterScreen'
-
-const HousePickerScreen = laterScreen('HousePickerScreen')
 
 /** The House Picker until a house is chosen, and then that house. */
 export const SignedIn = (): ReactElement => {

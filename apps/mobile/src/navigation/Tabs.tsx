@@ -6,10 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '../components/Icon'
 import { outOfReach } from '../platform/focus'
 import { fontStyle } from '../platform/font'
+import { BazarScreen } from '../screens/BazarScreen'
 import { DashboardScreen } from '../screens/DashboardScreen'
+import { MealGridScreen } from '../screens/MealGridScreen'
+import { MoneyScreen } from '../screens/MoneyScreen'
 import { useColors } from '../theme/useTheme'
 import { guardScreen } from './guardScreen'
-import { laterScreen } from './laterScreen'
 import type { TabRoutes } from './routes'
 import { TabHeader } from './TabHeader'
 import { WhileChosen } from './WhileChosen'
@@ -19,10 +21,10 @@ const Tab = createBottomTabNavigator<TabRoutes>()
 const TAB_BAR_HEIGHT = 56
 
 const TABS = [
-  ['Dashboard', DashboardScreen, 'home'],
-  ['Meals', laterScreen('MealGridScreen'), 'grid'],
-  ['Bazar', laterScreen('BazarScreen'), 'shopping-bag'],
-  ['Money', laterScreen('MoneyScreen'), 'credit-card'],
+  ['Dashboard', () => DashboardScreen, 'home'],
+  ['Meals', () => MealGridScreen, 'grid'],
+  ['Bazar', () => BazarScreen, 'shopping-bag'],
+  ['Money', () => MoneyScreen, 'credit-card'],
 ] as const
 
 const isChosen = ({ routes, index }: NavigationState, key: string): boolean =>
@@ -43,11 +45,11 @@ export const Tabs = (): ReactElement => {
         tabBarLabelStyle: { ...fontStyle, fontSize: 11, fontWeight: '600' },
       }}
     >
-      {TABS.map(([name, component, icon]) => (
+      {TABS.map(([name, getComponent, icon]) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={({ navigation, route }) => ({
             sceneStyle:
               !isChosen(navigation.getState(), route.key) && outOfReach,

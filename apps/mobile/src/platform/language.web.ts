@@ -4,6 +4,8 @@ import type { ReadCallback } from 'i18next'
 
 const KEY = 'language'
 
+export const deviceLanguages = (): readonly string[] => navigator.languages
+
 export const readLanguage = (): string | null => localStorage.getItem(KEY)
 
 export const keepLanguage = (choice: string): void =>

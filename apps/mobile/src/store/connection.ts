@@ -2,11 +2,12 @@ import { logOut } from '@mess/shared/api/accounts'
 import { createClient, type Client } from '@mess/shared/api/client'
 import type { Session } from '@mess/shared/api/protocol'
 import { Refusal } from '@mess/shared/commands/refusal'
-import { IDLE_STATE, SyncEngine } from '@mess/shared/sync/engine'
+import type { SyncEngine } from '@mess/shared/sync/engine'
 import { createQueue, ownerPrefix } from '@mess/shared/sync/shelf'
+import { IDLE_STATE } from '@mess/shared/sync/state'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { t } from 'i18next'
-import { phonePorts } from '../platform/ports'
+import { needLaterParts } from '../later/load'
 import { canChooseServer, defaultServer } from '../platform/server'
 import { onOtherTabWrite } from '../platform/tabs'
 import { accountChanged } from './account'
@@ -66,6 +67,7 @@ const disconnect = async (
 }
 
 const connect = async (server: string, session: Session): Promise<void> => {
+  const { SyncEngine, phonePorts } = await needLaterParts()
   const client = createClient({
     server,
     token: session.token,

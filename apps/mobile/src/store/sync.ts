@@ -1,7 +1,15 @@
-import { IDLE_STATE, type SyncState } from '@mess/shared/sync/engine'
-import { createAction, type UnknownAction } from '@reduxjs/toolkit'
+import { IDLE_STATE, type SyncState } from '@mess/shared/sync/state'
+import {
+  createAction,
+  prepareAutoBatched,
+  type UnknownAction,
+} from '@reduxjs/toolkit'
 
-export const synced = createAction<SyncState>('sync/synced')
+/** Screens hear of it once a frame, however many steps a write or a catch-up takes. */
+export const synced = createAction(
+  'sync/synced',
+  prepareAutoBatched<SyncState>(),
+)
 
 /** Not a slice: the books are immutable already, and Immer would walk every cell. */
 export const syncReducer = (

@@ -1,5 +1,9 @@
 import type { MonthId } from '@mess/shared/ledger/dates'
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import {
+  createSlice,
+  prepareAutoBatched,
+  type PayloadAction,
+} from '@reduxjs/toolkit'
 
 export type ThemeChoice = 'system' | 'light' | 'dark'
 
@@ -37,9 +41,13 @@ export const ui = createSlice({
     monthViewed: (state, { payload }: PayloadAction<MonthId | null>) => {
       state.monthId = payload
     },
-    toastSet: (state, { payload }: PayloadAction<Toast | null>) => {
-      state.toast = payload
-      state.toastSheetId = state.sheetIds.at(-1) ?? null
+    // Drawn in the same frame as the change that it tells of.
+    toastSet: {
+      prepare: prepareAutoBatched<Toast | null>(),
+      reducer: (state, { payload }: PayloadAction<Toast | null>) => {
+        state.toast = payload
+        state.toastSheetId = state.sheetIds.at(-1) ?? null
+      },
     },
     sheetOpened: (state, { payload }: PayloadAction<string>) => {
       state.sheetIds.push(payload)

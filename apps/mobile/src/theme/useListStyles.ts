@@ -6,7 +6,10 @@ import { makeStyles } from './useTheme'
 type ListStyles = Record<
   'style' | 'contentContainerStyle' | 'ListHeaderComponentStyle',
   StyleProp<ViewStyle>
->
+> & { windowSize: number }
+
+/** How many screens of rows a list keeps drawn. The default is 21. */
+const WINDOW_SIZE = 5
 
 /** The props that lay out what scrolls on a screen: `Screen`, or a FlatList in its place. */
 export const useListStyles = (): ListStyles => {
@@ -19,6 +22,7 @@ export const useListStyles = (): ListStyles => {
       { paddingBottom: bottom + FAB_CLEARANCE },
     ],
     ListHeaderComponentStyle: styles.header,
+    windowSize: WINDOW_SIZE,
   }
 }
 

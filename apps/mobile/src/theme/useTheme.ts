@@ -1,19 +1,14 @@
 import { createContext, useContext } from 'react'
-import { StyleSheet, useColorScheme } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { dark, light, type Colors } from './colors'
 
 type Scheme = 'light' | 'dark'
 
 const palettes = { light, dark }
 
-export const ThemeContext = createContext<Scheme | 'system'>('system')
+export const SchemeContext = createContext<Scheme>('light')
 
-export const useScheme = (): Scheme => {
-  const chosen = useContext(ThemeContext)
-  const system = useColorScheme()
-  if (chosen !== 'system') return chosen
-  return system === 'dark' ? 'dark' : 'light'
-}
+export const useScheme = (): Scheme => useContext(SchemeContext)
 
 export const useColors = (): Colors => palettes[useScheme()]
 
@@ -28,3 +23,11 @@ export const makeStyles = <T extends StyleSheet.NamedStyles<T>>(
     return stylesFor(useScheme())
   }
 }
+
+/** Each colour as a text's style. One that is made ahead costs less to draw. */
+export const useInks = makeStyles(
+  (colors) =>
+    Object.fromEntries(
+      Object.entries(colors).map(([tone, color]) => [tone, { color }]),
+    ) as Record<keyof Colors, { color: string }>,
+)

@@ -1,4 +1,4 @@
-import { ledgerOf, type Books } from './books'
+import { ledgerOf, memoised, type Books, type ById, type Ledger } from './books'
 import { daysOf, monthOf, shiftMonth, type Day, type MonthId } from './dates'
 import {
   cellAt,
@@ -11,7 +11,14 @@ import {
 import { sumBy } from './money'
 import { takesEntries, todayIn } from './months'
 import { inJoiningOrder } from './roster'
-import { SLOTS, type House, type Member, type Pattern, type Slot } from './rows'
+import {
+  SLOTS,
+  type House,
+  type MealCell,
+  type Member,
+  type Pattern,
+  type Slot,
+} from './rows'
 
 /**
  * Whether a member lived in the house on a day. Those who arrive in the month
@@ -48,20 +55,38 @@ export const usualFill = (
     }),
   )
 
-/** The meals put down for a day, by meal: the cook's headcount. */
-export const headcountOn = (books: Books, date: Day): Pattern => {
-  const memberIds = Object.keys(ledgerOf(books, monthOf(date)).meals)
-  const total = (slot: keyof Pattern): number =>
-    sumBy(
-      memberIds,
-      (id) => cellAt(books, { memberId: id, date, slot })?.count ?? 0,
-    )
-  return {
-    breakfast: total('breakfast'),
-    lunch: total('lunch'),
-    dinner: total('dinner'),
+const countsByDay = memoised((cells: ById<MealCell>) => {
+  const days: Record<Day, Partial<Pattern>> = {}
+  for (const { date, slot, count } of Object.values(cells)) {
+    if (count) (days[date] ??= {})[slot] = count
   }
+  return days
+})
+
+const everyonesCounts = memoised((meals: Ledger['meals']) =>
+  Object.values(meals).map(countsByDay),
+)
+
+const sumOn = (
+  books: Books,
+  date: Day,
+  valueOf: (count: number) => number,
+): Pattern => {
+  const everyone = everyonesCounts(ledgerOf(books, monthOf(date)).meals)
+  const sums = { breakfast: 0, lunch: 0, dinner: 0 }
+  for (const { [date]: counts } of everyone) {
+    for (const slot of SLOTS) sums[slot] += valueOf(counts?.[slot] ?? 0)
+  }
+  return sums
 }
+
+/** The meals put down for a day, by meal: what the cook makes. */
+export const headcountOn = (books: Books, date: Day): Pattern =>
+  sumOn(books, date, Number)
+
+/** How many members those are for, since a half meal is still a whole plate. */
+export const eatersOn = (books: Books, date: Day): Pattern =>
+  sumOn(books, date, Math.sign)
 
 /**
  * The past days of a month that look forgotten: most of those who usually eat

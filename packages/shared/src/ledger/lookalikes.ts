@@ -1,4 +1,4 @@
-import { groupBy } from './books'
+import { groupBy, memoised } from './books'
 import { amountOf, type MoneyEntry, type MoneyFields } from './moneyEntries'
 
 const partyOf = (entry: MoneyFields): string => {
@@ -8,8 +8,10 @@ const partyOf = (entry: MoneyFields): string => {
 }
 
 /** Equal for two entries that may be one payment, recorded twice. */
-const likenessOf = (entry: MoneyFields): string =>
-  `${entry.date} ${amountOf(entry)} ${partyOf(entry)}`
+const likenessOf = memoised(
+  (entry: MoneyFields): string =>
+    `${entry.date} ${amountOf(entry)} ${partyOf(entry)}`,
+)
 
 /** The entry of `entries` that a new one would seem to repeat. */
 export const twinOf = (
@@ -35,6 +37,7 @@ export const repeatId = (twin: MoneyEntry, freshId: string): string =>
 export const lookalikeIds = (entries: readonly MoneyEntry[]): Set<string> =>
   new Set(
     [...groupBy(entries, likenessOf).values()]
+      .filter((group) => group.length > 1)
       .map((group) => group.map(({ id }) => id))
       .filter((ids) => new Set(ids.map(stemOf)).size > 1)
       .flat(),

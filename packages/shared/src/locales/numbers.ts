@@ -1,8 +1,6 @@
-const formats = new Map<string, Intl.NumberFormat>()
+import { cached } from '../ledger/cached'
 
 /** A language's digits and grouping. Slow to make on a phone, so made once. */
-export const numbersIn = (language: string): Intl.NumberFormat => {
-  const format = formats.get(language) ?? new Intl.NumberFormat(language)
-  formats.set(language, format)
-  return format
-}
+export const numbersIn = cached(
+  (language: string) => new Intl.NumberFormat(language),
+)

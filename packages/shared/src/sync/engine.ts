@@ -2,41 +2,18 @@ import type { Client } from '../api/client'
 import type { ServerMessage, Session } from '../api/protocol'
 import type { Call } from '../commands/define'
 import { Refusal } from '../commands/refusal'
-import type { Books } from '../ledger/books'
 import type { Instant, MonthId } from '../ledger/dates'
 import { Author, type Made } from './author'
 import { cacheShelf } from './cache'
 import type { Dropped } from './dropped'
-import { HouseSync, type HouseStatus, type Surroundings } from './houseSync'
+import { HouseSync, type Surroundings } from './houseSync'
 import { Live } from './live'
 import { Losses } from './losses'
 import { Outbox, dependantsOf, type OutboxEntry } from './outbox'
 import type { Ports } from './ports'
 import { ServerClock } from './serverClock'
 import { ownerPrefix } from './shelf'
-
-export interface SyncState {
-  houseId: string | null
-  status: HouseStatus
-  /** The open house: confirmed rows with the outbox replayed. */
-  books: Books | null
-  online: boolean
-  /** Of all the user's houses, in order. */
-  pending: readonly OutboxEntry[]
-  notSaved: readonly OutboxEntry[]
-  /** What a restored backup dropped from the open house, until it is dismissed. */
-  dropped: Dropped | null
-}
-
-export const IDLE_STATE: SyncState = {
-  houseId: null,
-  status: 'loading',
-  books: null,
-  online: true,
-  pending: [],
-  notSaved: [],
-  dropped: null,
-}
+import { IDLE_STATE, type SyncState } from './state'
 
 export interface SyncOptions {
   server: string

@@ -12,15 +12,17 @@ import { Stat } from '../../components/Stat'
 import { useFormat } from '../../hooks/useFormat'
 import { useHasPainted } from '../../hooks/useHasPainted'
 import { useHouse } from '../../hooks/useHouse'
-import { laterSheet } from '../../navigation/laterSheet'
 import { useHouseNavigation } from '../../navigation/routes'
 import { useAppDispatch } from '../../store/store'
 import { monthViewed } from '../../store/ui'
 import { BazarToday } from '../BazarPlanScreen/BazarToday'
+import { ReceiptSheet } from '../BazarScreen/ReceiptSheet'
 import { ClaimPrompt } from '../Housemates/ClaimPrompt'
 import { PendingRequests } from '../Housemates/PendingRequests'
+import { DepositSheet } from '../MoneyScreen/DepositSheet'
 import { NoticeBanner } from '../NoticesScreen/NoticeBanner'
 import { PremiumOffer } from '../PremiumScreen/PremiumOffer'
+import { TodaySheet } from '../TodaySheet'
 import { MissedDays } from '../TodaySheet/MissedDays'
 import { MyMeals } from '../TodaySheet/MyMeals'
 import { Alerts } from './Alerts'
@@ -30,10 +32,6 @@ import { HouseLinks } from './HouseLinks'
 import { MyBalance } from './MyBalance'
 import { QuickAction } from './QuickAction'
 import { useStyles } from './styles'
-
-const ReceiptSheet = laterSheet('ReceiptSheet')
-const DepositSheet = laterSheet('DepositSheet')
-const TodaySheet = laterSheet('TodaySheet')
 
 export const DashboardScreen = (): ReactElement => {
   const { t } = useTranslation()

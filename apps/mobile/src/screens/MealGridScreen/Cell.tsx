@@ -1,4 +1,3 @@
-import type { CellAddress } from '@mess/shared/ledger/meals'
 import { memo, useRef } from 'react'
 import {
   Pressable,
@@ -6,42 +5,23 @@ import {
   type AccessibilityActionEvent,
   type GestureResponderEvent,
 } from 'react-native'
+import { useColors } from '../../theme/useTheme'
 import { Label } from './Label'
 import { useStyles } from './styles'
-
-export interface CellActions {
-  onTap(at: CellAddress): void
-  onHold(at: CellAddress): void
-}
-
-interface CellProps extends CellAddress, CellActions {
-  label: string
-  /** What a screen reader calls the long press. */
-  holdLabel: string
-  count: number | null
-  text: string
-  isLocked: boolean
-  isClosed: boolean
-  /** Set while the server has yet to take the count. */
-  pendingText?: string
-}
-
-const HOLD_MS = 400
+import { HOLD_MS, paintOf, type CellProps } from './tiles'
 
 export const Cell = memo(function Cell({
   label,
   holdLabel,
-  count,
   text,
-  isLocked,
-  isClosed,
+  tile,
   pendingText,
   onTap,
   onHold,
   ...at
 }: CellProps) {
   const styles = useStyles()
-  const eatenTone = isClosed ? 'text' : 'accentText'
+  const colors = useColors()
   const wasHeld = useRef(false)
   const handleHold = (): void => {
     wasHeld.current = true
@@ -73,14 +53,12 @@ export const Cell = memo(function Cell({
         <View
           style={[
             styles.tile,
-            isLocked && styles.tileLocked,
-            count === 0 && !isClosed && styles.tileZero,
-            !!count && (isClosed ? styles.tileZero : styles.tileEaten),
+            paintOf(tile, colors),
             pressed && styles.tilePressed,
           ]}
         >
-          {count !== null && (
-            <Label strong tone={count ? eatenTone : 'muted'}>
+          {text !== null && (
+            <Label strong tone={tile.tone}>
               {text}
             </Label>
           )}

@@ -4,9 +4,10 @@ import { cellId } from '@mess/shared/ledger/meals'
 import { SLOTS, type MealCell } from '@mess/shared/ledger/rows'
 import { memo } from 'react'
 import { View } from 'react-native'
-import { Cell, type CellActions } from './Cell'
+import { Cell } from './Cell'
 import { DAY_WIDTH } from './layout'
 import { useStyles } from './styles'
+import { tileFor, type CellActions } from './tiles'
 import type { CellWords } from './useCellWords'
 import type { IsLocked } from './useLocks'
 
@@ -30,7 +31,8 @@ export const DayCells = memo(function DayCells({
   pendingIds,
   words,
   isLocked,
-  ...shared
+  isClosed,
+  ...actions
 }: MemberCells & { date: Day }) {
   const styles = useStyles()
   return (
@@ -45,12 +47,11 @@ export const DayCells = memo(function DayCells({
           <Cell
             key={slot}
             {...at}
-            {...shared}
+            {...actions}
             label={words.label(name, at, text)}
             holdLabel={words.hold}
-            isLocked={isLocked(at)}
-            count={count}
-            text={text}
+            tile={tileFor(count, isLocked(at), isClosed)}
+            text={count === null ? null : text}
             pendingText={isPending ? words.pending : undefined}
           />
         )

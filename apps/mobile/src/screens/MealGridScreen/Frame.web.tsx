@@ -7,6 +7,8 @@ import {
   type ReactElement,
   type UIEvent,
 } from 'react'
+import { View, type ViewStyle } from 'react-native'
+import { fontStyle } from '../../platform/font'
 import { handleGridKey } from './gridKeys'
 import { END_ROOM, HEADER_HEIGHT, NAME_WIDTH, type FrameProps } from './layout'
 
@@ -17,13 +19,13 @@ const css = {
     overflow: 'auto',
     overscrollBehavior: 'none',
     userSelect: 'none',
+    willChange: 'scroll-position',
     // A cell that takes the focus scrolls clear of the frozen parts.
     scrollPadding: `${HEADER_HEIGHT}px 0 ${END_ROOM}px ${NAME_WIDTH}px`,
   },
   corner: { position: 'sticky', top: 0, left: 0, zIndex: 3 },
   dates: { position: 'sticky', top: 0, zIndex: 2 },
   names: { position: 'sticky', left: 0, zIndex: 1 },
-  body: { position: 'relative', zIndex: 0 },
 } satisfies Record<string, CSSProperties>
 
 /** One scroller with sticky edges, which the browser moves in the same frame. */
@@ -80,7 +82,7 @@ export const Frame = ({
         <div style={css.corner}>{corner}</div>
         <div style={css.dates}>{dates}</div>
         <div style={css.names}>{names}</div>
-        <div style={css.body}>{children}</div>
+        <View style={fontStyle as ViewStyle}>{children}</View>
       </div>
     </div>
   )

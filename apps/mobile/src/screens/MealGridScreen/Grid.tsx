@@ -5,21 +5,13 @@ import { totalOfCells } from '@mess/shared/ledger/meals'
 import { sumBy } from '@mess/shared/ledger/money'
 import type { MealCell } from '@mess/shared/ledger/rows'
 import { specialLabels } from '@mess/shared/ledger/specialDays'
-import {
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-} from 'react'
+import { useEffect, useMemo, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { usePendingIds } from '../../hooks/usePendingIds'
-import { cached } from './cached'
-import type { CellActions } from './Cell'
 import { DayHeader } from './DayHeader'
 import { Frame } from './Frame'
 import { HomePill } from './HomePill'
@@ -29,13 +21,13 @@ import { MonthTotal } from './MonthTotal'
 import { NameCell } from './NameCell'
 import { SpecialName, SpecialRow } from './SpecialRow'
 import { useStyles } from './styles'
+import type { CellActions } from './tiles'
 import { useCellWords } from './useCellWords'
 import type { IsLocked } from './useLocks'
 import { useMemberIds } from './useMemberIds'
-import { useViewport, type Size } from './useViewport'
+import { useViewport } from './useViewport'
 
 interface GridProps extends CellActions {
-  size: Size
   query: string
   isLocked: IsLocked
   onOpenDay?(date: Day): void
@@ -47,7 +39,6 @@ const hasPending = (cells: ById<MealCell>, ids: ReadonlySet<string>): boolean =>
   ids.size > 0 && Object.values(cells).some((cell) => ids.has(cell.commandId))
 
 export const Grid = ({
-  size,
   query,
   onOpenDay,
   ...actions
@@ -64,7 +55,7 @@ export const Grid = ({
   useEffect(() => void scroller.current?.toTop(), [query])
 
   const month = useMemo(() => daysOf(monthId), [monthId])
-  const viewport = useViewport(size, month.length, month.indexOf(entryDay))
+  const viewport = useViewport(month.length, month.indexOf(entryDay))
   const { from, to } = viewport.days
   const days = useMemo(() => month.slice(from, to), [month, from, to])
 
@@ -81,12 +72,6 @@ export const Grid = ({
       name: names[id] ?? '',
       cells: meals[id] ?? NO_CELLS,
     }))
-  // The days' totals take every member's cells, so a tap is painted before them.
-  const counted = useDeferredValue(books)
-  const headcount = useMemo(
-    () => cached((date: Day) => headcountOn(counted, date)),
-    [counted],
-  )
   const dates = useMemo(
     () =>
       days.map((date) => (
@@ -96,10 +81,10 @@ export const Grid = ({
           isToday={date === today}
           isSpecial={date in specials}
           onOpen={onOpenDay}
-          {...headcount(date)}
+          {...headcountOn(books, date)}
         />
       )),
-    [headcount, days, today, specials, onOpenDay],
+    [books, days, today, specials, onOpenDay],
   )
 
   return (

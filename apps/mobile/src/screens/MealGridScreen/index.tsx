@@ -1,7 +1,7 @@
 import type { CellAddress } from '@mess/shared/ledger/meals'
 import type { Day } from '@mess/shared/ledger/dates'
 import { useCallback, useState, type ReactElement } from 'react'
-import { View, type LayoutChangeEvent } from 'react-native'
+import { View } from 'react-native'
 import { useHouse } from '../../hooks/useHouse'
 import { TodaySheet } from '../TodaySheet'
 import { CellSheet } from './CellSheet'
@@ -10,7 +10,6 @@ import { useStyles } from './styles'
 import { Toolbar } from './Toolbar'
 import { useCellWriter } from './useCellWriter'
 import { useLocks } from './useLocks'
-import type { Size } from './useViewport'
 
 export const MealGridScreen = (): ReactElement => {
   const styles = useStyles()
@@ -18,7 +17,6 @@ export const MealGridScreen = (): ReactElement => {
   const { house, entryDay, isClosed } = view
   const isLocked = useLocks(view)
   const { cycle } = useCellWriter()
-  const [size, setSize] = useState<Size | null>(null)
   const [held, setHeld] = useState<CellAddress | null>(null)
   const [openDay, setOpenDay] = useState<Day | null>(null)
   const [query, setQuery] = useState<string | null>(null)
@@ -27,27 +25,20 @@ export const MealGridScreen = (): ReactElement => {
     (at: CellAddress) => (isLocked(at) ? setHeld(at) : cycle(at)),
     [isLocked, cycle],
   )
-  const handleLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
-    // A hidden tab measures as nothing on the web.
-    if (nativeEvent.layout.width > 0) setSize(nativeEvent.layout)
-  }
 
   return (
     <View style={styles.screen}>
       <Toolbar isClosed={isClosed} query={query} onQuery={setQuery} />
-      <View testID="meal-grid" style={styles.grid} onLayout={handleLayout}>
-        {size && (
-          // A new house or a new day opens on today again.
-          <Grid
-            key={`${house.id}/${entryDay}`}
-            size={size}
-            query={query ?? ''}
-            isLocked={isLocked}
-            onOpenDay={isClosed ? undefined : setOpenDay}
-            onTap={handleTap}
-            onHold={setHeld}
-          />
-        )}
+      <View testID="meal-grid" style={styles.grid}>
+        {/* A new house or a new day opens on today again. */}
+        <Grid
+          key={`${house.id}/${entryDay}`}
+          query={query ?? ''}
+          isLocked={isLocked}
+          onOpenDay={isClosed ? undefined : setOpenDay}
+          onTap={handleTap}
+          onHold={setHeld}
+        />
       </View>
       {held && <CellSheet at={held} onClose={() => setHeld(null)} />}
       {openDay && (

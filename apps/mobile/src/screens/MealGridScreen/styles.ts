@@ -108,13 +108,7 @@ export const useStyles = makeStyles((colors) => {
       justifyContent: 'center',
       borderRadius: 10,
       borderWidth: 1,
-      borderColor: colors.separator,
-    },
-    tileLocked: { borderColor: 'transparent' },
-    tileZero: { borderColor: colors.fill, backgroundColor: colors.fill },
-    tileEaten: {
-      borderColor: colors.accentTint,
-      backgroundColor: colors.accentTint,
+      borderColor: 'transparent',
     },
     tilePressed: { borderColor: colors.accent, opacity: 0.7 },
     pendingDot: {

@@ -1,10 +1,10 @@
+import { cached } from '@mess/shared/ledger/cached'
 import type { Day } from '@mess/shared/ledger/dates'
 import type { CellAddress } from '@mess/shared/ledger/meals'
 import type { Slot } from '@mess/shared/ledger/rows'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../hooks/useFormat'
-import { cached } from './cached'
 
 export interface CellWords {
   count(count: number | null): string

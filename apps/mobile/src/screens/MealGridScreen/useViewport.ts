@@ -1,5 +1,5 @@
 import { useCallback, useDeferredValue, useState } from 'react'
-import type { LayoutRectangle } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import { useHasPainted } from '../../hooks/useHasPainted'
 import {
   DAY_WIDTH,
@@ -8,8 +8,6 @@ import {
   ROW_HEIGHT,
   type FrameProps,
 } from './layout'
-
-export type Size = Pick<LayoutRectangle, 'width' | 'height'>
 
 /** Indexes from `from` up to, but without, `to`. */
 interface Span {
@@ -27,6 +25,8 @@ interface Viewport {
   onScroll: FrameProps['onScroll']
 }
 
+/** The least that the header, the toolbar and the tabs take of the window. */
+const SURROUNDS = 156
 const SPARE_DAYS = 2
 const SPARE_ROWS = 1
 
@@ -46,11 +46,8 @@ const useSpan = (first: number, shown: number, spare: number): Span => {
 }
 
 /** Which days and rows are worth drawing. It changes by steps, not by pixels. */
-export const useViewport = (
-  { width, height }: Size,
-  dayCount: number,
-  homeIndex: number,
-): Viewport => {
+export const useViewport = (dayCount: number, homeIndex: number): Viewport => {
+  const { width, height } = useWindowDimensions()
   const bodyWidth = width - NAME_WIDTH
   const daysShown = bodyWidth / DAY_WIDTH
   // Mostly days gone by, which are the ones that hold something.
@@ -72,7 +69,11 @@ export const useViewport = (
   const isAhead = firstDay + daysShown < homeIndex
   return {
     days: useSpan(firstDay, daysShown, SPARE_DAYS),
-    rows: useSpan(firstRow, (height - HEADER_HEIGHT) / ROW_HEIGHT, SPARE_ROWS),
+    rows: useSpan(
+      firstRow,
+      Math.max(1, (height - SURROUNDS - HEADER_HEIGHT) / ROW_HEIGHT),
+      SPARE_ROWS,
+    ),
     homeX,
     homeSide: isPast ? 'left' : isAhead ? 'right' : null,
     onScroll,

@@ -7,6 +7,7 @@ import { Row } from '../../components/Row'
 import { Section } from '../../components/Section'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
+import { useTopRowsFirst } from '../../hooks/useHasPainted'
 import { useHouse } from '../../hooks/useHouse'
 import { rowsToShow, standingOf } from '../BalancesScreen/helpers'
 
@@ -24,6 +25,7 @@ export const CarryPreview = ({
   const { books, me, names } = useHouse()
   const figures = openFigures(books)
   const { cashInHand, totals } = figures
+  const rows = useTopRowsFirst(rowsToShow(books, figures, me.id))
   return (
     <Section
       title={t(carryForward ? 'months.carried' : 'months.settled')}
@@ -33,7 +35,7 @@ export const CarryPreview = ({
       })}
     >
       <Card>
-        {rowsToShow(books, figures, me.id).map(({ memberId, balance }) => {
+        {rows.map(({ memberId, balance }) => {
           const { word, tone } = standingOf(balance)
           return (
             <Row

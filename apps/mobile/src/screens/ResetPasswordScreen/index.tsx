@@ -1,6 +1,5 @@
 import { resetPassword } from '@mess/shared/api/accounts'
 import { createClient } from '@mess/shared/api/client'
-import * as field from '@mess/shared/commands/fields'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -8,6 +7,7 @@ import { StyleSheet } from 'react-native'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { FormField } from '../../components/FormField'
+import { laterRule } from '../../later/laterRule'
 import { Page } from '../../components/Page'
 import { resetAddress } from '../../platform/history'
 import { accountChanged } from '../../store/account'
@@ -68,7 +68,7 @@ export const ResetPasswordScreen = ({
         <FormField
           control={control}
           name="password"
-          rule={field.password}
+          rule={laterRule('password')}
           label={t('auth.reset.password')}
           hint={t('auth.passwordHint')}
           secureTextEntry

@@ -1,9 +1,9 @@
-import * as field from '@mess/shared/commands/fields'
 import { originOf } from '@mess/shared/input/origin'
 import type { ReactElement } from 'react'
 import type { Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { FormField } from '../../components/FormField'
+import { laterRule } from '../../later/laterRule'
 import { canChooseServer } from '../../platform/server'
 import type { Mode, Values } from './useSignIn'
 
@@ -28,7 +28,7 @@ export const Fields = ({
         <FormField
           control={control}
           name="displayName"
-          rule={field.name}
+          rule={laterRule('name')}
           label={t('auth.name')}
           autoComplete="name"
         />
@@ -36,7 +36,7 @@ export const Fields = ({
       <FormField
         control={control}
         name="email"
-        rule={field.email}
+        rule={laterRule('email')}
         label={t('auth.email')}
         inputMode="email"
         autoComplete="email"
@@ -48,7 +48,7 @@ export const Fields = ({
           key={mode}
           control={control}
           name="password"
-          rule={isNew ? field.password : checkPassword}
+          rule={isNew ? laterRule('password') : checkPassword}
           label={t('auth.password')}
           hint={isNew ? t('auth.passwordHint') : undefined}
           secureTextEntry

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState'
 import { Screen } from '../../components/Screen'
 import { Section } from '../../components/Section'
 import { useFormat } from '../../hooks/useFormat'
+import { useTopRowsFirst } from '../../hooks/useHasPainted'
 import { useHouse } from '../../hooks/useHouse'
 import type { HouseRoutes } from '../../navigation/routes'
 import { DepositSheet } from '../MoneyScreen/DepositSheet'
@@ -26,6 +27,7 @@ export const StatementScreen = (): ReactElement => {
     () => statementOf(books, monthId, memberId),
     [books, monthId, memberId],
   )
+  const lines = useTopRowsFirst(statement?.lines ?? [])
   const [opened, setOpened] = useState<StatementLine | null>(null)
   const [recording, setRecording] = useState(false)
 
@@ -48,7 +50,7 @@ export const StatementScreen = (): ReactElement => {
       {statement.lines.length > 0 ? (
         <Section title={t('statement.days')} footer={t('statement.daysHint')}>
           <Card>
-            {statement.lines.map((line) => (
+            {lines.map((line) => (
               <LineRow
                 key={`${line.kind} ${line.id}`}
                 line={line}

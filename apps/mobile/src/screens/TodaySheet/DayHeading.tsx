@@ -1,4 +1,4 @@
-import { headcountOn } from '@mess/shared/ledger/attendance'
+import { eatersOn, headcountOn } from '@mess/shared/ledger/attendance'
 import { ledgerOf } from '@mess/shared/ledger/books'
 import { monthOf, shiftDay, type Day } from '@mess/shared/ledger/dates'
 import { takesEntries } from '@mess/shared/ledger/months'
@@ -27,6 +27,7 @@ export const DayHeading = ({ date, onOpen }: DayHeadingProps): ReactElement => {
   const { books, house, today } = useHouse()
   const monthId = monthOf(date)
   const headcount = headcountOn(books, date)
+  const eaters = eatersOn(books, date)
   const special = specialLabels(ledgerOf(books, monthId).specialMeals)[date]
 
   const arrow = (days: -1 | 1): ReactElement => (
@@ -72,6 +73,13 @@ export const DayHeading = ({ date, onOpen }: DayHeadingProps): ReactElement => {
               style={styles.mealName}
             >
               {t(`common.slots.${slot}`)}
+            </Text>
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={1.4}
+              style={styles.mealName}
+            >
+              {t('today.eaters', { count: eaters[slot] })}
             </Text>
           </View>
         ))}

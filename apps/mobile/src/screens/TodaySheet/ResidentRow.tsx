@@ -1,8 +1,14 @@
 import { dayInZone, type Day } from '@mess/shared/ledger/dates'
-import type { Books } from '@mess/shared/ledger/books'
-import { cellAt, isAway, usualOf } from '@mess/shared/ledger/meals'
-import { SLOTS, type Member, type Slot } from '@mess/shared/ledger/rows'
-import type { ReactElement } from 'react'
+import type { ById } from '@mess/shared/ledger/books'
+import { cellId, isAway, usualOf } from '@mess/shared/ledger/meals'
+import {
+  SLOTS,
+  type House,
+  type MealCell,
+  type Member,
+  type Slot,
+} from '@mess/shared/ledger/rows'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { Badge } from '../../components/Badge'
@@ -15,36 +21,39 @@ import { Stepper, type Direction } from './Stepper'
 import { useStyles } from './styles'
 
 interface Props {
-  books: Books
+  house: House
+  /** The member's cells of this month. */
+  cells?: ById<MealCell>
   member: Member
   name: string
   isMe: boolean
   date: Day
   onStep?: (member: Member, slot: Slot, direction: Direction) => unknown
   /** Called for a tap on a row that has no `onStep`. */
-  onRefused: () => void
+  onRefused: (memberId: string) => void
 }
 
-export const ResidentRow = ({
-  books,
+export const ResidentRow = memo(function ResidentRow({
+  house,
+  cells,
   member,
   name,
   isMe,
   date,
   onStep,
   onRefused,
-}: Props): ReactElement => {
+}: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   const format = useFormat()
-  const { timeZone } = books.house
+  const { timeZone } = house
   const stampWords = useStampWords(timeZone)
-  const usual = usualOf(books.house, member, date)
+  const usual = usualOf(house, member, date)
   const away = isAway(member, date)
   const meals = SLOTS.map((slot) => ({
     slot,
     meal: t(`common.slots.${slot}`),
-    cell: cellAt(books, { memberId: member.id, date, slot }),
+    cell: cells?.[cellId({ memberId: member.id, date, slot })],
   }))
 
   const row = (
@@ -110,10 +119,10 @@ export const ResidentRow = ({
     <Pressable
       role="button"
       accessibilityHint={t('today.lockedHint')}
-      onPress={onRefused}
+      onPress={() => onRefused(member.id)}
       style={({ pressed }) => pressed && pressedStyle}
     >
       {row}
     </Pressable>
   )
-}
+})

@@ -6,7 +6,6 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
-import { Card } from '../../components/Card'
 import { RequestAccess } from '../../components/RequestAccess'
 import { SearchField } from '../../components/SearchField'
 import { Sheet } from '../../components/Sheet'
@@ -15,7 +14,7 @@ import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { DayFooter } from './DayFooter'
 import { DayHeading } from './DayHeading'
-import { ResidentRow } from './ResidentRow'
+import { Residents } from './Residents'
 import { useStyles } from './styles'
 import { useDayEdits } from './useDayEdits'
 
@@ -41,7 +40,7 @@ export const TodaySheet = ({ date: asked, onClose }: Props): ReactElement => {
     ? chosen
     : nearestDayIn(house.currentMonthId, chosen)
   const edits = useDayEdits(date)
-  const { needFor, mayEdit, step } = edits
+  const { needFor, mayEdit } = edits
   const missing =
     refused?.date === date && !mayEdit(refused.id) && needFor(refused.id)
 
@@ -85,20 +84,12 @@ export const TodaySheet = ({ date: asked, onClose }: Props): ReactElement => {
         </Text>
       )}
       {matches.length > 0 && (
-        <Card>
-          {matches.slice(0, limit).map((member) => (
-            <ResidentRow
-              key={member.id}
-              books={books}
-              member={member}
-              name={names[member.id] ?? ''}
-              isMe={member.id === me.id}
-              date={date}
-              onStep={mayEdit(member.id) ? step : undefined}
-              onRefused={() => setRefused({ date, id: member.id })}
-            />
-          ))}
-        </Card>
+        <Residents
+          members={matches.slice(0, limit)}
+          date={date}
+          edits={edits}
+          onRefused={(id) => setRefused({ date, id })}
+        />
       )}
       {matches.length > limit && (
         <Button
