@@ -1,5 +1,6 @@
 import { mkdirSync, renameSync, rmSync } from 'node:fs'
 import { join } from 'node:path'
+import { addCompileHint } from './compileHint.js'
 import { compressFiles } from './compress.js'
 import { install } from './install.js'
 import { readJson, ROOT, runExpo } from './run.js'
@@ -55,6 +56,7 @@ const buildWeb = () =>
       name: 'web',
       inputs: [
         ...COMMON_INPUTS,
+        'scripts/lib/compileHint.js',
         'scripts/lib/compress.js',
         'scripts/lib/serviceWorker.js',
         ...[
@@ -79,6 +81,7 @@ const buildWeb = () =>
           // The web app talks to the server that serves it.
           EXPO_PUBLIC_API_URL: undefined,
         })
+        addCompileHint(draft)
         await writeServiceWorker(draft)
         await compressFiles(draft)
         mkdirSync(join(ROOT, 'dist'), { recursive: true })

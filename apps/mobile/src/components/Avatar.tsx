@@ -1,5 +1,5 @@
 import { cached } from '@mess/shared/ledger/cached'
-import type { ReactElement } from 'react'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { makeStyles } from '../theme/useTheme'
 import { Text } from './Text'
@@ -9,7 +9,7 @@ interface Props {
   size?: number
 }
 
-export const Avatar = ({ name, size = 36 }: Props): ReactElement => {
+export const Avatar = memo(function Avatar({ name, size = 36 }: Props) {
   const styles = useStyles()
   const sized = stylesAt(size)
   const [initial = ''] = name.trim()
@@ -25,7 +25,7 @@ export const Avatar = ({ name, size = 36 }: Props): ReactElement => {
       </Text>
     </View>
   )
-}
+})
 
 const stylesAt = cached((size: number) =>
   StyleSheet.create({

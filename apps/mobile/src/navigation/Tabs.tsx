@@ -56,11 +56,15 @@ export const Tabs = (): ReactElement => {
             title: t(`dashboard.tabs.${name}`),
             tabBarAccessibilityLabel: t(`dashboard.tabs.${name}`),
             header: () => (
-              <TabHeader
-                title={
-                  name === 'Dashboard' ? undefined : t(`dashboard.tabs.${name}`)
-                }
-              />
+              <WhileChosen tab={name}>
+                <TabHeader
+                  title={
+                    name === 'Dashboard'
+                      ? undefined
+                      : t(`dashboard.tabs.${name}`)
+                  }
+                />
+              </WhileChosen>
             ),
             tabBarIcon: ({ focused }) => (
               <Icon

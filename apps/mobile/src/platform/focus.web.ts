@@ -69,6 +69,12 @@ const keepTabInside = (event: KeyboardEvent): void => {
 
 document.addEventListener('keydown', keepTabInside, true)
 
+const handBackFocus = (): void => {
+  if (document.activeElement !== document.body) return
+  const next = dialogs.at(-1) ?? lastOutside
+  next?.focus({ preventScroll: true })
+}
+
 const holdFocus = (dialog: HTMLElement): (() => void) => {
   dialogs.push(dialog)
   dialog.tabIndex = -1
@@ -77,8 +83,8 @@ const holdFocus = (dialog: HTMLElement): (() => void) => {
     dialog.focus({ preventScroll: true })
   return () => {
     dialogs.splice(dialogs.indexOf(dialog), 1)
-    const next = dialogs.at(-1) ?? lastOutside
-    next?.focus({ preventScroll: true })
+    // Moving the focus lays out the page, which is about to change again.
+    requestAnimationFrame(handBackFocus)
   }
 }
 

@@ -156,13 +156,6 @@ export const byDate = (a: Entry, b: Entry): number =>
   compareText(a.createdAt, b.createdAt) ||
   compareText(a.id, b.id)
 
-/** The entries of a table that are not in the trash. */
-export const liveEntries = <Row extends Entry>(table: ById<Row>): Row[] =>
-  Object.values(table).filter((entry) => !entry.deleted)
-
-export const cellsOf = (ledger: Ledger): MealCell[] =>
-  Object.values(ledger.meals).flatMap((cells) => Object.values(cells))
-
 /** Remembers a pure function's result for as long as its argument lives. */
 export const memoised = <Key extends object, Value>(
   compute: (key: Key) => Value,
@@ -173,3 +166,14 @@ export const memoised = <Key extends object, Value>(
     return known.get(key) as Value
   }
 }
+
+const liveIn = memoised((table: ById<Entry>) =>
+  Object.values(table).filter((entry) => !entry.deleted),
+)
+
+/** The entries of a table that are not in the trash. */
+export const liveEntries = <Row extends Entry>(table: ById<Row>): Row[] =>
+  liveIn(table).slice() as Row[]
+
+export const cellsOf = (ledger: Ledger): MealCell[] =>
+  Object.values(ledger.meals).flatMap((cells) => Object.values(cells))

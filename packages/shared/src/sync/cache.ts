@@ -16,7 +16,7 @@ import { Shelf, createQueue } from './shelf'
 /** Raise this when a cached shape changes: older records are then fetched afresh. */
 const CACHE_FORMAT = 1
 /** Android reads no record over 2 MB, and holds 6 MB in all by default. */
-const RECORD_CHARS = 1_500_000
+const RECORD_BYTES = 2_000_000
 const CLOSED_MONTHS_KEPT = 2
 
 interface HouseRecord {
@@ -61,8 +61,9 @@ const monthRecord = (
 const closedVersion = ({ closedAt }: Month): string =>
   `${CACHE_FORMAT} ${closedAt}`
 
+/** A character beyond ASCII takes at most three bytes. */
 const fits = ([, json]: [string, string]): boolean =>
-  json.length <= RECORD_CHARS
+  json.length + 2 * (json.match(/[^\0-\x7f]/g)?.length ?? 0) <= RECORD_BYTES
 
 /** Kept, since a restored backup may open them again without their last entries. */
 const closedSince = (books: Books, wasOpen: MonthId = ''): [string, string][] =>

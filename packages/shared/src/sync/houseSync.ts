@@ -17,7 +17,8 @@ import { Backoff, Timer, singleFlight } from './timers'
 /** The cache follows this long after a change, so that a tap never waits for it. */
 const SAVE_DELAY_MS = 1000
 /** A large house takes longer to store, so it is stored less often. */
-const SAVE_DELAY_PER_MEMBER_MS = 20
+const SAVE_DELAY_PER_MEMBER_MS = 80
+const LONGEST_SAVE_DELAY_MS = 10_000
 
 export type HouseStatus = 'loading' | 'ready' | 'unreachable' | 'gone'
 
@@ -306,9 +307,8 @@ export class HouseSync {
   private scheduleSave(): void {
     if (this.saveSoon.isSet || this.isStopped) return
     const members = Object.keys(this.replica.books?.members ?? {}).length
-    this.saveSoon.set(
-      Math.max(SAVE_DELAY_MS, members * SAVE_DELAY_PER_MEMBER_MS),
-    )
+    const delay = Math.max(SAVE_DELAY_MS, members * SAVE_DELAY_PER_MEMBER_MS)
+    this.saveSoon.set(Math.min(delay, LONGEST_SAVE_DELAY_MS))
   }
 
   /** Stores the confirmed books, then lets go of the entries that they hold. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Field } from '../../components/Field'
@@ -13,11 +13,11 @@ interface ToolbarProps {
   onQuery(query: string | null): void
 }
 
-export const Toolbar = ({
+export const Toolbar = memo(function Toolbar({
   isClosed,
   query,
   onQuery,
-}: ToolbarProps): ReactElement => {
+}: ToolbarProps) {
   const { t } = useTranslation()
   const styles = useStyles()
   if (query === null) {
@@ -53,4 +53,4 @@ export const Toolbar = ({
       />
     </View>
   )
-}
+})
