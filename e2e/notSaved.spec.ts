@@ -237,6 +237,46 @@ test('two people open one receipt: the 450 is shown, and outlasts the new date',
     .toMatchObject({ amount: 45000, date: '2025-03-02' })
 })
 
+test.describe("after an offline edit loses to someone else's 450", () => {
+  const loseAnEdit = async (page: Page, baseURL) => {
+    const mess = await newMess(baseURL)
+    const id = await mess.addReceipt(40000)
+    await mess.asha.open(page)
+    await goOffline(page)
+    await mess.asha.make('PATCH', `/months/${mess.monthId}/bazar/${id}`, {
+      baseVersion: 1,
+      amount: 45000,
+    })
+    await openReceipt(page, '400')
+    await field(page, 'Total').fill('410')
+    await save(page)
+    return mess
+  }
+
+  test('its Undo leaves the 450', async ({ page, baseURL }) => {
+    const mess = await loseAnEdit(page, baseURL)
+    await goOnline(page)
+    await expect(shown(page, '৳450.00')).toBeVisible()
+    await button(page, 'Undo').click()
+    await expect(page.getByRole('alert')).toContainText(/changed/)
+    expect(await mess.amounts('bazar')).toEqual([450])
+  })
+
+  test('a second edit that was begun from it is shown the 450', async ({
+    page,
+    baseURL,
+  }) => {
+    const mess = await loseAnEdit(page, baseURL)
+    await openReceipt(page, '410')
+    await field(page, 'Total').fill('415')
+    await goOnline(page)
+    await expect(page.getByText('৳450.00').first()).toBeAttached()
+    await button(page, 'Save').click()
+    await expect(page.getByTestId('theirs')).toContainText([/450/])
+    expect(await mess.amounts('bazar')).toEqual([450])
+  })
+})
+
 test('what someone entered before being removed waits on the House Picker', async ({
   page,
   baseURL,

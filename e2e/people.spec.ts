@@ -97,3 +97,15 @@ test('the bell leads to a notice left unread at the last visit, and is quiet onc
   await goBack(second)
   await expect(bell).not.toContainText('1')
 })
+
+test('a pasted roster leaves out those who are in the house, unless asked', async ({
+  page,
+}) => {
+  await createHouse(page)
+  await openScreen(page, 'People')
+  await button(page, 'Paste a list of names').click()
+  await field(page, 'Names').fill('1. asha\n2. Babu\n3. Mitu')
+  await expect(button(page, 'Add 2 people')).toBeVisible()
+  await page.getByRole('switch', { name: /same name/ }).click()
+  await expect(button(page, 'Add 3 people')).toBeVisible()
+})

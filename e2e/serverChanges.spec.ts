@@ -109,6 +109,30 @@ test('a new release waits for a half-typed form, and takes over the outbox', asy
   await expect.poll(() => mess.amounts('bazar')).toEqual([110, 130])
 })
 
+test('an account that a backup lacks finds its unsent entry after signing up again', async ({
+  page,
+  server,
+}) => {
+  await server.stop()
+  const backup = `${server.data}-backup`
+  cpSync(server.data, backup, { recursive: true })
+  await server.start()
+  const mess = await newMess(server.url)
+  await mess.asha.open(page)
+  await server.stop()
+  await addReceipt(page, '222')
+  rmSync(server.data, { recursive: true })
+  cpSync(backup, server.data, { recursive: true })
+  await server.start()
+
+  await page.getByRole('radio', { name: "I'm new" }).click({ timeout: 45_000 })
+  await field(page, 'Your name').fill('Asha')
+  await field(page, 'Email').fill(mess.asha.email)
+  await page.getByLabel('Password', { exact: true }).fill('rice and dal')
+  await button(page, 'Create account').click()
+  await expect(page.getByTestId('refused')).toContainText('222.00')
+})
+
 for (const when of ['before', 'after']) {
   test(`after a restored backup a phone that signed in ${when} it says what was dropped`, async ({
     page,

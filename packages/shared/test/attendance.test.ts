@@ -1,6 +1,18 @@
 import { describe, expect, it } from 'vitest'
-import { awayCells, unfilledDays, usualFill } from '../src/ledger/attendance'
-import { EMPTY_LEDGER, putInLedger, type Books } from '../src/ledger/books'
+import {
+  awayCells,
+  eatersOn,
+  headcountOn,
+  unfilledDays,
+  usualFill,
+} from '../src/ledger/attendance'
+import {
+  EMPTY_LEDGER,
+  applyRows,
+  putInLedger,
+  type Books,
+} from '../src/ledger/books'
+import { dutyOn } from '../src/ledger/duties'
 import { cellId } from '../src/ledger/meals'
 import { SLOTS, type MealCell, type Member } from '../src/ledger/rows'
 
@@ -45,9 +57,51 @@ const booksOf = (cells: MealCell[], members = [member('a'), member('b')]) =>
 
 describe('usualFill', () => {
   it('leaves a typed 0 alone', () => {
-    const fill = usualFill(booksOf(typedDay('a', 2, 0)), day(2))
+    const fill = usualFill(booksOf(typedDay('a', 2, 0)), day(2), day(2))
     expect(fill.map(({ memberId }) => memberId)).toEqual(['b', 'b'])
   })
+
+  it('follows a new usual today, and never on a day gone by', () => {
+    const filled = typedDay('a', 2, 2).map((cell) => ({
+      ...cell,
+      untouched: true,
+    }))
+    const books = booksOf(filled, [member('a')])
+    expect(usualFill(books, day(2), day(2))).toHaveLength(3)
+    expect(usualFill(books, day(2), day(3))).toEqual([])
+  })
+})
+
+it('two half meals are one meal for two members', () => {
+  const books = booksOf([
+    ...typedDay('a', 2, 0.5),
+    ...typedDay('b', 2, 0.5),
+    ...typedDay('c', 2, 0),
+  ])
+  expect(headcountOn(books, day(2))).toEqual({
+    breakfast: 1,
+    lunch: 1,
+    dinner: 1,
+  })
+  expect(eatersOn(books, day(2))).toEqual({ breakfast: 2, lunch: 2, dinner: 2 })
+  expect(headcountOn(books, day(3)).lunch).toBe(0)
+})
+
+it("a leaver's bazar duties are free from the day they left", () => {
+  const books = booksOf(
+    [],
+    [{ ...member('a'), leftAt: `${day(5)}T06:00:00.000Z` }],
+  )
+  const duties = [4, 5].map((n) => ({
+    id: day(n),
+    monthId: MONTH,
+    memberId: 'a',
+  }))
+  const planned = applyRows(books, { duties })
+  expect([dutyOn(planned, day(4)), dutyOn(planned, day(5))]).toEqual([
+    'a',
+    null,
+  ])
 })
 
 describe('unfilledDays', () => {

@@ -113,7 +113,7 @@ test("users' text stays text wherever it is printed", () => {
   )
   expect(html).not.toContain('<b>"')
   expect(html.split('&#60;b&#62;&#34;rice&#34; &#38; &#39;dal')).toHaveLength(
-    10,
+    11,
   )
 })
 

@@ -227,3 +227,29 @@ it("an entry cannot be reached through another house's path", async () => {
   const request = ['DELETE', `${second.month}/bazar/${receipt.id}`]
   expect(await attempt(world.manager, request)).toBe('404 entry_not_found')
 })
+
+it('a switch made from old permissions gives back none that was withdrawn since', async () => {
+  const house = await openHouse(world)
+  await house.grant('bazarEntry')
+  const { change } = await world.manager.must(
+    'PATCH',
+    `${house.path}/members/${house.memberId}`,
+    {
+      basePermissions: ['mealEdit'],
+      permissions: ['mealEdit', 'mealEntry'],
+    },
+  )
+  expect(change.rows.members[0].permissions).toEqual([
+    'mealEntry',
+    'bazarEntry',
+  ])
+})
+
+it("History has no page for another house's member", async () => {
+  const [house, other] = [await openHouse(world), await openHouse(world)]
+  const reply = await world.manager.send(
+    'GET',
+    `${house.path}/audit?memberId=${other.memberId}`,
+  )
+  expect(reply.status).toBe(404)
+})

@@ -1,7 +1,8 @@
 import {
-  byDate,
+  byDateIn,
   groupBy,
   liveEntries,
+  type Books,
   type ById,
 } from '@mess/shared/ledger/books'
 import { lookalikeIds } from '@mess/shared/ledger/lookalikes'
@@ -42,13 +43,11 @@ export const ENTRY_ORDERS = [
 ] as const
 export type EntryOrder = (typeof ENTRY_ORDERS)[number]
 
-const newest = (a: MoneyEntry, b: MoneyEntry): number => byDate(b, a)
-const COMPARE: Record<EntryOrder, typeof newest> = {
-  newest,
-  oldest: byDate,
-  largest: (a, b) => amountOf(b) - amountOf(a) || newest(a, b),
-  smallest: (a, b) => amountOf(a) - amountOf(b) || newest(a, b),
-  byDay: newest,
+const inOrder = (order: EntryOrder, members: Books['members']) => {
+  const byDate = byDateIn(members, order === 'oldest' ? 1 : -1)
+  const bySize = Number(order === 'smallest') - Number(order === 'largest')
+  return (a: MoneyEntry, b: MoneyEntry): number =>
+    bySize * (amountOf(a) - amountOf(b)) || byDate(a, b)
 }
 
 interface Props<Item> {
@@ -88,11 +87,11 @@ export const EntryList = <Item extends MoneyEntry>({
   const { t } = useTranslation()
   const listStyles = useListStyles()
   const format = useFormat()
-  const { names, isClosed } = useHouse()
+  const { books, names, isClosed } = useHouse()
   const pending = usePendingIds()
   const rows = useMemo(
-    () => liveEntries(entries).sort(COMPARE[order]),
-    [entries, order],
+    () => liveEntries(entries).sort(inOrder(order, books.members)),
+    [entries, order, books.members],
   )
   const days = useMemo(() => groupBy(rows, (row) => row.date), [rows])
   const lookalikes = useMemo(() => lookalikeIds(rows), [rows])

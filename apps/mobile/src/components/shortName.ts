@@ -7,7 +7,8 @@ export const shortName = (name: string): string => {
   if (name.length <= LONGEST) return name
   const words = name.split(/ (?!\(\d+\)$)/)
   for (const [i, word] of words.slice(0, -1).entries()) {
-    if (words.join(' ').length > ROOM) words[i] = `${[...word][0]}.`
+    if (words.join(' ').length > ROOM)
+      words[i] = `${/^.\p{M}*/u.exec(word)?.[0]}.`
   }
-  return words.join(' ').replace(/\. (?=\S\.)/g, '.')
+  return words.join(' ').replace(/\. (?=\S\p{M}*\.)/gu, '.')
 }

@@ -12,6 +12,7 @@ import {
   type MoneyTable,
 } from '@mess/shared/ledger/moneyEntries'
 import type { Entry } from '@mess/shared/ledger/rows'
+import { baseVersionOf } from '@mess/shared/ledger/versions'
 import { conflictOf, type Conflict } from '@mess/shared/refused/ways'
 import { useRef, useState } from 'react'
 import {
@@ -21,6 +22,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form'
 import { newId } from '../platform/ids'
+import { connection } from '../store/connection'
 import { useEntryWords, type Batch, type Verb } from './useEntryWords'
 import { useHouse } from './useHouse'
 import { useMake } from './useMake'
@@ -136,11 +138,13 @@ export const useEntryForm = <
     return send('add', entries, inputs)
   }
 
-  const edit = ({ id, monthId, version }: Entry, entries: Batch) => {
+  const edit = (seen: Entry, entries: Batch) => {
     const changes = changesBetween(batchOf(initial)[0], entries[0])
     if (Object.keys(changes).length === 0) return onClose()
-    const input = { ...changes, id, monthId, baseVersion: version }
-    return send('edit', entries, [input])
+    const { id, monthId } = seen
+    const now = ledgerOf(connection().engine.state.books ?? books, monthId)
+    const baseVersion = baseVersionOf(seen, now[table][id])
+    return send('edit', entries, [{ ...changes, id, monthId, baseVersion }])
   }
 
   const redo = async (): Promise<void> => {

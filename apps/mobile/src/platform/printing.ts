@@ -24,6 +24,8 @@ export const exportPdf = async (name: string, html: string): Promise<void> => {
     html,
     width,
     height,
+    // Android would follow the phone's text size, which the grid has no room for.
+    textZoom: 100,
     // For iOS. Android takes its margins from the document.
     margins: { top: margin, right: margin, bottom: margin, left: margin },
   })

@@ -3,6 +3,7 @@ import { createClient, type Client } from '@mess/shared/api/client'
 import type { Session } from '@mess/shared/api/protocol'
 import { Refusal } from '@mess/shared/commands/refusal'
 import type { SyncEngine } from '@mess/shared/sync/engine'
+import { inheritOutbox } from '@mess/shared/sync/inheritance'
 import { createQueue, ownerPrefix } from '@mess/shared/sync/shelf'
 import { IDLE_STATE } from '@mess/shared/sync/state'
 import AsyncStorage from '@react-native-async-storage/async-storage'
@@ -68,6 +69,7 @@ const disconnect = async (
 
 const connect = async (server: string, session: Session): Promise<void> => {
   const { SyncEngine, phonePorts } = await needLaterParts()
+  await inheritOutbox(AsyncStorage, server, session.user).catch(() => {})
   const client = createClient({
     server,
     token: session.token,

@@ -2,6 +2,7 @@ import * as z from 'zod'
 import { entriesIn, ledgerOf, type Books } from '../ledger/books'
 import type { MonthId } from '../ledger/dates'
 import type { Entry, EntryTable, EntryTables, Member } from '../ledger/rows'
+import { baseVersionOf } from '../ledger/versions'
 import { demand, type Need } from './access'
 import {
   defineCommand,
@@ -218,29 +219,40 @@ export const entryCommands = <
     uses,
   }
 
+  const edited = (
+    books: Books,
+    before: EntryTables[Name],
+    { baseVersion, ...changes }: z.output<typeof editTarget>,
+  ): EntryTables[Name] =>
+    checked(books, { ...before, ...given(changes), version: baseVersion + 1 })
+
   const edit: Command<typeof editTarget> = {
     ...ownRow(table),
     summary: `Change ${noun}`,
     method: 'PATCH',
     path: `/months/:monthId/${list}/:id`,
     input: editInput as never,
-    decide: (context, { baseVersion, ...changes }) => {
-      const before = openForChange(kind, context, changes)
+    decide: (context, input) => {
+      const before = openForChange(kind, context, input)
       if (before.deleted) throw new Refusal('entry_deleted')
-      if (before.version !== baseVersion) throw new Refusal('stale_version')
-      const entry = { ...before, ...given(changes), version: baseVersion + 1 }
-      const after = checked(context.books, entry)
+      if (before.version !== input.baseVersion)
+        throw new Refusal('stale_version')
+      const after = edited(context.books, before, input)
       return entryOutcome(context, table, 'update', before, after)
     },
-    undo: (input, before) => [
-      {
-        name: `${table}.edit`,
-        input: {
-          ...pickChanged(entryAt(before, table, input) ?? {}, input),
-          baseVersion: input.baseVersion + 1,
+    undo: (input, before, { books }) => {
+      const old = entryAt(before, table, input) as EntryTables[Name]
+      const baseVersion = baseVersionOf(
+        edited(before, old, input),
+        entryAt(books, table, input),
+      )
+      return [
+        {
+          name: `${table}.edit`,
+          input: { ...pickChanged(old, input), baseVersion },
         },
-      },
-    ],
+      ]
+    },
     uses,
   }
 

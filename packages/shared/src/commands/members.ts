@@ -142,12 +142,14 @@ export const editMember = defineCommand({
   input: target.extend({
     displayName: field.name.optional(),
     permissions: z.array(field.permission).max(20).optional(),
+    /** What `permissions` started from. With it, only the difference is made. */
+    basePermissions: z.array(field.permission).max(20).optional(),
     sharesUtilities: z.boolean().optional(),
     usual: field.pattern.nullish(),
     away: dateRange.nullish(),
   }),
   offline: true,
-  decide: (context, { id, ...asked }) => {
+  decide: (context, { id, basePermissions, ...asked }) => {
     const { books, actor } = context
     const changes = given(asked)
     const before = findMember(books, id)
@@ -165,7 +167,11 @@ export const editMember = defineCommand({
     if ('sharesUtilities' in changes) findListed(books, id)
 
     const chosen = changes.permissions ?? before.permissions
-    const permissions = PERMISSIONS.filter((one) => chosen.includes(one))
+    const base = basePermissions ?? before.permissions
+    const permissions = PERMISSIONS.filter((one) => {
+      const isChanged = chosen.includes(one) !== base.includes(one)
+      return (isChanged ? chosen : before.permissions).includes(one)
+    })
     const after = { ...before, ...changes, permissions }
     checkSomeoneShares(books, [after])
     const outcome = memberOutcome(books, 'update', after)
@@ -175,7 +181,10 @@ export const editMember = defineCommand({
   undo: (input, before) => [
     {
       name: 'members.edit',
-      input: pickChanged(findMember(before, input.id), input),
+      input: {
+        ...pickChanged(findMember(before, input.id), input),
+        basePermissions: input.permissions,
+      },
     },
   ],
   uses: ({ id }) => [id],

@@ -8,7 +8,6 @@ import {
   usualOf,
   type CellAddress,
 } from './meals'
-import { sumBy } from './money'
 import { takesEntries, todayIn } from './months'
 import { inJoiningOrder } from './roster'
 import {
@@ -40,17 +39,22 @@ export const residentsOn = (books: Books, date: Day): Member[] =>
     livedThereOn(books.house, member, date),
   )
 
-/** The cells that "everyone's usual" would change on a day. */
+/**
+ * The cells that "everyone's usual" would change on a day. A day gone by keeps
+ * its counts, whatever the usual has become since.
+ */
 export const usualFill = (
   books: Books,
   date: Day,
+  today: Day,
 ): (CellAddress & { count: number })[] =>
   residentsOn(books, date).flatMap((member) =>
     SLOTS.flatMap((slot) => {
       const at = { memberId: member.id, date, slot }
       const cell = cellAt(books, at)
       const count = usualOf(books.house, member, date)[slot]
-      const isSettled = isTyped(cell) || (cell?.count ?? 0) === count
+      const isEaten = date < today && typeof cell?.count === 'number'
+      const isSettled = isEaten || isTyped(cell) || (cell?.count ?? 0) === count
       return isSettled ? [] : [{ ...at, count }]
     }),
   )

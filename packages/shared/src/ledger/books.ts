@@ -156,6 +156,17 @@ export const byDate = (a: Entry, b: Entry): number =>
   compareText(a.createdAt, b.createdAt) ||
   compareText(a.id, b.id)
 
+/** As `byDate` or its reverse, but entries made together go in joining order. */
+export const byDateIn = (members: Books['members'], direction = 1) => {
+  const placeOf = ({ memberId = '' }: Entry & { memberId?: string }): number =>
+    members[memberId]?.position ?? 0
+  return (a: Entry, b: Entry): number =>
+    (a.createdAt === b.createdAt &&
+      a.date === b.date &&
+      placeOf(a) - placeOf(b)) ||
+    direction * byDate(a, b)
+}
+
 /** Remembers a pure function's result for as long as its argument lives. */
 export const memoised = <Key extends object, Value>(
   compute: (key: Key) => Value,

@@ -10,7 +10,13 @@ import {
   type Ledger,
 } from './books'
 import type { MonthId } from './dates'
-import { creditOf, figuresOf, specialShares, type Figures } from './figures'
+import {
+  boxOf,
+  creditOf,
+  figuresOf,
+  specialShares,
+  type Figures,
+} from './figures'
 import { sumBy, type Hundredths } from './money'
 import { distinctNames, rosterOf, type Place } from './roster'
 import { SLOTS } from './rows'
@@ -200,8 +206,8 @@ export const monthCsv = (
     [words.breakEven, money(figures.breakEvenRate)],
     [words.surplus, money(figures.mealSurplus)],
     [words.houseBalance, money(figures.houseBalance)],
-    [words.openingCash, money(figures.totals.openingCash)],
-    [words.corrections, money(figures.totals.corrections)],
+    [words.openingCash, money(boxOf(figures.totals).opening)],
+    [words.corrections, money(boxOf(figures.totals).corrected)],
     [words.cashInHand, money(figures.cashInHand)],
     ...TABLES.flatMap((table) => [[], ...table(source)]),
   ])

@@ -39,6 +39,8 @@ export interface Totals extends Record<Deposit['kind'], Hundredths> {
   balances: Hundredths
   openingCash: Hundredths
   corrections: Hundredths
+  /** The part of `corrections` that was brought over from a paper book. */
+  paperCash: Hundredths
 }
 
 export interface Figures {
@@ -121,7 +123,9 @@ export const computeFigures = (
   const deposits = depositSums(ledger.deposits)
   const bazar = bazarSums(ledger.bazar)
   const utilities = sumBy(liveEntries(ledger.utilities), (u) => u.amount)
-  const corrections = sumBy(liveEntries(ledger.cashCounts), (c) => c.amount)
+  const counts = liveEntries(ledger.cashCounts)
+  const paperCash = sumBy(counts, (c) => (c.counted === null ? c.amount : 0))
+  const corrections = sumBy(counts, (c) => c.amount)
   const specials = liveEntries(ledger.specialMeals)
   const specialMeals = sumBy(specials, (meal) => meal.totalCost)
 
@@ -176,6 +180,7 @@ export const computeFigures = (
     balances: sumBy(members, (member) => member.balance),
     openingCash: pricing.openingCash,
     corrections,
+    paperCash,
   }
   const otherCosts = utilities + specialMeals
   const cashIn = totals.openingCash + totals.cash + corrections
@@ -216,6 +221,26 @@ export const waitingCash = (books: Books): Hundredths => {
     ? computeFigures(waiting, [], ledgerOf(books, waiting.id)).cashInHand
     : 0
 }
+
+/** What a member has put in since the open month's end, which counts in the next. */
+export const waitingCredit = (books: Books, memberId: string): Hundredths => {
+  const { deposits, bazar } = ledgerOf(
+    books,
+    shiftMonth(books.house.currentMonthId, 1),
+  )
+  return sumBy(
+    [depositSums(deposits), bazarSums(bazar)],
+    ({ byMember }) => byMember.get(memberId) ?? 0,
+  )
+}
+
+/** As people see it: a paper book's cash was in the box from the start. */
+export const boxOf = (
+  totals: Totals,
+): Record<'opening' | 'corrected', Hundredths> => ({
+  opening: totals.openingCash + totals.paperCash,
+  corrected: totals.corrections - totals.paperCash,
+})
 
 /** What a count should find today: there is one box, whichever month is open. */
 export const cashInBox = (books: Books): Hundredths =>

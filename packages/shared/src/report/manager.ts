@@ -1,5 +1,5 @@
-import { byDate, liveEntries } from '../ledger/books'
-import { creditOf } from '../ledger/figures'
+import { byDate, byDateIn, liveEntries } from '../ledger/books'
+import { boxOf, creditOf } from '../ledger/figures'
 import { sumBy } from '../ledger/money'
 import { markup, type Markup } from './html'
 import type { Source } from './source'
@@ -8,13 +8,13 @@ import { facts, numbers, table } from './table'
 const cashBook = ({ figures, words, format }: Source): Markup => {
   const { totals } = figures
   const lines = [
-    [words.openingCash, totals.openingCash],
+    [words.openingCash, boxOf(totals).opening],
     [words.cashDeposits, totals.cash],
     [words.refunds, -totals.refund],
     [words.fundBazar, totals.pocketBazar - totals.bazar],
     [words.categories.utilities, -totals.utilities],
     [words.categories.specialMeals, -totals.specialMeals],
-    [words.corrections, totals.corrections],
+    [words.corrections, boxOf(totals).corrected],
   ] as const
   return table({
     title: words.cashBook,
@@ -25,8 +25,8 @@ const cashBook = ({ figures, words, format }: Source): Markup => {
   })
 }
 
-const deposits = ({ ledger, words, format, nameOf }: Source): Markup => {
-  const entries = liveEntries(ledger.deposits).sort(byDate)
+const deposits = ({ books, ledger, words, format, nameOf }: Source): Markup => {
+  const entries = liveEntries(ledger.deposits).sort(byDateIn(books.members))
   return table({
     title: words.deposits,
     empty: words.none,

@@ -36,6 +36,6 @@ export const mealSection = (source: Source): Markup => {
 
   return markup`${chunksOf(members, MEMBERS_PER_PAGE).map(
     (page) =>
-      markup`<table class="grid"><caption>${words.slotKey}</caption>${headings}${page.map(memberRows)}</table>`,
+      markup`<table class="grid"><caption>${source.books.house.name} · ${format.month(monthId)} · ${words.slotKey}</caption>${headings}${page.map(memberRows)}</table>`,
   )}`
 }

@@ -13,7 +13,7 @@ export const styleSheet = ({ regular, bold }: ReportFonts): Markup =>
   new Markup(`
 @font-face { font-family: Report; font-weight: 400; src: url("${regular}") }
 @font-face { font-family: Report; font-weight: 600; src: url("${bold}") }
-@page { size: A4; margin: ${PAGE.margin}pt }
+@page { size: A4; margin: ${PAGE.margin}pt; @bottom-center { content: counter(page); font: 8pt Report } }
 body { margin: 0; font: 9pt/1.4 Report, sans-serif; color: #1c1c1e; overflow-wrap: anywhere; -webkit-text-size-adjust: none }
 h1, h2, h3, th, b, .total, .sum { font-weight: 600 }
 h1 { margin: 0; font-size: 18pt }

@@ -1,6 +1,5 @@
 import {
   cellsOf,
-  compareText,
   entriesIn,
   ledgerOf,
   type Books,
@@ -13,10 +12,12 @@ import {
   type Entry,
   type EntryTable,
   type EntryTables,
+  type House,
   type MealCell,
   type Member,
   type Month,
 } from '../ledger/rows'
+import { saysTheSame } from '../ledger/versions'
 
 type DroppedEntry = {
   [Name in EntryTable]: { table: Name; row: EntryTables[Name] }
@@ -29,31 +30,44 @@ export interface Dropped {
   /** Names by id of the people whom the server has forgotten. */
   members: Record<string, string>
   reopenedMonths: MonthId[]
-  /** People whose role, permissions or place in the house went back. */
+  /** People whose name, rights, usual meals or place in the house went back. */
   revertedIds: string[]
   isRateReverted: boolean
+  /** Its settings or its invite. */
+  isHouseReverted: boolean
 }
-
-/** What an entry says, whatever the order of its fields and whenever it arrived. */
-const contentOf = (entry: Entry): string =>
-  JSON.stringify({ ...entry, createdAt: null }, (_key, value: unknown) =>
-    value && typeof value === 'object' && !Array.isArray(value)
-      ? Object.entries(value)
-          .filter(([, field]) => field !== null)
-          .sort(([a], [b]) => compareText(a, b))
-      : value,
-  )
 
 const isLost = (seen: Entry, kept: Entry | undefined): boolean => {
   // Closing the month again makes these again; entering them would double them.
   if ('kind' in seen && seen.kind === 'carryForward') return false
   if (!kept) return !seen.deleted
-  if (kept.version !== seen.version) return kept.version < seen.version
-  return contentOf(kept) !== contentOf(seen)
+  // Beyond the first, a later version need not come from the one that was seen.
+  if (seen.version === 1 && kept.version > 1) return false
+  return !saysTheSame(kept, seen)
 }
 
 const standingOf = (member: Member): string =>
-  [member.role, member.active, member.userId, ...member.permissions].join()
+  JSON.stringify([
+    member.displayName,
+    member.role,
+    member.active,
+    member.userId,
+    member.permissions,
+    member.sharesUtilities,
+    member.usual,
+    member.away,
+  ])
+
+const settingsOf = (house: House): string =>
+  JSON.stringify([
+    house.code,
+    house.name,
+    house.currency,
+    house.timeZone,
+    house.noManager,
+    house.selfPlanning,
+    house.usual,
+  ])
 
 const pricingOf = ({ pricingMode, fixedRate }: Month): string =>
   `${pricingMode} ${fixedRate}`
@@ -101,6 +115,7 @@ export const findDropped = (seen: Books, now: Books): Dropped => {
     isRateReverted: differing(seen.months, now.months, pricingOf).includes(
       now.house.currentMonthId,
     ),
+    isHouseReverted: settingsOf(seen.house) !== settingsOf(now.house),
     reopenedMonths: Object.values(seen.months)
       .filter(
         ({ id, status }) =>
@@ -135,5 +150,6 @@ export const joinDropped = (
     reopenedMonths: [...new Set(all((loss) => loss.reopenedMonths))],
     revertedIds: [...new Set(all((loss) => loss.revertedIds))],
     isRateReverted: losses.some((loss) => loss?.isRateReverted),
+    isHouseReverted: losses.some((loss) => loss?.isHouseReverted),
   }
 }

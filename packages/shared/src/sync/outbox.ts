@@ -4,7 +4,7 @@ import { isCommandName } from '../commands/registry'
 import { Backlog } from './backlog'
 import { writeMakingRoom } from './cache'
 import type { Storage } from './ports'
-import { Shelf, createQueue } from './shelf'
+import { createQueue, outboxShelf, type Shelf } from './shelf'
 
 export const OUTBOX_FORMAT = 1
 
@@ -38,7 +38,7 @@ export class Outbox {
     private readonly storage: Storage,
     owner: string,
   ) {
-    this.shelf = new Shelf(storage, `outbox|${owner}`)
+    this.shelf = outboxShelf(storage, owner)
   }
 
   /** Takes in what earlier runs and other tabs stored or removed. */

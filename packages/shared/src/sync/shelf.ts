@@ -48,6 +48,9 @@ export class Shelf {
   }
 }
 
+export const outboxShelf = (storage: Storage, owner: string): Shelf =>
+  new Shelf(storage, `outbox|${owner}`)
+
 /** Runs tasks one after another, in the order given. */
 export const createQueue = () => {
   let last: Promise<unknown> = Promise.resolve()

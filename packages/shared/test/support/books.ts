@@ -43,6 +43,7 @@ export const booksFor = ({
         kind: 'cash',
         note: null,
       }),
+      cashCounts: rowsOf('count', month.cashCounts),
       utilities: rowsOf('utility', month.utilities),
       specialMeals: rowsOf('special', month.specialMeals),
     },

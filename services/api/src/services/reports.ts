@@ -116,6 +116,7 @@ export const history = (
 ): Promise<AuditPage> => {
   const filter = { ...rest, before: Math.min(before, books.seq + 1) }
   if (!memberId) return auditPage(db, books.house.id, filter)
+  if (!books.members[memberId]) throw new Refusal('member_not_found')
   const merged = Object.keys(books.members).filter(
     (id) => currentRowOf(books, id)?.id === memberId,
   )

@@ -4,7 +4,7 @@ import Sqlite from 'better-sqlite3'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import { serve, serveForTest, temporaryFolder } from '../support/databases'
 import { foundMess } from '../support/mess'
-import { runCli } from '../support/process'
+import { runCli, spawnServer } from '../support/process'
 
 const backupsIn = (dataDir) => readdirSync(join(dataDir, 'backups')).sort()
 
@@ -60,6 +60,22 @@ it('backs up beside a running server, and restores once it has stopped', async (
   expect(
     await balanceAfterRestoring(join(dataDir, 'backups', replaced)),
   ).toEqual({ houseBalance: 120, diverged: false })
+})
+
+it('what a restore replaces after a crash is kept whole, in one file', async () => {
+  const dataDir = temporaryFolder()
+  const file = join(temporaryFolder(), 'empty.sqlite')
+  const server = await spawnServer({ dataDir })
+  await runCli({ dataDir }, 'backup', file)
+  await foundMess(server.url)
+  await server.kill()
+  await runCli({ dataDir }, 'restore', file)
+
+  const kept = backupsIn(dataDir).filter((name) => /^before-restore/.test(name))
+  expect(kept).toHaveLength(1)
+  const copy = new Sqlite(join(dataDir, 'backups', kept[0]))
+  expect(copy.prepare('select count(*) from heads').pluck().get()).toBe(1)
+  copy.close()
 })
 
 describe('leaves the database as it is', () => {

@@ -29,7 +29,9 @@ export const TrendLine = ({ points }: Props): ReactElement => {
   const scroller = useRef<ScrollView>(null)
   const [room, setRoom] = useState(0)
 
-  const width = Math.max(LEAST_COLUMN * fontScale, room / points.length)
+  // A whole number of columns fits, so that it opens with no label cut.
+  const fitting = Math.max(1, Math.floor(room / (LEAST_COLUMN * fontScale)))
+  const width = (room || LEAST_COLUMN) / Math.min(fitting, points.length)
   const hasFixed = points.some(({ isFixed }) => isFixed)
   const values = points
     .flatMap(({ rate, cost }) => [rate, cost])
@@ -80,6 +82,7 @@ export const TrendLine = ({ points }: Props): ReactElement => {
       <ScrollView
         ref={scroller}
         horizontal
+        snapToInterval={width}
         tabIndex={0}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
         onContentSizeChange={() =>

@@ -24,7 +24,7 @@ export const HouseTotals = ({ figures }: Props): ReactElement => {
   const { books, monthId, isClosed } = useHouse()
   const [showsAll, setShowsAll] = useState(false)
   const isFixed = books.months[monthId]?.pricingMode === 'fixed'
-  const cashHint = useCashHint()
+  const cashHint = useCashHint(figures)
   const surplus = useSurplusWords(figures, isFixed)
   const { totals, totalMeals, mealRate } = figures
   const worked = isClosed ? 'rateFinal' : 'rateEstimate'
@@ -85,6 +85,11 @@ export const HouseTotals = ({ figures }: Props): ReactElement => {
           subtitle={cashHint}
           right={money(figures.cashInHand)}
         />
+        <Row
+          title={t('balances.houseBalance')}
+          subtitle={t('balances.houseBalanceHint')}
+          right={money(figures.houseBalance)}
+        />
         {showsAll && [
           total(
             'meals',
@@ -95,12 +100,6 @@ export const HouseTotals = ({ figures }: Props): ReactElement => {
           total('bazar', money(totals.bazar), 'Bazar'),
           total('utilities', money(totals.utilities), 'Money'),
           total('specialMeals', money(totals.specialMeals), 'Money'),
-          <Row
-            key="houseBalance"
-            title={t('balances.houseBalance')}
-            subtitle={t('balances.houseBalanceHint')}
-            right={money(figures.houseBalance)}
-          />,
         ]}
         <Button
           kind="plain"

@@ -2,6 +2,7 @@ import * as field from '@mess/shared/commands/fields'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { Banner } from '../../components/Banner'
 import { FormField } from '../../components/FormField'
 import { FormSheet } from '../../components/FormSheet'
 import { useHouse } from '../../hooks/useHouse'
@@ -13,12 +14,15 @@ interface Props {
 
 export const NoteSheet = ({ onClose }: Props): ReactElement => {
   const { t } = useTranslation()
-  const { books } = useHouse()
+  const { books, me, names } = useHouse()
   const { failure, save } = useSave(t('plan.note.done'), onClose)
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { text: books.notes.bazar?.text ?? '' },
   })
-  const { isDirty } = formState
+  const { isDirty, defaultValues } = formState
+  const note = books.notes.bazar
+  const isOvertaken =
+    note && note.updatedBy !== me.id && note.text !== defaultValues?.text
   const submit = handleSubmit((input) =>
     isDirty ? save({ name: 'bazarNote.set', input }) : onClose(),
   )
@@ -31,6 +35,14 @@ export const NoteSheet = ({ onClose }: Props): ReactElement => {
       onSubmit={submit}
       onClose={onClose}
     >
+      {isOvertaken && (
+        <Banner
+          text={t('plan.note.overtaken', {
+            name: names[note.updatedBy],
+            text: note.text,
+          })}
+        />
+      )}
       <FormField
         autoFocus
         multiline

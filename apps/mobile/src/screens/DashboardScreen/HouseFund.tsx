@@ -23,7 +23,7 @@ export const HouseFund = ({
 }: HouseFundProps): ReactElement => {
   const { t } = useTranslation()
   const { money } = useFormat()
-  const cashHint = useCashHint()
+  const cashHint = useCashHint(figures)
   const surplus = useSurplusWords(figures, isFixed)
   const row = (
     title: string,

@@ -89,7 +89,8 @@ export const DashboardScreen = (): ReactElement => {
   ]
 
   return (
-    <Screen>
+    // Another month opens at its top.
+    <Screen key={monthId}>
       <Alerts />
       <NoticeBanner />
       <ClaimPrompt />

@@ -13,6 +13,7 @@ import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { rowsToShow, standingOf } from '../BalancesScreen/helpers'
+import { useSurplusWords } from '../BalancesScreen/useSurplusWords'
 
 interface Props {
   pricingMode: PricingMode
@@ -30,18 +31,33 @@ export const RatePreview = ({
   const month = openMonthOf(books)
   const repriced =
     fixedRate === undefined
-      ? []
+      ? null
       : computeFigures(
           { ...month, pricingMode, fixedRate },
           rosterOf(books, month.id),
           ledgerOf(books, month.id),
-        ).members
-  const after = new Map(repriced.map((row) => [row.memberId, row.balance]))
+        )
+  const after = new Map(
+    repriced?.members.map((row) => [row.memberId, row.balance]),
+  )
+  const surplus = useSurplusWords(
+    repriced ?? openFigures(books),
+    pricingMode === 'fixed',
+  )
   const rows = rowsToShow(books, openFigures(books), me.id)
 
   return (
     <Section title={t('months.books.preview')}>
       <Card>
+        <Row
+          title={surplus.title}
+          subtitle={surplus.hint}
+          right={
+            <Text strong tone={surplus.isAlarming ? 'owes' : 'text'}>
+              {format.money(repriced && Math.abs(repriced.mealSurplus))}
+            </Text>
+          }
+        />
         {rows.map(({ memberId, balance }) => (
           <Row
             key={memberId}

@@ -13,6 +13,7 @@ import { FormField } from '../../components/FormField'
 import { Row } from '../../components/Row'
 import { Section } from '../../components/Section'
 import { Sheet } from '../../components/Sheet'
+import { Toggle } from '../../components/Toggle'
 import { useHouse } from '../../hooks/useHouse'
 import { useProblemText } from '../../hooks/useProblemText'
 import { newId } from '../../platform/ids'
@@ -39,15 +40,21 @@ export const PasteNamesSheet = ({ onClose }: Props): ReactElement => {
   )
   // A line keeps its id, so saving twice cannot add anyone twice.
   const ids = useRef<string[]>([])
-  const names = parseNames(typed)
+  const [addsNamesakes, setAddsNamesakes] = useState(false)
+  const pasted = parseNames(typed)
+  const namesakes = pasted.filter((name) =>
+    inHouse.includes(name.toLowerCase()),
+  )
+  const names = pasted.filter(
+    (name) => addsNamesakes || !namesakes.includes(name),
+  )
   const keys = names.map((name) => name.toLowerCase())
   const count = names.length
 
-  const checkList = (list: string): string | undefined => {
-    const listed = parseNames(list)
-    if (listed.length === 0) return t('housemates.paste.none')
-    if (listed.length > LIMITS.members) return 'too_many_members'
-    return listed.map(faultIn).find(Boolean)
+  const checkList = (): string | undefined => {
+    if (count === 0) return t('housemates.paste.none')
+    if (count > LIMITS.members) return 'too_many_members'
+    return names.map(faultIn).find(Boolean)
   }
 
   const noteOn = (name: string, line: number): string | undefined => {
@@ -100,6 +107,18 @@ export const PasteNamesSheet = ({ onClose }: Props): ReactElement => {
         hint={t('housemates.paste.hint')}
         style={styles.list}
       />
+      {namesakes.length > 0 && (
+        <Card>
+          <Toggle
+            label={t('housemates.paste.namesakes')}
+            hint={t('housemates.paste.namesakesHint', {
+              names: namesakes.join(', '),
+            })}
+            value={addsNamesakes}
+            onChange={setAddsNamesakes}
+          />
+        </Card>
+      )}
       {count > 0 && (
         <Section title={t('housemates.paste.preview', { count })}>
           <Card>

@@ -13,7 +13,7 @@ interface Props {
   deposit?: Deposit
   /** Whose a new deposit starts as. */
   memberId?: string
-  /** What a new deposit starts at. */
+  /** What a new deposit starts at. Below zero it is a refund. */
   amount?: Hundredths
   onClose: () => void
 }

@@ -13,12 +13,12 @@ export const startingValues = (
   deposit: Deposit | undefined,
   memberId: string | undefined,
   date: Day,
-  amount = deposit?.amount,
+  due = 0,
 ): DepositValues => ({
-  amount: amount ? amountText(amount) : '',
+  amount: deposit || due ? amountText(deposit?.amount ?? Math.abs(due)) : '',
   date: deposit?.date ?? date,
   memberIds: [deposit?.memberId ?? memberId ?? []].flat(),
-  kind: deposit?.kind ?? 'cash',
+  kind: deposit?.kind ?? (due < 0 ? 'refund' : 'cash'),
   note: deposit?.note ?? '',
 })
 

@@ -18,7 +18,7 @@ export const ConfirmSheet = ({
   onClose,
 }: Props): ReactElement => {
   const { t } = useTranslation()
-  const { blocked, early } = useWarnings()
+  const { blocked, early, unbilled } = useWarnings()
   return (
     <Sheet
       title={t('months.question', { month })}
@@ -40,6 +40,7 @@ export const ConfirmSheet = ({
     >
       <Text>{t('months.final')}</Text>
       {early && <Banner icon="lock" text={early} />}
+      {unbilled && <Banner text={unbilled} />}
       {blocked && <Banner text={blocked} />}
     </Sheet>
   )

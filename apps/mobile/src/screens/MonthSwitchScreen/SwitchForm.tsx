@@ -15,6 +15,7 @@ import { Toggle } from '../../components/Toggle'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
 import { useProblemText } from '../../hooks/useProblemText'
+import { PendingRequests } from '../Housemates/PendingRequests'
 import { TodaySheet } from '../TodaySheet'
 import { MissedDays } from '../TodaySheet/MissedDays'
 import { CarryPreview } from './CarryPreview'
@@ -32,7 +33,7 @@ export const SwitchForm = ({ choices }: Props): ReactElement => {
   const format = useFormat()
   const problemText = useProblemText()
   const { books, house } = useHouse()
-  const { blocked, early } = useWarnings()
+  const { blocked, early, unbilled } = useWarnings()
   const [missedDay, setMissedDay] = useState<Day | null>(null)
   const { form, values, problem, isAsking, ask, cancel, confirm } =
     useMonthSwitch(choices[0])
@@ -48,6 +49,8 @@ export const SwitchForm = ({ choices }: Props): ReactElement => {
     <>
       <Text tone="muted">{t('months.intro', { month })}</Text>
       {early && <Banner icon="lock" text={early} />}
+      {unbilled && <Banner text={unbilled} />}
+      <PendingRequests />
       <MissedDays monthId={house.currentMonthId} onOpen={setMissedDay} />
       {missedDay && (
         <TodaySheet date={missedDay} onClose={() => setMissedDay(null)} />

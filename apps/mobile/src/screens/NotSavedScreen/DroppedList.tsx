@@ -20,7 +20,7 @@ interface Props {
 export const DroppedList = ({ dropped }: Props): ReactElement => {
   const { t } = useTranslation()
   const { report } = useMake()
-  const wording = useWording()
+  const losses = describeDropped(useWording(), dropped)
   const handleDismiss = () =>
     connection()
       .engine.dismissDropped()
@@ -29,9 +29,11 @@ export const DroppedList = ({ dropped }: Props): ReactElement => {
   return (
     <Section title={t('sync.dropped.title')}>
       <Card padded>
-        <Text tone="warning">{t('sync.dropped.text')}</Text>
+        <Text tone="warning">
+          {t(losses.length ? 'sync.dropped.text' : 'sync.dropped.none')}
+        </Text>
         <View testID="dropped" style={styles.list}>
-          {describeDropped(wording, dropped).map((description, index) => (
+          {losses.map((description, index) => (
             <Summary key={index} {...description} />
           ))}
         </View>

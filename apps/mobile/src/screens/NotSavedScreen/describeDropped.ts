@@ -34,6 +34,9 @@ export const describeDropped = (
     ...(dropped.isRateReverted
       ? [{ title: t('sync.dropped.rate'), lines: [] }]
       : []),
+    ...(dropped.isHouseReverted
+      ? [{ title: t('sync.dropped.house'), lines: [] }]
+      : []),
     ...dropped.entries.map(({ table, row }) => {
       const written = row.version > 1 ? 'edit' : 'add'
       return describeEntry(

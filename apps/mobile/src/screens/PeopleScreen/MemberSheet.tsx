@@ -37,7 +37,14 @@ export const MemberSheet = ({ member, name, onClose }: Props): ReactElement => {
       permission: t(`common.permissions.${permission}`),
     })
     await attempt(
-      { name: 'members.edit', input: { id: member.id, permissions } },
+      {
+        name: 'members.edit',
+        input: {
+          id: member.id,
+          permissions,
+          basePermissions: member.permissions,
+        },
+      },
       done,
     )
   }

@@ -1,4 +1,6 @@
 import { isManager } from '@mess/shared/commands/access'
+import { waitingCredit } from '@mess/shared/ledger/figures'
+import type { Hundredths } from '@mess/shared/ledger/money'
 import type { Statement } from '@mess/shared/ledger/statement'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -14,17 +16,21 @@ import { useChatShare } from './useChatShare'
 
 interface Props {
   statement: Statement
-  onRecord: () => void
+  /** With what they are to pay or, below zero, to be paid. */
+  onSettle: (amount: Hundredths) => void
 }
 
-export const Standing = ({ statement, onRecord }: Props): ReactElement => {
+export const Standing = ({ statement, onSettle }: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
-  const { house, me, names, monthId, isClosed } = useHouse()
+  const { books, house, me, names, monthId, isClosed } = useHouse()
   const { shareStatement } = useChatShare()
   const { memberId, balance, deposits } = statement
   const name = names[memberId] ?? ''
   const { word, tone } = standingOf(balance)
+  const since = isClosed ? 0 : waitingCredit(books, memberId)
+  const due = -(balance + since)
+  const isToSettle = due > 0 || (due < 0 && !books.members[memberId]?.active)
 
   return (
     <Card padded>
@@ -52,8 +58,15 @@ export const Standing = ({ statement, onRecord }: Props): ReactElement => {
           charged: format.money(deposits - balance),
         })}
       </Text>
-      {balance < 0 && !isClosed && isManager(house, me) && (
-        <Button icon="plus" label={t('statement.record')} onPress={onRecord} />
+      {since !== 0 && (
+        <Text>{t('statement.since', { amount: format.money(since) })}</Text>
+      )}
+      {isToSettle && !isClosed && isManager(house, me) && (
+        <Button
+          icon="plus"
+          label={t(due > 0 ? 'statement.record' : 'statement.recordRefund')}
+          onPress={() => onSettle(due)}
+        />
       )}
       <Button
         kind="secondary"

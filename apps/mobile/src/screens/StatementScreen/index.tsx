@@ -1,3 +1,4 @@
+import type { Hundredths } from '@mess/shared/ledger/money'
 import { statementOf, type StatementLine } from '@mess/shared/ledger/statement'
 import { useRoute, type RouteProp } from '@react-navigation/native'
 import { useMemo, useState, type ReactElement } from 'react'
@@ -29,7 +30,7 @@ export const StatementScreen = (): ReactElement => {
   )
   const lines = useTopRowsFirst(statement?.lines ?? [])
   const [opened, setOpened] = useState<StatementLine | null>(null)
-  const [recording, setRecording] = useState(false)
+  const [settling, setSettling] = useState<Hundredths | null>(null)
 
   if (!statement) {
     return (
@@ -45,7 +46,7 @@ export const StatementScreen = (): ReactElement => {
 
   return (
     <Screen>
-      <Standing statement={statement} onRecord={() => setRecording(true)} />
+      <Standing statement={statement} onSettle={setSettling} />
       <Arithmetic statement={statement} />
       {statement.lines.length > 0 ? (
         <Section title={t('statement.days')} footer={t('statement.daysHint')}>
@@ -66,12 +67,18 @@ export const StatementScreen = (): ReactElement => {
           text={t('statement.emptyText')}
         />
       )}
-      {opened && <LineSheet line={opened} onClose={() => setOpened(null)} />}
-      {recording && (
+      {opened && (
+        <LineSheet
+          memberId={memberId}
+          line={opened}
+          onClose={() => setOpened(null)}
+        />
+      )}
+      {settling !== null && (
         <DepositSheet
           memberId={memberId}
-          amount={-statement.balance}
-          onClose={() => setRecording(false)}
+          amount={settling}
+          onClose={() => setSettling(null)}
         />
       )}
     </Screen>

@@ -1,5 +1,9 @@
 import { countedMembers } from '@mess/shared/ledger/analysis'
-import type { Figures, MemberFigures } from '@mess/shared/ledger/figures'
+import {
+  waitingCredit,
+  type Figures,
+  type MemberFigures,
+} from '@mess/shared/ledger/figures'
 import type { Statement } from '@mess/shared/ledger/statement'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../hooks/useFormat'
@@ -25,6 +29,11 @@ export const useChatShare = (): ChatShare => {
 
   const pair = (label: string, value: string): string =>
     t('statement.chat.pair', { label, value })
+
+  const paidSince = (memberId: string): string[] => {
+    const since = isClosed ? 0 : waitingCredit(books, memberId)
+    return since ? [t('statement.since', { amount: format.money(since) })] : []
+  }
 
   const share = async (paragraphs: string[][]): Promise<void> => {
     const heading = [
@@ -65,18 +74,20 @@ export const useChatShare = (): ChatShare => {
       )
     })
     return share([
-      [pair(names[memberId] ?? '', standing)],
+      [pair(names[memberId] ?? '', standing), ...paidSince(memberId)],
       [...terms, pair(t('statement.balance'), wording.signed(balance))],
     ])
   }
 
-  const memberLine = (row: MemberFigures): string =>
+  const memberLines = (row: MemberFigures): string[] => [
     t('statement.chat.member', {
       name: names[row.memberId],
       amount: format.money(Math.abs(row.balance)),
       meals: wording.meals(row.meals),
       paid: format.money(row.deposits),
-    })
+    }),
+    ...paidSince(row.memberId).map((line) => `  ${line}`),
+  ]
 
   const shareSummary = (figures: Figures): Promise<void> => {
     const { totals } = figures
@@ -88,7 +99,7 @@ export const useChatShare = (): ChatShare => {
     const groups = (['owes', 'credit', 'square'] as const).flatMap((word) => {
       const group = rows.filter((row) => standingOf(row.balance).word === word)
       return group.length
-        ? [[t(`common.${word}`), ...group.map(memberLine)]]
+        ? [[t(`common.${word}`), ...group.flatMap(memberLines)]]
         : []
     })
     const ifAny = (label: string, amount: number): string[] =>

@@ -3,6 +3,7 @@ import { dayIn, laterOf, shiftDay, type Day } from '@mess/shared/ledger/dates'
 import type { Member } from '@mess/shared/ledger/rows'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Banner } from '../../components/Banner'
 import { Card } from '../../components/Card'
 import { Chips } from '../../components/Chips'
 import { Section } from '../../components/Section'
@@ -14,10 +15,11 @@ const DAYS_OFFERED = 92
 
 interface Props {
   away: Member['away']
+  saved: Member['away']
   onChange: (away: Member['away']) => void
 }
 
-export const AwayFields = ({ away, onChange }: Props): ReactElement => {
+export const AwayFields = ({ away, saved, onChange }: Props): ReactElement => {
   const { t } = useTranslation()
   const format = useFormat()
   const { house, me, today } = useHouse()
@@ -25,6 +27,11 @@ export const AwayFields = ({ away, onChange }: Props): ReactElement => {
   const earliest =
     may(house, me, 'mealEdit') && firstOpen < today ? firstOpen : today
   const tomorrow = shiftDay(today, 1)
+  const isSecondTrip =
+    away &&
+    saved &&
+    saved.to >= today &&
+    (away.from > saved.to || away.to < saved.from)
 
   const chooser = (
     label: string,
@@ -72,6 +79,14 @@ export const AwayFields = ({ away, onChange }: Props): ReactElement => {
         chooser(t('today.usual.to'), away.from, away.to, (to) =>
           onChange({ ...away, to }),
         )}
+      {isSecondTrip && (
+        <Banner
+          text={t('today.usual.replaces', {
+            from: format.day(saved.from),
+            to: format.day(saved.to),
+          })}
+        />
+      )}
     </>
   )
 }

@@ -134,6 +134,7 @@ export const UsualSheet = ({
             away={
               away && away.to < today && !plans[memberId]?.away ? null : away
             }
+            saved={books.members[memberId]?.away ?? null}
             onChange={(range) => change({ away: range })}
           />
         </>

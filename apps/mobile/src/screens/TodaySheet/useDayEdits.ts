@@ -47,7 +47,7 @@ export const useDayEdits = (date: Day): DayEdits => {
     mealNeed(house, me, { memberId, date }, today)
   const mayEdit = (memberId: string) => may(house, me, needFor(memberId))
   const fillable = (from: Books) =>
-    usualFill(from, date).filter(({ memberId }) => mayEdit(memberId))
+    usualFill(from, date, today).filter(({ memberId }) => mayEdit(memberId))
 
   /** Each edit waits for the one before, so that it starts from that one's count. */
   const inTurn = (edit: () => Promise<void>): Promise<void> =>
@@ -75,7 +75,7 @@ export const useDayEdits = (date: Day): DayEdits => {
     inTurn(() => {
       const now = freshest(books)
       return make(
-        days.flatMap((day) => callsFor(now, usualFill(now, day), true)),
+        days.flatMap((day) => callsFor(now, usualFill(now, day, today), true)),
         t('today.missed.filled', { count: days.length }),
       )
     })

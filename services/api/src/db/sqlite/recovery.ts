@@ -48,13 +48,15 @@ const checkBackup = async (database: Sqlite.Database): Promise<void> => {
     throw new Error('the file is not a Meal Manager backup.')
 }
 
-/** As files, since what is being replaced may be too damaged to open. */
+/** What is too damaged to open is kept as its raw files. */
 const setAside = async (dataDir: string): Promise<string | null> => {
   const live = databaseFile(dataDir)
   if (!existsSync(live)) return null
   const kept = await backupPath(dataDir, 'before-restore')
-  await copyFile(live, kept)
-  if (existsSync(`${live}-wal`)) await copyFile(`${live}-wal`, `${kept}-wal`)
+  await backUp(dataDir, kept).catch(async () => {
+    await copyFile(live, kept)
+    if (existsSync(`${live}-wal`)) await copyFile(`${live}-wal`, `${kept}-wal`)
+  })
   return kept
 }
 
