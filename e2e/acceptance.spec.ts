@@ -19,6 +19,7 @@ import {
   save,
   todaysCell,
   typeCount,
+  syncBadge,
 } from './support/steps'
 
 test('1. a new calculated house shows a six-character ID and this month open', async ({
@@ -141,6 +142,6 @@ test('9. meals added offline reach the other phone on reconnecting', async ({
   await expect(page.getByText('3 pending sync').last()).toBeVisible()
   await expect(second.getByTestId('month-total')).toHaveText('0')
   await context.setOffline(false)
-  await expect(page.getByTestId('sync-badge')).toHaveCount(0)
+  await expect(syncBadge(page)).toHaveCount(0)
   await expect(second.getByTestId('member-total-Asha')).toHaveText('3')
 })

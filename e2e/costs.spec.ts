@@ -21,6 +21,7 @@ import {
   openTab,
   save,
   typeCount,
+  syncBadge,
 } from './support/steps'
 
 const row = (page, name) => page.getByRole('button', { name })
@@ -149,7 +150,7 @@ test('calculated pricing is previewed, moves with the bazar, and is frozen at cl
   await addReceipt(page, '20')
 
   await openScreen(page, 'Switch month')
-  await expect(page.getByTestId('sync-badge')).toHaveCount(0)
+  await expect(syncBadge(page)).toHaveCount(0)
   await row(page, /^Close \w+ \d{4}/).click()
   await button(page, 'Close the month').click()
   await openScreen(page, 'Settings')

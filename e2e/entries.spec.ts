@@ -207,3 +207,20 @@ test('each filter and order of the receipts shows its total', async ({
     .click()
   await expect(total).toContainText('৳20.00')
 })
+
+test('a double tap opens a sheet, and a later tap outside hands the focus back', async ({
+  page,
+}) => {
+  await page.clock.install()
+  await createHouse(page)
+  await page.clock.pauseAt(Date.now() + 60_000)
+  const { x, y } = (await button(page, 'Add bazar').boundingBox())!
+  await page.mouse.click(x + 20, y + 20)
+  await expect(page.getByRole('dialog')).toBeAttached()
+  await page.mouse.click(100, 4)
+  await page.clock.runFor(600)
+  await page.clock.resume()
+  await expect(field(page, 'Total')).toBeFocused()
+  await page.mouse.click(100, 4)
+  await expect(button(page, 'Add bazar')).toBeFocused()
+})

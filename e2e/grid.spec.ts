@@ -86,3 +86,14 @@ test('search finds a row far down a hostel, and a date opens its day', async ({
   await button(page, "Everyone's usual").click()
   await expect(page.getByTestId('month-total')).toHaveText('119.5')
 })
+
+test('holding Space opens a cell with its count, and steps nothing', async ({
+  page,
+}) => {
+  await createHouse(page)
+  await openTab(page, 'Meals')
+  await todaysCell(page, 'Asha', 'Lunch').press('Space')
+  for (let i = 0; i < 3; i++) await page.keyboard.down('Space')
+  await page.keyboard.up('Space')
+  await expect(page.getByRole('dialog').getByRole('textbox')).toHaveValue('0.5')
+})

@@ -12,6 +12,7 @@ import {
   openScreen,
   openTab,
   signUp,
+  syncBadge,
 } from './support/steps'
 
 test('an unknown House ID is not found, and a known one is read in any case', async ({
@@ -62,7 +63,7 @@ test('unsent receipts outlive a restart and an ended session', async ({
   await page.getByLabel('Password', { exact: true }).fill('rice and dal')
   await button(page, 'Sign in').click()
   await expect(page.getByText('−৳500.00')).toBeVisible()
-  await expect(page.getByTestId('sync-badge')).toHaveCount(0)
+  await expect(syncBadge(page)).toHaveCount(0)
 })
 
 test('the app works over plain HTTP under another host name', async ({
@@ -84,7 +85,7 @@ test('the app works over plain HTTP under another host name', async ({
   await addReceipt(page, '500/-')
   await openTab(page, 'Dashboard')
   await expect(page.getByText('−৳500.00')).toBeVisible()
-  await expect(page.getByTestId('sync-badge')).toHaveCount(0)
+  await expect(syncBadge(page)).toHaveCount(0)
   await openScreen(page, 'People')
   await expect(page.getByTestId('join-link')).toContainText('http://flat.test')
   await goBack(page)

@@ -10,6 +10,7 @@ import {
   openScreen,
   openTab,
   save,
+  syncBadge,
 } from './support/steps'
 
 const cards = (page: Page) => page.getByTestId('refused')
@@ -206,7 +207,7 @@ for (const [choice, amount] of [
     await button(page, choice).click()
     await expect(cards(page)).toHaveCount(0)
     await goBack(page)
-    await expect(page.getByTestId('sync-badge')).toHaveCount(0)
+    await expect(syncBadge(page)).toHaveCount(0)
     expect(await mess.amounts('bazar')).toEqual([amount])
   })
 }

@@ -9,6 +9,7 @@ import {
   openScreen,
   openTab,
   save,
+  syncBadge,
 } from './support/steps'
 
 const fillStorage = (page: Page) =>
@@ -43,7 +44,7 @@ test('three taps on Save make one deposit and one audit event', async ({
     control.click()
   })
   await expect(page.getByRole('dialog')).toHaveCount(0)
-  await expect(page.getByTestId('sync-badge')).toHaveCount(0)
+  await expect(syncBadge(page)).toHaveCount(0)
   expect(await mess.amounts('deposits')).toEqual([500])
   expect(await mess.events('deposits')).toHaveLength(1)
 })
@@ -90,7 +91,7 @@ test('a deposit whose reply was lost is a success, though the month has closed',
   expect((await retry).ok()).toBe(true)
   await page.unrouteAll({ behavior: 'ignoreErrors' })
   await openTab(page, 'Dashboard')
-  await expect(page.getByTestId('sync-badge')).toHaveCount(0)
+  await expect(syncBadge(page)).toHaveCount(0)
   // With its socket silent, the phone hears of the new month when it next starts.
   await page.reload()
   await expect(shown(page, 'April 2025')).toBeVisible()
@@ -172,7 +173,7 @@ test('two tabs share one outbox, and each entry is sent once', async ({
     await expect(shown(tab, '৳240.00')).toBeVisible()
   }
   await goOnline(page)
-  await expect(other.getByTestId('sync-badge')).toHaveCount(0)
+  await expect(syncBadge(other)).toHaveCount(0)
   expect(await mess.amounts('bazar')).toEqual([110, 130])
   expect(await mess.events('bazar')).toHaveLength(2)
 })

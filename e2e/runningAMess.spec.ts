@@ -10,6 +10,7 @@ import {
   openScreen,
   openTab,
   typeCount,
+  syncBadge,
 } from './support/steps'
 
 const shown = (page, text) =>
@@ -57,7 +58,7 @@ test('10. a debt of 200 is carried forward, and the old month is read-only', asy
   await typeCount(page, 'Asha', 'Lunch', '5')
   await addDeposit(page, 'Asha', '25')
   await openScreen(page, 'Switch month')
-  await expect(page.getByTestId('sync-badge')).toHaveCount(0)
+  await expect(syncBadge(page)).toHaveCount(0)
   await page.getByRole('button', { name: /^Close \w+ \d{4}/ }).click()
   await button(page, 'Close the month').click()
   await openTab(page, 'Money')

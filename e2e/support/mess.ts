@@ -3,7 +3,7 @@ import { shiftMonth } from '@mess/shared/ledger/dates'
 import { unpackBooks } from '@mess/shared/ledger/packing'
 import { memberOfUser } from '@mess/shared/ledger/roster'
 import { expect, type Page } from '@playwright/test'
-import { button, field } from './steps'
+import { button, field, syncBadge } from './steps'
 
 const PASSWORD = 'rice and dal'
 
@@ -143,5 +143,5 @@ export const goOffline = async (page: Page) => {
 
 export const goOnline = async (page: Page) => {
   await page.context().setOffline(false)
-  await expect(page.getByTestId('sync-badge')).toHaveCount(0)
+  await expect(syncBadge(page)).toHaveCount(0)
 }

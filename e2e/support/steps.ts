@@ -7,6 +7,10 @@ export const button = (page: Page, name: string | RegExp) =>
 export const field = (page: Page, name: string) =>
   page.getByRole('textbox', { name, exact: true })
 
+/** The one on show: a tab that is out of sight is not redrawn. */
+export const syncBadge = (page: Page) =>
+  page.getByTestId('sync-badge').filter({ visible: true })
+
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name, exact: true }).click()
 

@@ -3,7 +3,14 @@ import { join } from 'node:path'
 import { readJson, ROOT, run } from './run.js'
 import { whenStale } from './stale.js'
 
-const PACKAGES = ['.', 'apps/mobile', 'packages/shared', 'services/api', 'bench', 'e2e']
+const PACKAGES = [
+  '.',
+  'apps/mobile',
+  'packages/shared',
+  'services/api',
+  'bench',
+  'e2e',
+]
 
 const pnpm = (label, args) => {
   const { packageManager } = readJson(join(ROOT, 'package.json'))

@@ -47,7 +47,12 @@
         background: var(--ground);
         color: var(--muted);
         font:
-          13px/18px system-ui,
+          13px/18px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
           sans-serif;
         font-variant-numeric: tabular-nums;
       }
@@ -97,6 +102,7 @@
         <div data-word="title"></div>
         <span data-word="amount"></span>
         <span data-word="standing"></span>
+        <div data-word="note"></div>
       </section>
     </div>
     <script src="/launch.js"></script>

@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useRef, type ReactElement } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import useLatestCallback from 'use-latest-callback'
 import { tick } from '../platform/haptics'
-import { MARGIN, TARGET } from '../theme/metrics'
+import { hasMouse } from '../platform/scrolling'
+import { MARGIN, MAX_WIDTH } from '../theme/metrics'
 import { Chip } from './Chip'
 
 interface Props<T extends string> {
@@ -25,13 +26,20 @@ export const Chips = <T extends string>({
   const scroller = useRef<ScrollView>(null)
   const row = useRef<View>(null)
   const selectedChip = useRef<View>(null)
+  const room = Math.min(useWindowDimensions().width, MAX_WIDTH)
 
-  const reveal = useCallback((animated: boolean) => {
-    if (!row.current || !scroller.current) return
-    selectedChip.current?.measureLayout(row.current, (x) =>
-      scroller.current?.scrollTo({ x: Math.max(0, x - TARGET * 2), animated }),
-    )
-  }, [])
+  const reveal = useCallback(
+    (animated: boolean) => {
+      if (!row.current || !scroller.current) return
+      selectedChip.current?.measureLayout(row.current, (x, _y, width) =>
+        scroller.current?.scrollTo({
+          x: Math.max(0, x - (room - width) / 2),
+          animated,
+        }),
+      )
+    },
+    [room],
+  )
   useEffect(() => reveal(true), [reveal, value])
 
   const handlePress = useLatestCallback((pressed: T) => {
@@ -70,7 +78,7 @@ export const Chips = <T extends string>({
     <ScrollView
       ref={scroller}
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={hasMouse}
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={() => reveal(false)}
       style={styles.scroller}

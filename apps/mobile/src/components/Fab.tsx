@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { useFocusEffect } from '@react-navigation/native'
 import { useContext, type ReactElement } from 'react'
 import { Pressable } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -6,6 +7,7 @@ import { MARGIN, pressedStyle } from '../theme/metrics'
 import { useGutter } from '../theme/useGutter'
 import { makeStyles } from '../theme/useTheme'
 import { Icon } from './Icon'
+import { makeRoomForFab } from './ToastBar'
 
 interface Props {
   label: string
@@ -17,6 +19,7 @@ export const Fab = ({ label, onPress }: Props): ReactElement => {
   const insets = useSafeAreaInsets()
   // A tab bar already keeps its screens clear of the home bar.
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined
+  useFocusEffect(makeRoomForFab)
   const place = {
     end: useGutter() + MARGIN,
     bottom: 24 + (isInTab ? 0 : insets.bottom),

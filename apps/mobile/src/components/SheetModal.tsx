@@ -11,14 +11,14 @@ import {
   type ReactElement,
 } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, useWindowDimensions, View } from 'react-native'
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useDialogFocus } from '../platform/focus'
+import { leavesFocus, useDialogFocus } from '../platform/focus'
 import { focusClearance, unscrollable } from '../platform/scrolling'
 import { useAppDispatch } from '../store/store'
 import { sheetClosed, sheetOpened } from '../store/ui'
 import { scrim } from '../theme/colors'
-import { MARGIN, TARGET } from '../theme/metrics'
+import { DOUBLE_TAP_MS, MARGIN, TARGET } from '../theme/metrics'
 import { useGutter } from '../theme/useGutter'
 import { makeStyles } from '../theme/useTheme'
 import { Button } from './Button'
@@ -36,6 +36,7 @@ const FIELD_NOTE = 48
 
 export const SheetModal = ({
   title,
+  subtitle,
   onClose,
   footer,
   children,
@@ -65,16 +66,21 @@ export const SheetModal = ({
     [],
   )
 
+  const [openedAt] = useState(() => performance.now())
   const renderBackdrop = useCallback(
     ({ style }: BottomSheetBackdropProps) => (
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={requestClose}
+        // The second half of a double tap must not close what the first opened.
+        onPress={() =>
+          performance.now() > openedAt + DOUBLE_TAP_MS && requestClose()
+        }
+        {...leavesFocus}
         style={[style, styles.backdrop]}
       />
     ),
-    [requestClose, styles],
+    [openedAt, requestClose, styles],
   )
 
   return (
@@ -115,9 +121,12 @@ export const SheetModal = ({
           >
             <View>
               <View style={styles.header}>
-                <Text variant="title" role="heading" style={styles.title}>
-                  {title}
-                </Text>
+                <View style={styles.title}>
+                  <Text variant="title" role="heading">
+                    {title}
+                  </Text>
+                  {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+                </View>
                 <IconButton
                   icon="x"
                   label={t('common.close')}
@@ -135,6 +144,7 @@ export const SheetModal = ({
             }
             style={[
               styles.footer,
+              (asking || !!footer) && styles.ruled,
               // Android's keyboard covers the inset, so Save needs room of its own.
               { paddingBottom: Math.max(insets.bottom + 8, MARGIN) },
             ]}
@@ -174,6 +184,10 @@ const useStyles = makeStyles((colors) => ({
   },
   title: { flex: 1 },
   body: { paddingHorizontal: MARGIN, paddingVertical: 8, gap: MARGIN },
+  ruled: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+  },
   footer: {
     position: 'absolute',
     left: 0,

@@ -28,7 +28,13 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.separator,
   },
-  handle: { alignItems: 'center', paddingTop: 8, paddingBottom: 6 },
+  // A browser gives a touch near the title to the title, which ends the drag.
+  handle: {
+    alignItems: 'center',
+    paddingTop: 8,
+    paddingBottom: 14,
+    cursor: 'pointer',
+  },
   grip: {
     width: 36,
     height: 5,

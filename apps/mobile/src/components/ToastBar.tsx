@@ -3,14 +3,22 @@ import { Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAppDispatch, useAppSelector } from '../store/store'
 import { toastSet } from '../store/ui'
+import { createWatched, useWatched } from '../store/watched'
 import { pressedStyle } from '../theme/metrics'
 import { useGutter } from '../theme/useGutter'
 import { makeStyles } from '../theme/useTheme'
 import { Text } from './Text'
 
 const SHOWN_MS = 6000
-/** Above the tab bar, and beside the floating add button. */
 const TAB_BAR_ROOM = 72
+
+const fabsOnShow = createWatched(0)
+
+/** Keeps the bar clear of the floating add button until the result is called. */
+export const makeRoomForFab = (): (() => void) => {
+  fabsOnShow.set(fabsOnShow.get() + 1)
+  return () => fabsOnShow.set(fabsOnShow.get() - 1)
+}
 
 interface ToastBarProps {
   /** Set for the bar of a sheet, which covers the app's own. */
@@ -22,6 +30,7 @@ export const ToastBar = ({ sheetId }: ToastBarProps): ReactElement | null => {
   const dispatch = useAppDispatch()
   const { bottom } = useSafeAreaInsets()
   const gutter = useGutter()
+  const hasFab = useWatched(fabsOnShow) > 0
   const toast = useAppSelector(({ ui }) =>
     ui.toastSheetId === (sheetId ?? null) ? ui.toast : null,
   )
@@ -42,6 +51,7 @@ export const ToastBar = ({ sheetId }: ToastBarProps): ReactElement | null => {
       role="alert"
       style={[
         styles.bar,
+        hasFab && styles.besideFab,
         sheetId
           ? styles.overTitle
           : { bottom: bottom + TAB_BAR_ROOM, marginHorizontal: gutter },
@@ -69,7 +79,7 @@ const useStyles = makeStyles((colors) => ({
   bar: {
     position: 'absolute',
     left: 16,
-    right: 76,
+    right: 16,
     maxWidth: 480,
     minHeight: 48,
     flexDirection: 'row',
@@ -77,6 +87,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: 14,
     backgroundColor: colors.text,
   },
+  besideFab: { right: 76 },
   // There it hides no control, and moves none from under a thumb.
   overTitle: { top: 0, right: 52, maxWidth: '100%' },
   text: {

@@ -49,6 +49,7 @@ const createFormat = (language: string, currency: string): Format => {
       return format.format(noonOf(day))
     })
   }
+  const weekday = dates({ weekday: 'short' })
   const monthOfDay = dates({ month: 'long', year: 'numeric' })
   const dateWithYear = dates({
     day: 'numeric',
@@ -78,7 +79,7 @@ const createFormat = (language: string, currency: string): Format => {
     count,
     day: dates({ weekday: 'short', day: 'numeric', month: 'short' }),
     // Bangla's short Thursday is too long for a seventh of a small phone.
-    weekday: dates({ weekday: language === 'bn' ? 'narrow' : 'short' }),
+    weekday: (day) => weekday(day).replace('বৃহস্পতি', 'বৃহঃ'),
     month: (monthId) => monthOfDay(dayIn(monthId, 1)),
     time,
     timeAt,

@@ -30,6 +30,7 @@ export const useGlimpse = (): void => {
           title: t('dashboard.myBalance'),
           amount: format.money(Math.abs(mine.balance)),
           standing: t(`common.${word}`),
+          note: t('dashboard.asLastSeen'),
         },
         colors: { ground, card, text, muted, tone: colors[tone] },
       }

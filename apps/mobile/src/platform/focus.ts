@@ -9,3 +9,6 @@ export const useDialogFocus = (): Ref<View> => null
 
 /** Keeps the Tab key out of a screen that another covers. A phone detaches it. */
 export const outOfReach: ViewStyle = {}
+
+/** For a backdrop, which must not take the focus when it is pressed. */
+export const leavesFocus: PressableProps = {}

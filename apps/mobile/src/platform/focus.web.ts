@@ -99,3 +99,7 @@ export const useDialogFocus = (): Ref<View> => {
 }
 
 export const outOfReach = { visibility: 'hidden' } as ViewStyle
+
+export const leavesFocus = {
+  onMouseDown: (event: Event) => event.preventDefault(),
+} as PressableProps

@@ -1,6 +1,9 @@
 /** The reader's balance in words, with the colours to draw it in. */
 export interface Glimpse {
-  words: Record<'house' | 'month' | 'title' | 'amount' | 'standing', string>
+  words: Record<
+    'house' | 'month' | 'title' | 'amount' | 'standing' | 'note',
+    string
+  >
   colors: Record<'ground' | 'card' | 'text' | 'muted' | 'tone', string>
 }
 

@@ -10,3 +10,6 @@ export const unscrollable: ViewStyle = {}
 
 /** Keeps a focused field clear of what floats over a scroller, in a browser. */
 export const focusClearance: (room: Clearance) => ViewStyle = () => ({})
+
+/** A mouse needs a bar to scroll sideways. */
+export const hasMouse = false

@@ -8,3 +8,5 @@ export const unscrollable = {
 
 export const focusClearance = ({ top, bottom }: Clearance): ViewStyle =>
   ({ scrollPaddingTop: top, scrollPaddingBottom: bottom }) as ViewStyle
+
+export const hasMouse = matchMedia('(pointer: fine)').matches

@@ -6,6 +6,7 @@ export const MARGIN = 16
 export const RADIUS = 14
 export const HEADER_HEIGHT = 56
 export const MAX_WIDTH = 640
+export const DOUBLE_TAP_MS = 500
 /** Space under scrolling content that keeps its end clear of a Fab. */
 export const FAB_CLEARANCE = 88
 /** A row of a card. */

@@ -1,4 +1,9 @@
-import { memo, type KeyboardEvent, type SyntheticEvent } from 'react'
+import {
+  memo,
+  type KeyboardEvent,
+  type MouseEvent,
+  type SyntheticEvent,
+} from 'react'
 import { View } from 'react-native'
 import { useColors } from '../../theme/useTheme'
 import { CELL_HEIGHT } from './layout'
@@ -14,12 +19,19 @@ sheet.textContent = `
 // One cell is pressed at a time.
 let holdTimer: ReturnType<typeof setTimeout> | undefined
 let wasHeld = false
+let wasKeyHeld = false
 
 const letGo = (): void => clearTimeout(holdTimer)
 
 /** The lifted finger would become a click on the backdrop of the sheet that the hold has opened. */
 const handleTouchEnd = (event: SyntheticEvent): void => {
   if (wasHeld && event.cancelable) event.preventDefault()
+}
+
+/** Space clicks when it is let go. Enter would click again and again. */
+const handleKeyDown = (event: KeyboardEvent): void => {
+  wasKeyHeld = event.repeat && event.key === ' '
+  if (event.repeat && event.key === 'Enter') event.preventDefault()
 }
 
 /** The browser's own button: scrolling draws thirty in a frame, which `Pressable` is too heavy for. */
@@ -48,10 +60,11 @@ export const Cell = memo(function Cell({
     wasHeld = false
     holdTimer = setTimeout(hold, HOLD_MS)
   }
-  const handleKeyDown = (event: KeyboardEvent): void => {
-    if (!event.repeat) wasHeld = false
-    else if (event.key === ' ') hold(event)
-    else if (event.key === 'Enter') event.preventDefault()
+  const handleClick = ({ detail }: MouseEvent): void => {
+    // A key's or a screen reader's click follows no press, and has no count.
+    if (wasKeyHeld) onHold(at)
+    else if (!wasHeld || detail === 0) onTap(at)
+    wasKeyHeld = false
   }
   return (
     <button
@@ -59,8 +72,7 @@ export const Cell = memo(function Cell({
       tabIndex={0}
       aria-label={label}
       aria-description={pendingText}
-      // A screen reader's click follows no press, and has no count.
-      onClick={({ detail }) => (wasHeld && detail > 0) || onTap(at)}
+      onClick={handleClick}
       onContextMenu={hold}
       onKeyDown={handleKeyDown}
       onPointerDown={handlePointerDown}

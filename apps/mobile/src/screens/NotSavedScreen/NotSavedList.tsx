@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '../../components/Button'
 import { Section } from '../../components/Section'
+import { DOUBLE_TAP_MS } from '../../theme/metrics'
 import { RefusedCard } from './RefusedCard'
 
 interface Props {
@@ -12,7 +13,6 @@ interface Props {
 }
 
 const PAGE = 20
-const DOUBLE_TAP_MS = 500
 
 /** Needs no open house, so it also serves one that the user has lost. */
 export const NotSavedList = ({ entries }: Props): ReactElement => {

@@ -64,7 +64,12 @@ export const TodaySheet = ({ date: asked, onClose }: Props): ReactElement => {
   )
 
   return (
-    <Sheet title={t('today.title')} onClose={onClose} footer={footer}>
+    <Sheet
+      title={t('today.title')}
+      subtitle={format.day(date)}
+      onClose={onClose}
+      footer={footer}
+    >
       {date !== chosen && (
         <Banner
           icon="lock"
