@@ -67,3 +67,14 @@ test('a blank notice is refused, and its author is not alerted to a real one', a
   expect(screen.queryByText('New notice')).toBeNull()
   expect(device.scheduled.size).toBe(0)
 })
+
+test('a notice that is undone is not among the past ones', async () => {
+  await openNewHouse()
+  await press(/^Notice Board/)
+  await press('Pin a notice')
+  type('Notice', TEXT)
+  await press('Pin notice')
+  await screen.findByText('Take down')
+  await press('Undo')
+  await waitFor(() => expect(screen.queryAllByText(TEXT)).toHaveLength(0))
+})

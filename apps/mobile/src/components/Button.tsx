@@ -12,6 +12,9 @@ const KINDS = {
   danger: { surface: 'fill', tone: 'owes' },
 } as const
 
+/** Most saves are over sooner, and need no spinner drawn. */
+const BUSY_AFTER_MS = 100
+
 interface Props {
   label: string
   /** Return a promise to keep the button busy until it settles. */
@@ -39,9 +42,10 @@ export const Button = ({
     const result = onPress()
     if (!isThenable(result)) return
     running.current = true
-    setBusy(true)
+    const timer = setTimeout(() => setBusy(true), BUSY_AFTER_MS)
     void Promise.resolve(result).finally(() => {
       running.current = false
+      clearTimeout(timer)
       setBusy(false)
     })
   }

@@ -3,8 +3,8 @@ import { createWatched } from '../store/watched'
 
 export interface SheetProps {
   title: string
-  /** Stays in view with the title. */
-  subtitle?: string
+  /** Stays in view under the title. */
+  pinned?: ReactNode
   /** Called once. The parent answers by unmounting the sheet. */
   onClose: () => void
   footer?: ReactNode

@@ -36,7 +36,7 @@ const FIELD_NOTE = 48
 
 export const SheetModal = ({
   title,
-  subtitle,
+  pinned,
   onClose,
   footer,
   children,
@@ -121,18 +121,16 @@ export const SheetModal = ({
           >
             <View>
               <View style={styles.header}>
-                <View style={styles.title}>
-                  <Text variant="title" role="heading">
-                    {title}
-                  </Text>
-                  {!!subtitle && <Text variant="caption">{subtitle}</Text>}
-                </View>
+                <Text variant="title" role="heading" style={styles.title}>
+                  {title}
+                </Text>
                 <IconButton
                   icon="x"
                   label={t('common.close')}
                   onPress={requestClose}
                 />
               </View>
+              {pinned && <View style={styles.pinned}>{pinned}</View>}
             </View>
             <View style={styles.body}>{children}</View>
             {/* The sheet sizes to its scroll content, so the footer needs room here. */}
@@ -183,6 +181,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.ground,
   },
   title: { flex: 1 },
+  pinned: { paddingHorizontal: MARGIN, backgroundColor: colors.ground },
   body: { paddingHorizontal: MARGIN, paddingVertical: 8, gap: MARGIN },
   ruled: {
     borderTopWidth: StyleSheet.hairlineWidth,

@@ -4,7 +4,7 @@ import type { Instant } from '../ledger/dates'
 import { activeMembers } from '../ledger/roster'
 import type { Member, Notice, NoticeRead } from '../ledger/rows'
 import { demand } from './access'
-import { defineCommand, subjectIn, type Context } from './define'
+import { defineCommand, subjectIn, type Call, type Context } from './define'
 import * as field from './fields'
 import { Refusal } from './refusal'
 
@@ -24,7 +24,7 @@ export const unreadNotice = (
 /** Newest first. */
 export const pastNotices = (books: Books): Notice[] =>
   Object.values(books.notices)
-    .filter((notice) => !notice.pinned)
+    .filter((notice) => !notice.pinned && notice.text)
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
 
 export interface Reader {
@@ -59,7 +59,7 @@ const withOthersDown = (books: Books, notice: Notice): Notice[] => {
   return isDisplaced ? [{ ...other, pinned: false }, notice] : [notice]
 }
 
-const pinAsBefore = (id: string, before: Books) => {
+const pinAsBefore = (id: string, before: Books): Call[] => {
   const earlier = pinnedNotice(before)
   const input = earlier
     ? { id: earlier.id, pinned: true }
@@ -93,7 +93,10 @@ export const postNotice = defineCommand({
       audit: { action: 'create', before: null, after },
     }
   },
-  undo: ({ id }, before) => pinAsBefore(id, before),
+  undo: ({ id }, before) => [
+    ...(pinnedNotice(before) ? pinAsBefore(id, before) : []),
+    { name: 'notices.setPinned', input: { id, pinned: false, erase: true } },
+  ],
   writes: ({ id }) => [id],
 })
 
@@ -101,22 +104,30 @@ export const setNoticePinned = defineCommand({
   summary: 'Take a notice down, or pin it again',
   method: 'PATCH',
   path: '/notices/:id',
-  input: z.object({ id: field.reference, pinned: z.boolean() }),
+  input: z.object({
+    id: field.reference,
+    pinned: z.boolean(),
+    /** Takes it off the past notices too. History keeps its words. */
+    erase: z.boolean().optional(),
+  }),
   offline: true,
-  decide: (context, { id, pinned }) => {
+  decide: (context, { id, pinned: asked, erase }) => {
     const { books } = context
     demand(context, 'manager')
     const before = findNotice(books, id)
     const subject = subjectIn(books, 'notices', id)
-    if (before.pinned === pinned) return { subject, rows: {}, audit: null }
-    const after = { ...before, pinned }
+    const text = erase ? '' : before.text
+    const pinned = asked && text !== ''
+    if (before.pinned === pinned && before.text === text)
+      return { subject, rows: {}, audit: null }
+    const after = { ...before, pinned, text }
     return {
       subject,
       rows: {
         notices: withOthersDown(books, after),
         noticeReads: pinned ? [readBy(context, id)] : [],
       },
-      audit: { action: 'update', before, after },
+      audit: { action: 'update', before, after: { ...before, pinned } },
     }
   },
   undo: ({ id }, before) => pinAsBefore(id, before),

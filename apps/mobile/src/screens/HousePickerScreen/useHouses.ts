@@ -3,6 +3,7 @@ import type { HouseSummary } from '@mess/shared/api/protocol'
 import type { Problem } from '@mess/shared/commands/refusal'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { useCallback, useEffect, useState } from 'react'
+import { AppState } from 'react-native'
 import { problemIn } from '../../hooks/useProblemText'
 import { connection } from '../../store/connection'
 
@@ -32,6 +33,13 @@ export const useHouses = (): Houses => {
     }
   }, [])
 
-  useEffect(() => void reload(), [reload])
+  // Someone who has been readmitted hears of it in another app.
+  useEffect(() => {
+    void reload()
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void reload()
+    })
+    return () => appState.remove()
+  }, [reload])
   return { houses, problem, reload }
 }

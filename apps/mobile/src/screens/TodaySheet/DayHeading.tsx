@@ -1,14 +1,12 @@
 import { eatersOn, headcountOn } from '@mess/shared/ledger/attendance'
 import { ledgerOf } from '@mess/shared/ledger/books'
-import { monthOf, shiftDay, type Day } from '@mess/shared/ledger/dates'
-import { takesEntries } from '@mess/shared/ledger/months'
+import { monthOf, type Day } from '@mess/shared/ledger/dates'
 import { SLOTS } from '@mess/shared/ledger/rows'
 import { specialLabels } from '@mess/shared/ledger/specialDays'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Banner } from '../../components/Banner'
-import { IconButton } from '../../components/IconButton'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
@@ -16,42 +14,21 @@ import { useStyles } from './styles'
 
 interface DayHeadingProps {
   date: Day
-  onOpen(date: Day): void
 }
 
-/** The day, the way to its neighbours, and the cook's headcount. */
-export const DayHeading = ({ date, onOpen }: DayHeadingProps): ReactElement => {
+/** What is unusual about the day, and the cook's headcount. */
+export const DayHeading = ({ date }: DayHeadingProps): ReactElement => {
   const { t } = useTranslation()
   const styles = useStyles()
   const format = useFormat()
-  const { books, house, today } = useHouse()
+  const { books, house } = useHouse()
   const monthId = monthOf(date)
   const headcount = headcountOn(books, date)
   const eaters = eatersOn(books, date)
   const special = specialLabels(ledgerOf(books, monthId).specialMeals)[date]
 
-  const arrow = (days: -1 | 1): ReactElement => (
-    <View style={styles.arrow}>
-      {takesEntries(house, monthOf(shiftDay(date, days)), today) && (
-        <IconButton
-          icon={days < 0 ? 'chevron-left' : 'chevron-right'}
-          label={t(days < 0 ? 'today.previous' : 'today.next')}
-          onPress={() => onOpen(shiftDay(date, days))}
-        />
-      )}
-    </View>
-  )
   return (
     <>
-      <View style={[styles.line, styles.dayLine]}>
-        {arrow(-1)}
-        <Text variant="title" aria-live="polite" style={styles.centred}>
-          {date === today
-            ? t('today.todayIs', { day: format.day(date) })
-            : format.day(date)}
-        </Text>
-        {arrow(1)}
-      </View>
       {monthId !== house.currentMonthId && (
         <Banner
           icon="clock"

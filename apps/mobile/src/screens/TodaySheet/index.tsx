@@ -12,6 +12,7 @@ import { Sheet } from '../../components/Sheet'
 import { Text } from '../../components/Text'
 import { useFormat } from '../../hooks/useFormat'
 import { useHouse } from '../../hooks/useHouse'
+import { DayArrows } from './DayArrows'
 import { DayFooter } from './DayFooter'
 import { DayHeading } from './DayHeading'
 import { Residents } from './Residents'
@@ -66,7 +67,7 @@ export const TodaySheet = ({ date: asked, onClose }: Props): ReactElement => {
   return (
     <Sheet
       title={t('today.title')}
-      subtitle={format.day(date)}
+      pinned={<DayArrows date={date} onOpen={setChosen} />}
       onClose={onClose}
       footer={footer}
     >
@@ -79,7 +80,7 @@ export const TodaySheet = ({ date: asked, onClose }: Props): ReactElement => {
           })}
         />
       )}
-      <DayHeading date={date} onOpen={setChosen} />
+      <DayHeading date={date} />
       {(residents.length > SEARCH_PAST || query !== '') && (
         <SearchField foundNobody={matches.length === 0} onSearch={setQuery} />
       )}

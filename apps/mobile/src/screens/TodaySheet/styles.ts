@@ -8,7 +8,6 @@ export const useStyles = makeStyles((colors) => ({
   centred: { flex: 1, textAlign: 'center' },
   arrow: { width: TARGET, height: TARGET },
   note: { paddingHorizontal: 4 },
-  dayLine: { marginVertical: -8 },
   headcount: {
     flexDirection: 'row',
     padding: 6,
