@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { NavigationContext } from '@react-navigation/native'
 import {
   act,
   fireEvent,
@@ -102,7 +103,13 @@ test('a sheet scrolls the focused field clear of the keyboard and of Save', asyn
 })
 
 test('the add button stays above the system bar where no tab bar lifts it', () => {
-  onSmallPhone(<Fab label="Add" onPress={() => {}} />)
+  onSmallPhone(
+    <NavigationContext
+      value={{ isFocused: () => true, addListener: () => () => {} }}
+    >
+      <Fab label="Add" onPress={() => {}} />
+    </NavigationContext>,
+  )
   expect(screen.getByLabelText('Add')).toHaveStyle({ bottom: 48 + 24 })
 })
 

@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { ToastBar } from '../components/ToastBar'
+import { useHasPainted } from '../hooks/useHasPainted'
 import { useJoinLinks } from '../hooks/useJoinLinks'
 import { LaterPartsFetcher } from '../later/LaterPartsFetcher'
 import { holdUp, laterParts } from '../later/load'
@@ -35,13 +36,18 @@ const CurrentScreen = (): ReactElement | null => {
   return parts && <parts.SignedIn key={token} />
 }
 
+/** The sheets' libraries start after the first screen is drawn. */
+const Sheets = (): ReactElement | null => {
+  const parts = useWatched(laterParts)
+  return useHasPainted() && parts ? <parts.SheetHost /> : null
+}
+
 export const Root = (): ReactElement => {
   const styles = useStyles()
   const scheme = useScheme()
   const isRestored = useAppSelector((state) => state.account.isRestored)
   const isReady = useJoinLinks() && isRestored
   const isSignedIn = useAppSelector((state) => state.account.session !== null)
-  const parts = useWatched(laterParts)
   const hasFailed = useWatched(holdUp) === 'failed'
   return (
     <View style={styles.root}>
@@ -49,7 +55,7 @@ export const Root = (): ReactElement => {
       {(isReady || hasFailed) && <LaterPartsFetcher />}
       {isReady && <CurrentScreen />}
       <ToastBar />
-      {isSignedIn && parts && <parts.SheetHost />}
+      {isSignedIn && <Sheets />}
     </View>
   )
 }

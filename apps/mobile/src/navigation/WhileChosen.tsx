@@ -1,20 +1,13 @@
 import { useNavigationState } from '@react-navigation/native'
-import {
-  useLayoutEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react'
-import { Provider } from 'react-redux'
-import { createPausable } from '../store/pausable'
-import { store } from '../store/store'
+import type { ReactElement, ReactNode } from 'react'
+import { Paused } from '../components/Paused'
 
 interface WhileChosenProps {
   tab: string
   children: ReactNode
 }
 
-/** A tab that is out of sight draws no changes. It catches up before it is seen again. */
+/** Follows the books only while its tab is the one on show. */
 export const WhileChosen = ({
   tab,
   children,
@@ -22,7 +15,5 @@ export const WhileChosen = ({
   const isChosen = useNavigationState(
     ({ routes, index }) => routes[index]?.name === tab,
   )
-  const [own] = useState(() => createPausable(store))
-  useLayoutEffect(() => (isChosen ? undefined : own.pause()), [own, isChosen])
-  return <Provider store={own}>{children}</Provider>
+  return <Paused when={!isChosen}>{children}</Paused>
 }

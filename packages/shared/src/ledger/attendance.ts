@@ -1,4 +1,5 @@
 import { ledgerOf, memoised, type Books, type ById, type Ledger } from './books'
+import { cached } from './cached'
 import { daysOf, monthOf, shiftMonth, type Day, type MonthId } from './dates'
 import {
   cellAt,
@@ -67,30 +68,33 @@ const countsByDay = memoised((cells: ById<MealCell>) => {
   return days
 })
 
-const everyonesCounts = memoised((meals: Ledger['meals']) =>
-  Object.values(meals).map(countsByDay),
-)
+const tallies = memoised((cells: Ledger['meals']) => {
+  const everyone = Object.values(cells).map(countsByDay)
+  return cached((date: Day) => {
+    const meals = { breakfast: 0, lunch: 0, dinner: 0 }
+    const eaters = { ...meals }
+    for (const { [date]: counts } of everyone) {
+      for (const slot of SLOTS) {
+        const count = counts?.[slot]
+        if (!count) continue
+        meals[slot] += count
+        eaters[slot] += 1
+      }
+    }
+    return { meals, eaters }
+  })
+})
 
-const sumOn = (
-  books: Books,
-  date: Day,
-  valueOf: (count: number) => number,
-): Pattern => {
-  const everyone = everyonesCounts(ledgerOf(books, monthOf(date)).meals)
-  const sums = { breakfast: 0, lunch: 0, dinner: 0 }
-  for (const { [date]: counts } of everyone) {
-    for (const slot of SLOTS) sums[slot] += valueOf(counts?.[slot] ?? 0)
-  }
-  return sums
-}
+const tallyOn = (books: Books, date: Day) =>
+  tallies(ledgerOf(books, monthOf(date)).meals)(date)
 
 /** The meals put down for a day, by meal: what the cook makes. */
 export const headcountOn = (books: Books, date: Day): Pattern =>
-  sumOn(books, date, Number)
+  tallyOn(books, date).meals
 
 /** How many members those are for, since a half meal is still a whole plate. */
 export const eatersOn = (books: Books, date: Day): Pattern =>
-  sumOn(books, date, Math.sign)
+  tallyOn(books, date).eaters
 
 /**
  * The past days of a month that look forgotten: most of those who usually eat

@@ -60,6 +60,10 @@ export const Grid = ({
   const days = useMemo(() => month.slice(from, to), [month, from, to])
 
   const { meals, specialMeals } = ledgerOf(books, monthId)
+  const total = useMemo(
+    () => sumBy(Object.values(meals), totalOfCells),
+    [meals],
+  )
   const specials = specialLabels(specialMeals)
   const hasSpecials = !query && Object.keys(specials).length > 0
   const topOf = (index: number): number =>
@@ -95,9 +99,7 @@ export const Grid = ({
         bodyHeight={topOf(memberIds.length)}
         startX={viewport.homeX}
         onScroll={viewport.onScroll}
-        corner={
-          <MonthTotal total={sumBy(Object.values(meals), totalOfCells)} />
-        }
+        corner={<MonthTotal total={total} />}
         dates={<View style={styles.dates}>{dates}</View>}
         names={
           <>
