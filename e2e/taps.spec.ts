@@ -18,6 +18,11 @@ const boarders = (count) =>
 const mealsToday = (page) =>
   page.getByText('Meals today', { exact: true }).locator('..')
 
+const expectEaters = (page, counts) =>
+  expect(page.getByRole('dialog').getByText(/^\d+ members$/)).toHaveText(
+    counts.map((count) => `${count} members`),
+  )
+
 for (const size of [12, 60]) {
   test(`an ordinary day for ${size} takes two taps, an exception at most two more, my dinner one`, async ({
     page,
@@ -29,7 +34,7 @@ for (const size of [12, 60]) {
       await button(page, 'Add meals').tap()
       await button(page, "Everyone's usual").tap()
     })
-    await expect(mealsToday(page)).toHaveText(`${size * 2}Meals today`)
+    await expectEaters(page, [0, size, size])
     expect(day).toBe(2)
 
     const last = `Boarder ${size - 1}`
@@ -40,10 +45,11 @@ for (const size of [12, 60]) {
       }
       await button(page, `Less Lunch for ${last}`).tap()
     })
-    await expect(mealsToday(page)).toHaveText(`${size * 2 - 1}Meals today`)
+    await expectEaters(page, [0, size - 1, size])
     expect(exception).toBe(size > 12 ? 2 : 1)
 
     await button(page, 'Done').tap()
+    await expect(mealsToday(page)).toHaveText(`${size * 2 - 1}Meals today`)
     const dinner = await tapsOf(page, () =>
       page.getByRole('switch', { name: 'My Dinner' }).tap(),
     )
