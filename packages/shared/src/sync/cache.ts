@@ -1,5 +1,5 @@
 import { memoised, type Books, type Ledger } from '../ledger/books'
-import type { MonthId } from '../ledger/dates'
+import { monthOf, type MonthId } from '../ledger/dates'
 import { liveMonthIds } from '../ledger/months'
 import {
   packHouse,
@@ -14,7 +14,7 @@ import type { Storage } from './ports'
 import { Shelf, createQueue } from './shelf'
 
 /** Raise this when a cached shape changes: older records are then fetched afresh. */
-const CACHE_FORMAT = 1
+const CACHE_FORMAT = 2
 /** Android reads no record over 2 MB, and holds 6 MB in all by default. */
 const RECORD_BYTES = 2_000_000
 const CLOSED_MONTHS_KEPT = 2
@@ -26,10 +26,10 @@ interface HouseRecord {
   applied: string[]
 }
 
-/** `version` ties it to its house record, since the two are not written atomically. */
+/** Part of a month. `version` ties it to the rest, since they are not written atomically. */
 interface MonthRecord {
   version: string
-  packed: PackedLedger
+  packed: Partial<PackedLedger>
 }
 
 /** A cache can be fetched again and other records cannot, so caches make room. */
@@ -45,18 +45,23 @@ export const cacheShelf = (
   within = '',
 ): Shelf => new Shelf(storage, `cache|${owner}${within}`)
 
-const ledgerJson = memoised((ledger: Ledger) =>
-  JSON.stringify(packLedger(ledger)),
-)
+/** Receipts are half of a large month, which would not fit in one record. */
+const keysOf = (monthId: MonthId): string[] => [monthId, `${monthId}|bazar`]
 
-const monthRecord = (
+const partsOf = memoised((ledger: Ledger) => {
+  const { bazar, ...rest } = packLedger(ledger)
+  return [rest, { bazar }].map((part) => JSON.stringify(part))
+})
+
+const monthRecords = (
   monthId: MonthId,
   version: string,
   ledger: Ledger,
-): [string, string] => [
-  monthId,
-  `{"version":${JSON.stringify(version)},"packed":${ledgerJson(ledger)}}`,
-]
+): [string, string][] =>
+  keysOf(monthId).map((key, i) => [
+    key,
+    `{"version":${JSON.stringify(version)},"packed":${partsOf(ledger)[i]}}`,
+  ])
 
 const closedVersion = ({ closedAt }: Month): string =>
   `${CACHE_FORMAT} ${closedAt}`
@@ -71,12 +76,12 @@ const closedSince = (books: Books, wasOpen: MonthId = ''): [string, string][] =>
     .flatMap(([id, ledger]) => {
       const month = books.months[id]
       return month?.status === 'closed' && id >= wasOpen
-        ? [monthRecord(id, closedVersion(month), ledger)]
+        ? monthRecords(id, closedVersion(month), ledger)
         : []
     })
     .filter(fits)
 
-/** The last confirmed books of one house: a record for it, and one a month. */
+/** The last confirmed books of one house: a record for it, and two a month. */
 export class Cache {
   private readonly shelf: Shelf
   private readonly inTurn = createQueue()
@@ -88,18 +93,26 @@ export class Cache {
   async load(): Promise<{ books: Books; applied: string[] } | null> {
     const [record] = await this.shelf.read<HouseRecord>('house')
     if (record?.format !== CACHE_FORMAT) return null
-    const monthIds = liveMonthIds(record.packed.months ?? [])
-    const months = await this.shelf.read<MonthRecord>(...monthIds)
     const ledgers: Record<MonthId, PackedLedger> = {}
-    for (const [i, monthId] of monthIds.entries()) {
-      const month = months[i]
-      if (month?.version !== record.packed.mark) return null
-      ledgers[monthId] = month.packed
+    for (const monthId of liveMonthIds(record.packed.months ?? [])) {
+      const packed = await this.readMonth(monthId, record.packed.mark)
+      if (!packed) return null
+      ledgers[monthId] = packed
     }
     return {
       books: unpackBooks({ ...record.packed, ledgers }),
       applied: record.applied,
     }
+  }
+
+  private async readMonth(
+    monthId: MonthId,
+    version: string,
+  ): Promise<PackedLedger | null> {
+    const parts = await this.shelf.read<MonthRecord>(...keysOf(monthId))
+    return parts.every((part) => part?.version === version)
+      ? Object.assign({}, ...parts.map((part) => part?.packed))
+      : null
   }
 
   /** Afterwards the cache is at least as new as `books`, or else it is empty. */
@@ -114,8 +127,8 @@ export class Cache {
         packed: packHouse(books),
         applied,
       }
-      const records = liveMonthIds(Object.values(books.months)).map((id) =>
-        monthRecord(id, books.mark, books.ledgers[id] as Ledger),
+      const records = liveMonthIds(Object.values(books.months)).flatMap((id) =>
+        monthRecords(id, books.mark, books.ledgers[id] as Ledger),
       )
       records.push(['house', JSON.stringify(house)])
       if (!records.every(fits)) return this.shelf.clear()
@@ -129,10 +142,8 @@ export class Cache {
   }
 
   async loadClosed(month: Month): Promise<Ledger | null> {
-    const [record] = await this.shelf.read<MonthRecord>(month.id)
-    return record?.version === closedVersion(month)
-      ? unpackLedger(month.id, record.packed)
-      : null
+    const packed = await this.readMonth(month.id, closedVersion(month))
+    return packed && unpackLedger(month.id, packed)
   }
 
   /** Keeps a closed month, and lets go of all but the newest few. */
@@ -142,15 +153,18 @@ export class Cache {
     openMonthId: MonthId,
   ): Promise<void> {
     return this.inTurn(async () => {
-      const record = monthRecord(month.id, closedVersion(month), ledger)
-      if (fits(record)) await this.shelf.write(record)
+      const records = monthRecords(month.id, closedVersion(month), ledger)
+      if (records.every(fits)) await this.shelf.write(...records)
       await this.dropOldMonths(openMonthId)
     })
   }
 
   private async dropOldMonths(openMonthId: MonthId): Promise<void> {
     const closed = (await this.shelf.keys()).filter((key) => key < openMonthId)
-    await this.shelf.remove(closed.sort().slice(0, -CLOSED_MONTHS_KEPT))
+    const oldest = [...new Set(closed.map(monthOf))]
+      .sort()
+      .slice(0, -CLOSED_MONTHS_KEPT)
+    await this.shelf.remove(oldest.flatMap(keysOf))
   }
 
   /** Nothing is cleared, or saved over, until `first` has settled. */
