@@ -5,6 +5,7 @@ import {
   cellAt,
   isAway,
   isTyped,
+  placeOf,
   totalsByDay,
   usualOf,
   type CellAddress,
@@ -60,26 +61,30 @@ export const usualFill = (
     }),
   )
 
-const countsByDay = memoised((cells: ById<MealCell>) => {
-  const days: Record<Day, Partial<Pattern>> = {}
-  for (const { date, slot, count } of Object.values(cells)) {
-    if (count) (days[date] ??= {})[slot] = count
-  }
-  return days
+/** One member's month by `placeOf`, since every tap sums a whole hostel's. */
+const countsOf = memoised((cells: ById<MealCell>) => {
+  const counts = new Float32Array(31 * SLOTS.length)
+  for (const cell of Object.values(cells))
+    counts[placeOf(cell)] = cell.count ?? 0
+  return counts
 })
 
 const tallies = memoised((cells: Ledger['meals']) => {
-  const everyone = Object.values(cells).map(countsByDay)
+  const everyone = Object.values(cells).map(countsOf)
   return cached((date: Day) => {
     const meals = { breakfast: 0, lunch: 0, dinner: 0 }
     const eaters = { ...meals }
-    for (const { [date]: counts } of everyone) {
-      for (const slot of SLOTS) {
-        const count = counts?.[slot]
-        if (!count) continue
-        meals[slot] += count
-        eaters[slot] += 1
+    for (const slot of SLOTS) {
+      const place = placeOf({ date, slot })
+      let sum = 0
+      let people = 0
+      for (const counts of everyone) {
+        const count = counts[place] ?? 0
+        sum += count
+        if (count) people += 1
       }
+      meals[slot] = sum
+      eaters[slot] = people
     }
     return { meals, eaters }
   })

@@ -1,8 +1,15 @@
 import { ledgerOf, memoised, type Books, type ById } from './books'
-import { monthOf, type Day } from './dates'
+import { dayNumber, monthOf, type Day } from './dates'
 import { LIMITS } from './limits'
 import { sumBy } from './money'
-import type { House, MealCell, Member, Pattern, Slot } from './rows'
+import {
+  SLOTS,
+  type House,
+  type MealCell,
+  type Member,
+  type Pattern,
+  type Slot,
+} from './rows'
 
 export interface CellAddress {
   memberId: string
@@ -12,6 +19,13 @@ export interface CellAddress {
 
 export const cellId = ({ memberId, date, slot }: CellAddress): string =>
   `${date}/${slot}/${memberId}`
+
+/** A meal's number in its month, from 0. */
+export const placeOf = ({
+  date,
+  slot,
+}: Omit<CellAddress, 'memberId'>): number =>
+  (dayNumber(date) - 1) * SLOTS.length + SLOTS.indexOf(slot)
 
 export const cellAt = (books: Books, at: CellAddress): MealCell | undefined =>
   ledgerOf(books, monthOf(at.date)).meals[at.memberId]?.[cellId(at)]

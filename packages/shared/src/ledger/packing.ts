@@ -7,14 +7,8 @@ import {
   type Books,
   type Ledger,
 } from './books'
-import {
-  dayNumber,
-  daysOf,
-  type Day,
-  type Instant,
-  type MonthId,
-} from './dates'
-import { cellId } from './meals'
+import { daysOf, type Day, type Instant, type MonthId } from './dates'
+import { cellId, placeOf } from './meals'
 import {
   HOUSE_TABLES,
   MONTH_TABLES,
@@ -70,8 +64,7 @@ export const packLedger = memoised((ledger: Ledger): PackedLedger => {
         cell.untouched,
       ])
     }
-    const place =
-      (dayNumber(cell.date) - 1) * SLOTS.length + SLOTS.indexOf(cell.slot)
+    const place = placeOf(cell)
     return cell.loweredFrom === null
       ? [place, cell.count, index]
       : [place, cell.count, index, cell.loweredFrom]
