@@ -69,6 +69,22 @@ test('receipts that missed their month wait with the reason, and each moves once
   await expect.poll(() => mess.amounts('bazar')).toEqual([75, 120, 135])
 })
 
+test('the undo bar goes when its entry is refused', async ({
+  page,
+  baseURL,
+}) => {
+  const mess = await newMess(baseURL)
+  await mess.asha.open(page)
+  await goOffline(page)
+  await mess.closeMonth()
+  await addReceipt(page, '120')
+  await expect(button(page, 'Undo')).toBeVisible()
+  await goOnline(page)
+  await review(page)
+  // Counted once: the bar also goes by itself, and a wait would pass for that.
+  expect(await button(page, 'Undo').count()).toBe(0)
+})
+
 test("a double tap on one entry's Move does not move the next", async ({
   page,
   baseURL,

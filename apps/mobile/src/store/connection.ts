@@ -5,7 +5,7 @@ import { Refusal } from '@mess/shared/commands/refusal'
 import type { SyncEngine } from '@mess/shared/sync/engine'
 import { inheritOutbox } from '@mess/shared/sync/inheritance'
 import { createQueue, ownerPrefix } from '@mess/shared/sync/shelf'
-import { IDLE_STATE } from '@mess/shared/sync/state'
+import { IDLE_STATE, type SyncState } from '@mess/shared/sync/state'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { t } from 'i18next'
 import { needLaterParts } from '../later/load'
@@ -67,6 +67,14 @@ const disconnect = async (
   ])
 }
 
+const showState = (state: SyncState): void => {
+  const { sync, ui } = store.getState()
+  // The undo bar must not go on saying "added" of an entry that was refused.
+  if (ui.toast?.action && state.notSaved.length > sync.notSaved.length)
+    store.dispatch(toastSet(null))
+  store.dispatch(synced(state))
+}
+
 const connect = async (server: string, session: Session): Promise<void> => {
   const { SyncEngine, phonePorts } = await needLaterParts()
   await inheritOutbox(AsyncStorage, server, session.user).catch(() => {})
@@ -85,7 +93,7 @@ const connect = async (server: string, session: Session): Promise<void> => {
     client,
     ports: phonePorts(server),
     onState: (state) => {
-      if (current?.client === client) store.dispatch(synced(state))
+      if (current?.client === client) showState(state)
     },
   })
   const owner = ownerPrefix(server, session.user.id)
