@@ -4,6 +4,7 @@ export interface Colors {
   text: string
   muted: string
   separator: string
+  fieldEdge: string
   fill: string
   /** A surface only: orange text uses `accentText`. */
   accent: string
@@ -23,6 +24,7 @@ export const light: Colors = {
   text: '#1c1c1e',
   muted: '#5f5f66',
   separator: '#d1d1d6',
+  fieldEdge: '#8a8a8f',
   fill: '#e8e8ed',
   accent: '#ea8e4e',
   onAccent: '#2a1505',
@@ -41,6 +43,7 @@ export const dark: Colors = {
   text: '#f5f5f7',
   muted: '#a6a6ad',
   separator: '#3a3a3c',
+  fieldEdge: '#6a6a6f',
   fill: '#2c2c2e',
   accent: '#ea8e4e',
   onAccent: '#2a1505',

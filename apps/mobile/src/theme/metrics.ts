@@ -24,7 +24,7 @@ export const inputStyle = (colors: Colors): TextStyle & ViewStyle => ({
   paddingVertical: 10,
   borderRadius: 23,
   borderWidth: 1,
-  borderColor: colors.separator,
+  borderColor: colors.fieldEdge,
   outlineColor: colors.action,
   backgroundColor: colors.card,
   color: colors.text,
