@@ -272,10 +272,15 @@ test.describe("after an offline edit loses to someone else's 450", () => {
 
   test('its Undo leaves the 450', async ({ page, baseURL }) => {
     const mess = await loseAnEdit(page, baseURL)
-    await goOnline(page)
+    // The 450 arrives before the refusal, which would take Undo away.
+    await page.route('**/bazar/*', (route) => route.abort())
+    await page.context().setOffline(false)
     await expect(shown(page, '৳450.00')).toBeVisible()
     await button(page, 'Undo').click()
     await expect(page.getByRole('alert')).toContainText(/changed/)
+    await page.unrouteAll()
+    await review(page)
+    await expect(cards(page)).toHaveCount(1)
     expect(await mess.amounts('bazar')).toEqual([450])
   })
 
