@@ -1,42 +1,19 @@
 import { randomUUID } from 'node:crypto'
-import { once } from 'node:events'
-import { createServer } from 'node:http'
-import { SignJWT, UnsecuredJWT, exportJWK, generateKeyPair } from 'jose'
+import { UnsecuredJWT, generateKeyPair } from 'jose'
 import { afterAll, expect, it, onTestFinished, vi } from 'vitest'
 import { newDatabase, serveForTest } from './support/databases'
+import { claimsWith, standInForGoogle } from './support/google'
 import { PASSWORD, caller, outcome } from './support/http'
 import { serveWorld } from './support/world'
 
-const { publicKey, privateKey } = await generateKeyPair('RS256')
-const keys = [{ ...(await exportJWK(publicKey)), kid: 'one', alg: 'RS256' }]
 let isDown = false
-const keyServer = createServer((_request, reply) =>
-  reply.writeHead(isDown ? 502 : 200).end(JSON.stringify({ keys })),
-).listen(0, '127.0.0.1')
-await once(keyServer, 'listening')
+const { keyServer, keys, privateKey, google, sign } = await standInForGoogle(
+  () => isDown,
+)
 afterAll(() => void keyServer.close())
 
-const google = {
-  audience: ['for-web', 'for-ios'],
-  clients: { web: 'for-web', ios: 'for-ios' },
-  keysUrl: `http://127.0.0.1:${keyServer.address().port}`,
-}
 const world = serveWorld({ google })
 
-const claimsWith = (claims = {}) => ({
-  iss: 'https://accounts.google.com',
-  aud: 'for-web',
-  exp: Math.floor(Date.now() / 1000) + 3600,
-  sub: randomUUID(),
-  email: `${randomUUID()}@example.com`,
-  email_verified: true,
-  name: 'Nila',
-  ...claims,
-})
-const sign = (claims, key = privateKey, header = {}) =>
-  new SignJWT(claimsWith(claims))
-    .setProtectedHeader({ alg: 'RS256', kid: 'one', ...header })
-    .sign(key)
 const post = (path, body, url = world.url) =>
   caller(url).send('POST', path, body)
 const enter = async (idToken, url?) =>
